@@ -1,0 +1,222 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision: str = "0001"
+down_revision: str | None = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("client_ip", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_client_ip"), "sign_in_codes", ["client_ip"], unique=False
+    )
+    op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("auth_subject", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "bearer_tokens",
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_bearer_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_bearer_tokens")),
+    )
+    op.create_index(op.f("ix_bearer_tokens_user_id"), "bearer_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "clubs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("season_start", sa.Text(), nullable=False),
+        sa.Column(
+            "units", sa.Enum("imperial", "metric", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("unlocked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("epoch", sa.Uuid(), nullable=False),
+        sa.Column("change_version", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_clubs_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+    )
+    op.create_table(
+        "boundaries",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("ring", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_boundaries_club_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("club_id", name=op.f("pk_boundaries")),
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "admin", "member", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_memberships_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("club_id", "user_id", name=op.f("uq_memberships_club_id_user_id")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "operation_results",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("operation_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("error_detail", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_operation_results_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_operation_results_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "operation_id", name=op.f("pk_operation_results")),
+    )
+    op.create_table(
+        "stands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "ladder", "box", "ground_blind", "tripod", "other", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("preferred_wind_sectors", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_stands_club_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stands")),
+        sa.UniqueConstraint("club_id", "id", name=op.f("uq_stands_club_id_id")),
+    )
+    op.create_index(
+        op.f("ix_stands_club_id_version"), "stands", ["club_id", "version"], unique=False
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("stand_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("slot", sa.Enum("am", "pm", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("confirmed", "cancelled", "rejected", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("companions", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id", "stand_id"],
+            ["stands.club_id", "stands.id"],
+            name=op.f("fk_bookings_club_id_stand_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_bookings_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_bookings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        op.f("ix_bookings_club_id_user_id_date_slot"),
+        "bookings",
+        ["club_id", "user_id", "date", "slot"],
+        unique=True,
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.create_index(
+        op.f("ix_bookings_club_id_version"), "bookings", ["club_id", "version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_stand_id_date_slot"),
+        "bookings",
+        ["stand_id", "date", "slot"],
+        unique=True,
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_bookings_stand_id_date_slot"),
+        table_name="bookings",
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.drop_index(op.f("ix_bookings_club_id_version"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_club_id_user_id_date_slot"),
+        table_name="bookings",
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.drop_table("bookings")
+    op.drop_index(op.f("ix_stands_club_id_version"), table_name="stands")
+    op.drop_table("stands")
+    op.drop_table("operation_results")
+    op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_table("boundaries")
+    op.drop_table("clubs")
+    op.drop_index(op.f("ix_bearer_tokens_user_id"), table_name="bearer_tokens")
+    op.drop_table("bearer_tokens")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
+    op.drop_index(op.f("ix_sign_in_codes_client_ip"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")

@@ -1,0 +1,44 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from standboard.adapters import Adapters
+from standboard.context import AppContext
+from standboard.database import create_database_engine, create_session_factory
+from standboard.error_handlers import ERROR_RESPONSES, register_error_handlers
+from standboard.routers import ROUTERS
+from standboard.scheduler import create_scheduler
+from standboard.settings import Settings
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+    context = AppContext(settings, adapters, create_session_factory(engine))
+
+    @asynccontextmanager
+    async def run_background_tasks(_: FastAPI) -> AsyncIterator[None]:
+        scheduler = create_scheduler(context)
+        scheduler.start()
+        yield
+        scheduler.shutdown()
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Standboard",
+        version=version("standboard"),
+        lifespan=run_background_tasks,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+        # The interactive pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.context = context
+    app.add_middleware(GZipMiddleware, compresslevel=3)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,12 @@
+from sqlalchemy import delete
+
+from standboard.auth.codes import RATE_LIMIT_WINDOW
+from standboard.auth.models import SignInCode
+from standboard.context import AppContext
+
+
+async def delete_expired_codes(context: AppContext) -> None:
+    """Delete the sign-in codes that no longer count toward a rate limit."""
+    cutoff = context.adapters.clock.get_current_time() - RATE_LIMIT_WINDOW
+    async with context.session_factory.begin() as session:
+        await session.execute(delete(SignInCode).where(SignInCode.created_at <= cutoff))

@@ -1,0 +1,47 @@
+"""Dependencies for the routes under /clubs/{clubId}."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Path
+
+from standboard.auth.dependencies import CurrentUserId, TokenHash
+from standboard.clubs.access import ClubAccess, require_membership
+from standboard.clubs.writes import ADMIN_ROLES, MemberWrite, begin_member_write, require_role
+from standboard.dependencies import CurrentTime, Session
+
+ClubId = Annotated[UUID, Path(alias="clubId")]
+
+
+async def authorize_member_read(
+    club_id: ClubId, token_hash: TokenHash, session: Session
+) -> ClubAccess:
+    return await require_membership(session, token_hash, club_id)
+
+
+ReadAsMember = Annotated[ClubAccess, Depends(authorize_member_read)]
+
+
+async def authorize_admin_read(access: ReadAsMember) -> ClubAccess:
+    require_role(access.role, ADMIN_ROLES)
+    return access
+
+
+ReadAsAdmin = Annotated[ClubAccess, Depends(authorize_admin_read)]
+
+
+async def authorize_member_write(
+    club_id: ClubId, user_id: CurrentUserId, session: Session, now: CurrentTime
+) -> MemberWrite:
+    return await begin_member_write(session, club_id, user_id, now)
+
+
+WriteAsMember = Annotated[MemberWrite, Depends(authorize_member_write)]
+
+
+async def authorize_admin_write(write: WriteAsMember) -> MemberWrite:
+    require_role(write.role, ADMIN_ROLES)
+    return write
+
+
+WriteAsAdmin = Annotated[MemberWrite, Depends(authorize_admin_write)]

@@ -1,0 +1,62 @@
+"""Converts every exception into an `ErrorResponse`."""
+
+import logging
+from collections.abc import Mapping, Sequence
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from standboard.errors import ApiError
+from standboard.schemas import ErrorResponse
+
+MAX_REPORTED_ERROR_COUNT = 5
+MAX_MESSAGE_LENGTH = 200
+
+ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    "4XX": {"model": ErrorResponse, "description": "The request was refused"},
+    503: {"model": ErrorResponse, "description": "A dependency is unavailable"},
+}
+
+logger = logging.getLogger(__name__)
+
+
+def build_error_response(status_code: int, code: str, detail: str) -> JSONResponse:
+    return JSONResponse({"code": code, "detail": detail}, status_code)
+
+
+def format_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
+    return "; ".join(
+        f"{'.'.join(map(str, error['loc']))}: {error['msg'][:MAX_MESSAGE_LENGTH]}"
+        for error in errors[:MAX_REPORTED_ERROR_COUNT]
+    )
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error.status_code, error.code, error.detail)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        return build_error_response(422, "invalid_input", format_validation_errors(error.errors()))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
+        # The app erases a club on `not_found`, so an unknown route must have a different code.
+        status = HTTPStatus(error.status_code)
+        code = "unknown_route" if status is HTTPStatus.NOT_FOUND else status.name.lower()
+        response = build_error_response(error.status_code, code, error.detail)
+        response.headers.update(error.headers or {})
+        return response
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        logger.error("Database unavailable: error_type=%s", type(error).__name__)
+        return build_error_response(503, "database_unavailable", "the database is unavailable")

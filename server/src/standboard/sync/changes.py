@@ -1,0 +1,83 @@
+"""Reads the rows of a club that changed after a cursor."""
+
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import case, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from standboard.bookings.models import Booking
+from standboard.bookings.schemas import BookingResponse
+from standboard.clubs.access import ClubAccess
+from standboard.clubs.models import Boundary, Club, Membership
+from standboard.clubs.schemas import BoundaryResponse, ClubResponse, MemberResponse
+from standboard.clubs.slots import get_local_date
+from standboard.stands.models import Stand
+from standboard.stands.schemas import StandResponse
+from standboard.sync.schemas import ChangesResponse
+from standboard.users.models import User
+
+INITIAL_HISTORY = timedelta(days=7)
+
+
+async def read_changes(
+    session: AsyncSession, access: ClubAccess, since: int, now: datetime
+) -> ChangesResponse:
+    """Read the changes after `since`. `access` must come from the same snapshot as `session`."""
+    changes = ChangesResponse(
+        epoch=access.epoch, role=access.role, server_time=now, cursor=access.change_version
+    )
+    if since >= access.change_version:
+        return changes
+
+    club = await session.get_one(Club, access.club_id)
+    min_date = get_local_date(now, club.timezone) - INITIAL_HISTORY if since == 0 else date.min
+    changes.club = ClubResponse.model_validate(club) if club.version > since else None
+    changes.boundary = await read_boundary(session, club.id, since)
+    changes.members = await read_members(session, club.id, since)
+    changes.stands = await read_stands(session, club.id, since)
+    changes.bookings = await read_bookings(session, club.id, since, min_date)
+    return changes
+
+
+async def read_boundary(
+    session: AsyncSession, club_id: UUID, since: int
+) -> BoundaryResponse | None:
+    boundary = await session.scalar(
+        select(Boundary).where(Boundary.club_id == club_id, Boundary.version > since)
+    )
+    return BoundaryResponse.model_validate(boundary) if boundary else None
+
+
+async def read_members(session: AsyncSession, club_id: UUID, since: int) -> list[MemberResponse]:
+    rows = await session.execute(
+        select(
+            Membership.id,
+            Membership.user_id,
+            Membership.role,
+            Membership.joined_at,
+            Membership.removed_at,
+            case((Membership.removed_at.is_(None), User.display_name)).label("display_name"),
+        )
+        .join(User)
+        .where(Membership.club_id == club_id, Membership.version > since)
+    )
+    return [MemberResponse.model_validate(row) for row in rows]
+
+
+async def read_stands(session: AsyncSession, club_id: UUID, since: int) -> list[StandResponse]:
+    stands = await session.scalars(
+        select(Stand).where(Stand.club_id == club_id, Stand.version > since)
+    )
+    return [StandResponse.model_validate(stand) for stand in stands]
+
+
+async def read_bookings(
+    session: AsyncSession, club_id: UUID, since: int, min_date: date
+) -> list[BookingResponse]:
+    bookings = await session.scalars(
+        select(Booking).where(
+            Booking.club_id == club_id, Booking.version > since, Booking.date >= min_date
+        )
+    )
+    return [BookingResponse.model_validate(booking) for booking in bookings]

@@ -1,0 +1,38 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from standboard.auth.dependencies import CurrentUserId, TokenHash
+from standboard.clubs.access import require_membership
+from standboard.clubs.writes import begin_member_write
+from standboard.dependencies import CurrentTime, Session
+from standboard.sync.changes import read_changes
+from standboard.sync.schemas import ChangesResponse, SyncRequest, SyncResponse
+from standboard.sync.service import apply_operations
+
+router = APIRouter(tags=["sync"])
+
+Cursor = Annotated[int, Query(ge=0, lt=2**53)]
+
+
+@router.post("/sync")
+async def sync_operations(
+    body: SyncRequest, user_id: CurrentUserId, session: Session, now: CurrentTime
+) -> SyncResponse:
+    write = await begin_member_write(session, body.club_id, user_id, now)
+    return SyncResponse(results=await apply_operations(write, body.operations))
+
+
+@router.get("/changes")
+async def get_changes(
+    club_id: Annotated[UUID, Query(alias="clubId")],
+    token_hash: TokenHash,
+    session: Session,
+    now: CurrentTime,
+    since: Cursor = 0,
+) -> ChangesResponse:
+    # One snapshot for the cursor and all rows: a concurrent commit is included whole or not at all.
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    access = await require_membership(session, token_hash, club_id)
+    return await read_changes(session, access, since, now)

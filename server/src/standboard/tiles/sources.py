@@ -1,0 +1,34 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Protocol
+
+from standboard.tiles.schemas import Tileset
+
+
+@dataclass(frozen=True)
+class Tile:
+    content: bytes
+    media_type: str
+
+
+class TileSource(Protocol):
+    def list_tilesets(self) -> list[Tileset]: ...
+
+    async def get_tile(self, zoom: int, x: int, y: int) -> Tile | None:
+        """Return the XYZ tile or None. Raise `ServiceUnavailableError` if the source fails."""
+
+
+class CompositeTileSource:
+    """Returns the tile of the first source that has one."""
+
+    def __init__(self, sources: Sequence[TileSource]) -> None:
+        self._sources = sources
+
+    def list_tilesets(self) -> list[Tileset]:
+        return [tileset for source in self._sources for tileset in source.list_tilesets()]
+
+    async def get_tile(self, zoom: int, x: int, y: int) -> Tile | None:
+        for source in self._sources:
+            if tile := await source.get_tile(zoom, x, y):
+                return tile
+        return None

@@ -1,0 +1,123 @@
+from uuid import UUID
+
+import httpx
+import pytest
+
+from dev.adapters import FakeAdapters
+from dev.databases import create_temporary_database
+from dev.fakes.clock import FakeClock
+from dev.records import add_membership, create_signed_in_user
+from dev.settings import build_dev_settings
+from standboard.app import create_app
+from standboard.clubs.writes import begin_club_write
+from standboard.context import AppContext
+from standboard.database import Base, create_database_engine, create_session_factory
+from tests.support.actors import Actor
+from tests.support.builders import START_TIME, build_stand
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    await engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def shared_app(database_url, tmp_path_factory):
+    """Building the routes is slow, so tests share one app and each replaces its context."""
+    settings = build_dev_settings(database_url, tmp_path_factory.mktemp("media"))
+    return create_app(settings, FakeAdapters())
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return build_dev_settings(database_url, tmp_path / "media")
+
+
+@pytest.fixture
+def clock():
+    return FakeClock(START_TIME)
+
+
+@pytest.fixture
+def adapters(clock):
+    return FakeAdapters(clock=clock)
+
+
+@pytest.fixture
+async def context(settings, adapters, engine):
+    yield AppContext(settings, adapters, create_session_factory(engine))
+    async with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(table.delete())
+
+
+@pytest.fixture
+def app(shared_app, context):
+    shared_app.state.context = context
+    return shared_app
+
+
+@pytest.fixture
+def anonymous(app):
+    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+
+
+@pytest.fixture
+def create_actor(app, context, clock):
+    """Return a function that creates a signed-in user, optionally as a member of a club."""
+
+    async def create(display_name, club_id=None, role="member"):
+        now = clock.get_current_time()
+        async with context.session_factory.begin() as session:
+            credentials = await create_signed_in_user(session, display_name, now)
+            if club_id is not None:
+                write = await begin_club_write(session, UUID(club_id), now)
+                add_membership(write, credentials.user.id, role)
+        actor = Actor(app, credentials)
+        actor.club_id = club_id
+        return actor
+
+    return create
+
+
+@pytest.fixture
+async def owner(create_actor):
+    actor = await create_actor("Sam Hale")
+    await actor.create_club("Creek Lease")
+    return actor
+
+
+@pytest.fixture
+async def admin(create_actor, owner):
+    return await create_actor("Dale Walker", owner.club_id, "admin")
+
+
+@pytest.fixture
+async def member(create_actor, owner):
+    return await create_actor("Ray Miller", owner.club_id)
+
+
+@pytest.fixture
+async def non_member(create_actor):
+    """The owner of a different club."""
+    actor = await create_actor("Pat Owens")
+    await actor.create_club("Ridge Club")
+    return actor
+
+
+@pytest.fixture
+async def stand(owner):
+    return await owner.apply_operation("stand.save", build_stand())
+
+
+@pytest.fixture
+async def second_stand(owner):
+    return await owner.apply_operation("stand.save", build_stand(name="Oak Flat", lat=37.995))
