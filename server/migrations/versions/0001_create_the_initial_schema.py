@@ -192,9 +192,66 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'confirmed'"),
     )
+    op.create_table(
+        "hunt_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("stand_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("slot", sa.Enum("am", "pm", native_enum=False, length=32), nullable=False),
+        sa.Column("start_time", sa.Text(), nullable=False),
+        sa.Column("end_time", sa.Text(), nullable=False),
+        sa.Column("sightings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("harvests", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "weather", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id", "stand_id"],
+            ["stands.club_id", "stands.id"],
+            name=op.f("fk_hunt_logs_club_id_stand_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_hunt_logs_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_hunt_logs_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hunt_logs")),
+    )
+    op.create_index(
+        op.f("ix_hunt_logs_club_id_version"), "hunt_logs", ["club_id", "version"], unique=False
+    )
+    op.create_index(op.f("ix_hunt_logs_user_id"), "hunt_logs", ["user_id"], unique=False)
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("log_id", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_photos_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["log_id"], ["hunt_logs.id"], name=op.f("fk_photos_log_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_log_id"), "photos", ["log_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_photos_log_id"), table_name="photos")
+    op.drop_table("photos")
+    op.drop_index(op.f("ix_hunt_logs_user_id"), table_name="hunt_logs")
+    op.drop_index(op.f("ix_hunt_logs_club_id_version"), table_name="hunt_logs")
+    op.drop_table("hunt_logs")
     op.drop_index(
         op.f("ix_bookings_stand_id_date_slot"),
         table_name="bookings",

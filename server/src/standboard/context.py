@@ -1,3 +1,4 @@
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 
 from standboard.adapters import Adapters
@@ -12,3 +13,6 @@ class AppContext:
     settings: Settings
     adapters: Adapters
     session_factory: SessionFactory
+
+
+Job = Callable[[AppContext], Awaitable[None]]

@@ -1,17 +1,26 @@
 """Runs the periodic jobs. Every worker runs all of them, so each job must be idempotent."""
 
-from collections.abc import Awaitable, Callable
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from standboard.auth.jobs import delete_expired_codes
+from standboard.auth import jobs as auth_jobs
+from standboard.check_ins import jobs as check_ins_jobs
+from standboard.clubs import jobs as clubs_jobs
 from standboard.context import AppContext
+from standboard.notifications import jobs as notifications_jobs
+from standboard.photos import jobs as photos_jobs
+from standboard.users import jobs as users_jobs
+from standboard.weather import jobs as weather_jobs
 
-Job = Callable[[AppContext], Awaitable[None]]
-
-INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
-    delete_expired_codes: 600,
+INTERVAL_SECONDS_BY_JOB = {
+    **auth_jobs.INTERVAL_SECONDS_BY_JOB,
+    **check_ins_jobs.INTERVAL_SECONDS_BY_JOB,
+    **weather_jobs.INTERVAL_SECONDS_BY_JOB,
+    **users_jobs.INTERVAL_SECONDS_BY_JOB,
+    **clubs_jobs.INTERVAL_SECONDS_BY_JOB,
+    **photos_jobs.INTERVAL_SECONDS_BY_JOB,
+    **notifications_jobs.INTERVAL_SECONDS_BY_JOB,
 }
 
 

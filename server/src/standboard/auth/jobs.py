@@ -2,7 +2,7 @@ from sqlalchemy import delete
 
 from standboard.auth.codes import RATE_LIMIT_WINDOW
 from standboard.auth.models import SignInCode
-from standboard.context import AppContext
+from standboard.context import AppContext, Job
 
 
 async def delete_expired_codes(context: AppContext) -> None:
@@ -10,3 +10,6 @@ async def delete_expired_codes(context: AppContext) -> None:
     cutoff = context.adapters.clock.get_current_time() - RATE_LIMIT_WINDOW
     async with context.session_factory.begin() as session:
         await session.execute(delete(SignInCode).where(SignInCode.created_at <= cutoff))
+
+
+INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {delete_expired_codes: 600}

@@ -2,12 +2,13 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, ForeignKeyConstraint, Index, Text, text
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from standboard.clubs.models import ClubForeignKey, Version
 from standboard.database import Base
 from standboard.schemas import Slot
+from standboard.stands.models import build_stand_foreign_key
 
 BookingStatus = Literal["confirmed", "cancelled", "rejected"]
 
@@ -17,9 +18,7 @@ IS_CONFIRMED = text("status = 'confirmed'")
 class Booking(Base):
     __tablename__ = "bookings"
     __table_args__ = (
-        ForeignKeyConstraint(
-            ["club_id", "stand_id"], ["stands.club_id", "stands.id"], ondelete="CASCADE"
-        ),
+        build_stand_foreign_key(),
         Index(None, "stand_id", "date", "slot", unique=True, postgresql_where=IS_CONFIRMED),
         Index(
             None, "club_id", "user_id", "date", "slot", unique=True, postgresql_where=IS_CONFIRMED

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Index, Text, UniqueConstraint
+from sqlalchemy import ARRAY, ForeignKeyConstraint, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from standboard.clubs.models import ClubForeignKey, Version
@@ -15,7 +15,6 @@ WindSector = Literal["N", "NE", "E", "SE", "S", "SW", "W", "NW"]
 class Stand(Base):
     __tablename__ = "stands"
     __table_args__ = (
-        # The target of composite foreign keys that keep a row and its stand in the same club.
         UniqueConstraint("club_id", "id"),
         Index(None, "club_id", "version"),
     )
@@ -31,3 +30,10 @@ class Stand(Base):
     archived: Mapped[bool] = mapped_column(default=False)
     updated_at: Mapped[datetime]
     version: Mapped[Version]
+
+
+def build_stand_foreign_key() -> ForeignKeyConstraint:
+    """Build the composite key that keeps a row and its stand in the same club."""
+    return ForeignKeyConstraint(
+        ["club_id", "stand_id"], ["stands.club_id", "stands.id"], ondelete="CASCADE"
+    )

@@ -12,6 +12,7 @@ from standboard.clubs.access import ClubAccess
 from standboard.clubs.models import Boundary, Club, Membership
 from standboard.clubs.schemas import BoundaryResponse, ClubResponse, MemberResponse
 from standboard.clubs.slots import get_local_date
+from standboard.logs.changes import read_log_page
 from standboard.stands.models import Stand
 from standboard.stands.schemas import StandResponse
 from standboard.sync.schemas import ChangesResponse
@@ -21,12 +22,21 @@ INITIAL_HISTORY = timedelta(days=7)
 
 
 async def read_changes(
-    session: AsyncSession, access: ClubAccess, since: int, now: datetime
+    session: AsyncSession, access: ClubAccess, since: int, logs_since: int, now: datetime
 ) -> ChangesResponse:
     """Read the changes after `since`. `access` must come from the same snapshot as `session`."""
     changes = ChangesResponse(
-        epoch=access.epoch, role=access.role, server_time=now, cursor=access.change_version
+        epoch=access.epoch,
+        role=access.role,
+        server_time=now,
+        cursor=access.change_version,
+        logs_cursor=access.change_version,
     )
+    if logs_since < access.change_version:
+        page = await read_log_page(session, access, logs_since)
+        changes.logs = page.logs
+        changes.logs_cursor = page.cursor
+        changes.has_more = page.cursor < access.change_version
     if since >= access.change_version:
         return changes
 

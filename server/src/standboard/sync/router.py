@@ -13,7 +13,7 @@ from standboard.sync.service import apply_operations
 
 router = APIRouter(tags=["sync"])
 
-Cursor = Annotated[int, Query(ge=0, lt=2**53)]
+MAX_CURSOR = 2**53 - 1
 
 
 @router.post("/sync")
@@ -30,9 +30,10 @@ async def get_changes(
     token_hash: TokenHash,
     session: Session,
     now: CurrentTime,
-    since: Cursor = 0,
+    since: Annotated[int, Query(ge=0, le=MAX_CURSOR)] = 0,
+    logs_since: Annotated[int, Query(alias="logsSince", ge=0, le=MAX_CURSOR)] = 0,
 ) -> ChangesResponse:
     # One snapshot for the cursor and all rows: a concurrent commit is included whole or not at all.
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     access = await require_membership(session, token_hash, club_id)
-    return await read_changes(session, access, since, now)
+    return await read_changes(session, access, since, logs_since, now)

@@ -5,8 +5,10 @@ from uuid import UUID
 from pydantic import Field
 
 from standboard.bookings.schemas import BookingResponse
+from standboard.check_ins.schemas import CheckInResponse
 from standboard.clubs.models import Role
 from standboard.clubs.schemas import BoundaryResponse, ClubResponse, MemberResponse
+from standboard.logs.schemas import HuntLogResponse
 from standboard.schemas import ApiModel
 from standboard.stands.schemas import StandResponse
 from standboard.sync.operations import Operation
@@ -35,8 +37,12 @@ class ChangesResponse(ApiModel, json_schema_serialization_defaults_required=True
     role: Role
     server_time: datetime
     cursor: int
+    logs_cursor: int
+    has_more: bool = False
     club: ClubResponse | None = Field(default=None, description="Null when unchanged")
     boundary: BoundaryResponse | None = Field(default=None, description="Null when unchanged")
     members: list[MemberResponse] = Field(default_factory=list)
     stands: list[StandResponse] = Field(default_factory=list)
     bookings: list[BookingResponse] = Field(default_factory=list)
+    check_ins: list[CheckInResponse] = Field(default_factory=list)
+    logs: list[HuntLogResponse] = Field(default_factory=list)

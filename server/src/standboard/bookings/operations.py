@@ -1,0 +1,34 @@
+from typing import Literal
+
+from standboard.bookings.cancellation import cancel_booking
+from standboard.bookings.schemas import BookingCancelPayload, BookingPayload
+from standboard.bookings.service import create_booking, move_booking
+from standboard.clubs.writes import MemberWrite
+from standboard.sync.base_operation import BaseOperation
+
+
+class BookingCreateOperation(BaseOperation):
+    type: Literal["booking.create"]
+    payload: BookingPayload
+
+    async def apply(self, write: MemberWrite) -> None:
+        await create_booking(write, self.payload)
+
+
+class BookingMoveOperation(BaseOperation):
+    type: Literal["booking.move"]
+    payload: BookingPayload
+
+    async def apply(self, write: MemberWrite) -> None:
+        await move_booking(write, self.payload)
+
+
+class BookingCancelOperation(BaseOperation):
+    type: Literal["booking.cancel"]
+    payload: BookingCancelPayload
+
+    async def apply(self, write: MemberWrite) -> None:
+        await cancel_booking(write, self.payload)
+
+
+BookingOperation = BookingCreateOperation | BookingMoveOperation | BookingCancelOperation

@@ -1,0 +1,36 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from standboard.clubs.models import ClubForeignKey, Version
+from standboard.database import Base
+from standboard.schemas import Slot
+from standboard.stands.models import build_stand_foreign_key
+
+
+class CheckIn(Base):
+    __tablename__ = "check_ins"
+    __table_args__ = (
+        build_stand_foreign_key(),
+        Index(None, "club_id", "user_id", unique=True, postgresql_where=text("ended_at IS NULL")),
+        Index(None, "club_id", "version"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    club_id: Mapped[ClubForeignKey]
+    stand_id: Mapped[UUID]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    date: Mapped[date]
+    slot: Mapped[Slot]
+    started_at: Mapped[datetime]
+    closes_at: Mapped[datetime]
+    ended_at: Mapped[datetime | None]
+    checked_out_at: Mapped[datetime | None]
+    expected_check_out_at: Mapped[datetime]
+    is_check_out_time_chosen: Mapped[bool] = mapped_column(default=False)
+    last_contact_at: Mapped[datetime]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    version: Mapped[Version]

@@ -1,0 +1,9 @@
+from uuid import UUID
+
+from standboard.schemas import ApiModel
+
+
+class PhotoResponse(ApiModel):
+    id: UUID
+    width: int
+    height: int
