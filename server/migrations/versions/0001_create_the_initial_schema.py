@@ -117,6 +117,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "operation_id", name=op.f("pk_operation_results")),
     )
     op.create_table(
+        "photo_tombstones",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_photo_tombstones_club_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("club_id", "photo_id", name=op.f("pk_photo_tombstones")),
+    )
+    op.create_table(
         "stands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -143,6 +152,19 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_stands_club_id_version"), "stands", ["club_id", "version"], unique=False
+    )
+    op.create_table(
+        "unreferenced_files",
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("delete_after", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"],
+            ["clubs.id"],
+            name=op.f("fk_unreferenced_files_club_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("file_id", name=op.f("pk_unreferenced_files")),
     )
     op.create_table(
         "bookings",
@@ -232,6 +254,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
         sa.Column("log_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
         sa.Column("width", sa.Integer(), nullable=False),
         sa.Column("height", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -241,13 +265,20 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["log_id"], ["hunt_logs.id"], name=op.f("fk_photos_log_id"), ondelete="CASCADE"
         ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_photos_uploader_id"), ondelete="SET NULL"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
     )
+    op.create_index(op.f("ix_photos_club_id"), "photos", ["club_id"], unique=False)
     op.create_index(op.f("ix_photos_log_id"), "photos", ["log_id"], unique=False)
+    op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_photos_uploader_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_log_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_club_id"), table_name="photos")
     op.drop_table("photos")
     op.drop_index(op.f("ix_hunt_logs_user_id"), table_name="hunt_logs")
     op.drop_index(op.f("ix_hunt_logs_club_id_version"), table_name="hunt_logs")
@@ -264,8 +295,10 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'confirmed'"),
     )
     op.drop_table("bookings")
+    op.drop_table("unreferenced_files")
     op.drop_index(op.f("ix_stands_club_id_version"), table_name="stands")
     op.drop_table("stands")
+    op.drop_table("photo_tombstones")
     op.drop_table("operation_results")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
