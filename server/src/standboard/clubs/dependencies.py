@@ -45,3 +45,19 @@ async def authorize_admin_write(write: WriteAsMember) -> MemberWrite:
 
 
 WriteAsAdmin = Annotated[MemberWrite, Depends(authorize_admin_write)]
+
+
+async def authorize_owner_read(access: ReadAsMember) -> ClubAccess:
+    require_role(access.role, ("owner",))
+    return access
+
+
+ReadAsOwner = Annotated[ClubAccess, Depends(authorize_owner_read)]
+
+
+async def authorize_owner_write(write: WriteAsMember) -> MemberWrite:
+    require_role(write.role, ("owner",))
+    return write
+
+
+WriteAsOwner = Annotated[MemberWrite, Depends(authorize_owner_write)]

@@ -1,14 +1,17 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from standboard.auth.dependencies import CurrentUserId
 from standboard.clubs import boundaries, service
-from standboard.clubs.dependencies import WriteAsAdmin
+from standboard.clubs.dependencies import WriteAsAdmin, WriteAsOwner
 from standboard.clubs.schemas import (
     BoundaryRequest,
     BoundaryResponse,
     ClubCreateRequest,
     ClubResponse,
     ClubSummaryResponse,
+    ClubUpdateRequest,
 )
 from standboard.dependencies import CurrentTime, Session
 
@@ -25,6 +28,19 @@ async def create_club(
     body: ClubCreateRequest, user_id: CurrentUserId, session: Session, now: CurrentTime
 ) -> ClubResponse:
     return ClubResponse.model_validate(await service.create_club(session, user_id, body, now))
+
+
+@router.patch("/{clubId}")
+async def update_club(body: ClubUpdateRequest, write: WriteAsAdmin) -> ClubResponse:
+    service.update_club(write, body)
+    return ClubResponse.model_validate(write.club)
+
+
+@router.delete("/{clubId}", status_code=204)
+async def delete_club(
+    name: Annotated[str, Query(description="The club's name, as confirmation")], write: WriteAsOwner
+) -> None:
+    service.delete_club(write, name)
 
 
 @router.put("/{clubId}/boundary")

@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import datetime
 from uuid import UUID
 
@@ -6,7 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from standboard.clubs.models import Club, Membership
-from standboard.clubs.schemas import ClubCreateRequest, ClubSummaryResponse
+from standboard.clubs.schemas import ClubCreateRequest, ClubSummaryResponse, ClubUpdateRequest
+from standboard.clubs.writes import ClubWrite
+from standboard.errors import InvalidInputError
+
+# The iOS keyboard substitutes typographic quotation marks, and other keyboards do not.
+ASCII_QUOTATION_MARKS = str.maketrans("\u2018\u2019\u201c\u201d", "''\"\"")
 
 
 async def create_club(
@@ -41,3 +47,22 @@ async def list_clubs(session: AsyncSession, user_id: UUID) -> list[ClubSummaryRe
         .order_by(func.lower(Club.name))
     )
     return [ClubSummaryResponse.model_validate(row) for row in rows]
+
+
+def update_club(write: ClubWrite, request: ClubUpdateRequest) -> None:
+    for field_name, value in request.model_dump(exclude_none=True).items():
+        setattr(write.club, field_name, value)
+    write.club.version = write.version
+
+
+def normalize_club_name(name: str) -> str:
+    """Remove the differences in case, spacing and encoding that depend on the keyboard."""
+    text = unicodedata.normalize("NFKC", name).translate(ASCII_QUOTATION_MARKS)
+    return " ".join(text.casefold().split())
+
+
+def delete_club(write: ClubWrite, confirmation_name: str) -> None:
+    """End all access to the club. `purge_deleted_clubs` deletes its rows and files later."""
+    if normalize_club_name(confirmation_name) != normalize_club_name(write.club.name):
+        raise InvalidInputError("name does not match the club's name", code="club_name_mismatch")
+    write.club.deleted_at = write.now
