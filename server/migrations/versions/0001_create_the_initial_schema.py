@@ -67,6 +67,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
     )
     op.create_table(
+        "group_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "group",
+            sa.Enum("bookings", "membership", "check_ins", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_group_preferences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "group", name=op.f("pk_group_preferences")),
+    )
+    op.create_table(
         "boundaries",
         sa.Column("club_id", sa.Uuid(), nullable=False),
         sa.Column("ring", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -77,6 +91,52 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("club_id", name=op.f("pk_boundaries")),
     )
+    op.create_table(
+        "club_preferences",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_alerts", sa.Boolean(), nullable=False),
+        sa.Column("overdue_alerts", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_club_preferences_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_club_preferences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("club_id", "user_id", name=op.f("pk_club_preferences")),
+    )
+    op.create_index(
+        op.f("ix_club_preferences_user_id"), "club_preferences", ["user_id"], unique=False
+    )
+    op.create_table(
+        "device_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("bearer_token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "platform", sa.Enum("ios", "android", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["bearer_token_hash"],
+            ["bearer_tokens.token_hash"],
+            name=op.f("fk_device_tokens_bearer_token_hash"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_device_tokens_token")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_bearer_token_hash"),
+        "device_tokens",
+        ["bearer_token_hash"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -124,6 +184,16 @@ def upgrade() -> None:
             ["club_id"], ["clubs.id"], name=op.f("fk_photo_tombstones_club_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("club_id", "photo_id", name=op.f("pk_photo_tombstones")),
+    )
+    op.create_table(
+        "refresh_cursors",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_refresh_cursors_club_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("club_id", name=op.f("pk_refresh_cursors")),
     )
     op.create_table(
         "stands",
@@ -250,6 +320,120 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_hunt_logs_user_id"), "hunt_logs", ["user_id"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "stand_taken",
+                "booking_taken",
+                "booking_cancelled",
+                "stand_archived",
+                "join_request",
+                "request_approved",
+                "check_in_conflict",
+                "check_out_reminder",
+                "overdue",
+                "overdue_resolved",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("stand_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("slot", sa.Enum("am", "pm", native_enum=False, length=32), nullable=True),
+        sa.Column("check_in_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_dispatched", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id", "stand_id"],
+            ["stands.club_id", "stands.id"],
+            name=op.f("fk_notifications_club_id_stand_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_notifications_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_club_id_stand_id"),
+        "notifications",
+        ["club_id", "stand_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_id"),
+        "notifications",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_dispatched"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
+    )
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("notification_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "channel", sa.Enum("push", "email", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("device_token_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "sent", "failed", "obsolete", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_token_id"],
+            ["device_tokens.id"],
+            name=op.f("fk_deliveries_device_token_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_deliveries_channel_next_attempt_at"),
+        "deliveries",
+        ["channel", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_deliveries_device_token_id"), "deliveries", ["device_token_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_deliveries_notification_id"), "deliveries", ["notification_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_deliveries_notification_id_channel"),
+        "deliveries",
+        ["notification_id", "channel"],
+        unique=True,
+        postgresql_where=sa.text("channel = 'email'"),
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -280,6 +464,28 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_photos_log_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_club_id"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(
+        op.f("ix_deliveries_notification_id_channel"),
+        table_name="deliveries",
+        postgresql_where=sa.text("channel = 'email'"),
+    )
+    op.drop_index(op.f("ix_deliveries_notification_id"), table_name="deliveries")
+    op.drop_index(op.f("ix_deliveries_device_token_id"), table_name="deliveries")
+    op.drop_index(
+        op.f("ix_deliveries_channel_next_attempt_at"),
+        table_name="deliveries",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_table("deliveries")
+    op.drop_index(op.f("ix_notifications_user_id_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("NOT is_dispatched"),
+    )
+    op.drop_index(op.f("ix_notifications_club_id_stand_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_hunt_logs_user_id"), table_name="hunt_logs")
     op.drop_index(op.f("ix_hunt_logs_club_id_version"), table_name="hunt_logs")
     op.drop_table("hunt_logs")
@@ -298,11 +504,18 @@ def downgrade() -> None:
     op.drop_table("unreferenced_files")
     op.drop_index(op.f("ix_stands_club_id_version"), table_name="stands")
     op.drop_table("stands")
+    op.drop_table("refresh_cursors")
     op.drop_table("photo_tombstones")
     op.drop_table("operation_results")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_bearer_token_hash"), table_name="device_tokens")
+    op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_club_preferences_user_id"), table_name="club_preferences")
+    op.drop_table("club_preferences")
     op.drop_table("boundaries")
+    op.drop_table("group_preferences")
     op.drop_table("clubs")
     op.drop_index(op.f("ix_bearer_tokens_user_id"), table_name="bearer_tokens")
     op.drop_table("bearer_tokens")

@@ -1,6 +1,8 @@
-from typing import Protocol
+from typing import Literal, Protocol
 
 from standboard.settings import Settings
+
+Platform = Literal["ios", "android"]
 
 
 class PushGateway(Protocol):
