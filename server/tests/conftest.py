@@ -13,7 +13,7 @@ from standboard.clubs.writes import begin_club_write
 from standboard.context import AppContext
 from standboard.database import Base, create_database_engine, create_session_factory
 from tests.support.actors import Actor
-from tests.support.builders import START_TIME, build_stand
+from tests.support.builders import START_TIME, build_check_in, build_stand
 
 
 @pytest.fixture(scope="session")
@@ -121,3 +121,9 @@ async def stand(owner):
 @pytest.fixture
 async def second_stand(owner):
     return await owner.apply_operation("stand.save", build_stand(name="Oak Flat", lat=37.995))
+
+
+@pytest.fixture
+async def check_in(member, stand):
+    """A walk-up check-in at 05:00, with the default expected check-out time of noon."""
+    return await member.apply_operation("checkIn.start", build_check_in(stand))

@@ -285,6 +285,64 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'confirmed'"),
     )
     op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("stand_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("slot", sa.Enum("am", "pm", native_enum=False, length=32), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expected_check_out_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_check_out_time_chosen", sa.Boolean(), nullable=False),
+        sa.Column("last_contact_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alert_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alerted_user_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id", "stand_id"],
+            ["stands.club_id", "stands.id"],
+            name=op.f("fk_check_ins_club_id_stand_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_check_ins_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+    )
+    op.create_index(
+        op.f("ix_check_ins_club_id"),
+        "check_ins",
+        ["club_id"],
+        unique=False,
+        postgresql_where=sa.text("checked_out_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_check_ins_club_id_user_id"),
+        "check_ins",
+        ["club_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_check_ins_club_id_version"), "check_ins", ["club_id", "version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_check_ins_user_id_started_at"),
+        "check_ins",
+        ["user_id", "started_at"],
+        unique=False,
+    )
+    op.create_table(
         "hunt_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -489,6 +547,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_hunt_logs_user_id"), table_name="hunt_logs")
     op.drop_index(op.f("ix_hunt_logs_club_id_version"), table_name="hunt_logs")
     op.drop_table("hunt_logs")
+    op.drop_index(op.f("ix_check_ins_user_id_started_at"), table_name="check_ins")
+    op.drop_index(op.f("ix_check_ins_club_id_version"), table_name="check_ins")
+    op.drop_index(
+        op.f("ix_check_ins_club_id_user_id"),
+        table_name="check_ins",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_check_ins_club_id"),
+        table_name="check_ins",
+        postgresql_where=sa.text("checked_out_at IS NULL"),
+    )
+    op.drop_table("check_ins")
     op.drop_index(
         op.f("ix_bookings_stand_id_date_slot"),
         table_name="bookings",

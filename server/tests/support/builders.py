@@ -32,3 +32,21 @@ def build_booking(stand, **overrides):
 
 def build_ring(*vertices):
     return [{"lat": lat, "lng": lng} for lat, lng in vertices]
+
+
+def build_all_day_booking(stand, **overrides):
+    return {
+        "amId": generate_id(),
+        "pmId": generate_id(),
+        "standId": stand["id"],
+        "date": TODAY,
+        **overrides,
+    }
+
+
+def build_check_in(stand, **overrides):
+    return {
+        **build_booking(stand, date=TODAY),
+        "startedAt": START_TIME.isoformat(),
+        **overrides,
+    }

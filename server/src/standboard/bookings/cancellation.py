@@ -1,10 +1,10 @@
 from sqlalchemy import ColumnElement, select
 
 from standboard.bookings.models import Booking
+from standboard.bookings.rules import get_editable_booking
 from standboard.bookings.schemas import BookingCancelPayload
 from standboard.clubs.slots import get_local_date, get_slot_end
-from standboard.clubs.writes import ADMIN_ROLES, ClubWrite, MemberWrite, require_role
-from standboard.errors import NotFoundError
+from standboard.clubs.writes import ClubWrite, MemberWrite
 
 
 def mark_cancelled(write: ClubWrite, booking: Booking) -> None:
@@ -14,11 +14,7 @@ def mark_cancelled(write: ClubWrite, booking: Booking) -> None:
 
 
 async def cancel_booking(write: MemberWrite, payload: BookingCancelPayload) -> None:
-    booking = await write.session.get(Booking, payload.id)
-    if booking is None or booking.club_id != write.club.id:
-        raise NotFoundError(f"id={payload.id} matches no booking of this club")
-    if booking.user_id != write.user_id:
-        require_role(write.role, ADMIN_ROLES)
+    booking = await get_editable_booking(write, payload.id)
     if booking.status == "confirmed":
         mark_cancelled(write, booking)
 

@@ -1,8 +1,8 @@
 from datetime import date, datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from standboard.bookings.models import BookingStatus
 from standboard.schemas import ApiModel, CalendarDate, SingleLineText, Slot
@@ -17,6 +17,25 @@ class BookingPayload(ApiModel):
     date: CalendarDate
     slot: Slot
     companions: Companions = Field(default_factory=list)
+
+
+class AllDayBookingPayload(ApiModel):
+    am_id: UUID
+    pm_id: UUID
+    stand_id: UUID
+    date: CalendarDate
+    companions: Companions = Field(default_factory=list)
+
+    @model_validator(mode="after")
+    def validate_distinct_ids(self) -> Self:
+        if self.am_id == self.pm_id:
+            raise ValueError(f"amId={self.am_id} equals pmId")
+        return self
+
+
+class BookingCompanionsPayload(ApiModel):
+    id: UUID
+    companions: Companions
 
 
 class BookingCancelPayload(ApiModel):

@@ -1,102 +1,81 @@
-"""Booking rules. The club lock serializes the checks, and unique indexes back them."""
-
-from datetime import timedelta
-
-from sqlalchemy import or_, select
-
 from standboard.bookings.cancellation import mark_cancelled
-from standboard.bookings.models import IS_CONFIRMED, Booking, BookingStatus
-from standboard.bookings.schemas import BookingPayload
-from standboard.clubs.slots import get_local_date
+from standboard.bookings.models import Booking, BookingStatus
+from standboard.bookings.rules import get_editable_booking, is_replay, validate_booking
+from standboard.bookings.schemas import (
+    AllDayBookingPayload,
+    BookingCompanionsPayload,
+    BookingPayload,
+)
 from standboard.clubs.writes import MemberWrite
-from standboard.errors import ConflictError, NotFoundError
+from standboard.errors import ConflictError, InvalidInputError
 from standboard.stands.service import get_stand
-
-BOOKING_WINDOW = timedelta(days=60)
 
 
 async def create_booking(write: MemberWrite, payload: BookingPayload) -> None:
-    await save_booking(write, payload, allow_move=False)
+    await save_bookings(write, [payload], allow_move=False)
 
 
 async def move_booking(write: MemberWrite, payload: BookingPayload) -> None:
     """Book a stand and cancel the member's other booking in that slot, or do neither."""
-    await save_booking(write, payload, allow_move=True)
+    await save_bookings(write, [payload], allow_move=True)
 
 
-async def save_booking(write: MemberWrite, payload: BookingPayload, *, allow_move: bool) -> None:
-    if await is_replay(write, payload):
+async def create_all_day_booking(write: MemberWrite, payload: AllDayBookingPayload) -> None:
+    shared_fields = payload.model_dump(exclude={"am_id", "pm_id"})
+    payloads = [
+        BookingPayload(id=payload.am_id, slot="am", **shared_fields),
+        BookingPayload(id=payload.pm_id, slot="pm", **shared_fields),
+    ]
+    await save_bookings(write, payloads, allow_move=False)
+
+
+async def set_companions(write: MemberWrite, payload: BookingCompanionsPayload) -> None:
+    booking = await get_editable_booking(write, payload.id)
+    if booking.status != "confirmed":
+        raise ConflictError(
+            f"booking id={booking.id} has status={booking.status}", code="booking_not_confirmed"
+        )
+    booking.companions = payload.companions
+    booking.version = write.version
+
+
+async def save_bookings(
+    write: MemberWrite, payloads: list[BookingPayload], *, allow_move: bool
+) -> None:
+    """Confirm all of `payloads`, which share one stand and date, or store all as rejected."""
+    stored_ids = [payload.id for payload in payloads if await is_replay(write, payload.id)]
+    if len(stored_ids) == len(payloads):
         return
+    if stored_ids:
+        raise InvalidInputError(f"id={stored_ids[0]} is already in use", code="invalid_operation")
+
+    stand = await get_stand(write.session, write.club.id, payloads[0].stand_id)
     try:
-        replaced_booking = await validate_booking(write, payload, allow_move=allow_move)
+        own_bookings = [
+            await validate_booking(write, stand, payload, allow_move=allow_move)
+            for payload in payloads
+        ]
     except ConflictError:
-        add_booking(write, payload, "rejected")
+        add_bookings(write, payloads, "rejected")
         raise
-
-    if replaced_booking is not None:
-        mark_cancelled(write, replaced_booking)
-        # Release the unique index entry before the insert.
-        await write.session.flush()
-    add_booking(write, payload, "confirmed")
+    await confirm_bookings(write, payloads, [booking for booking in own_bookings if booking])
 
 
-async def is_replay(write: MemberWrite, payload: BookingPayload) -> bool:
-    """Return whether this member already booked with `payload.id`. Raise if the id is unusable."""
-    stored = await write.session.get(Booking, payload.id)
-    if stored is None:
-        return False
-    if (stored.club_id, stored.user_id) != (write.club.id, write.user_id):
-        raise NotFoundError(f"id={payload.id} matches no booking of this member")
-    if stored.status == "rejected":
-        raise ConflictError(f"booking id={payload.id} has status=rejected", code="booking_rejected")
-    return True
+async def confirm_bookings(
+    write: MemberWrite, payloads: list[BookingPayload], replaced_bookings: list[Booking]
+) -> None:
+    """Cancel `replaced_bookings` and insert the validated `payloads`."""
+    for booking in replaced_bookings:
+        mark_cancelled(write, booking)
+    # Release the unique index entries before the insert.
+    await write.session.flush()
+    add_bookings(write, payloads, "confirmed")
 
 
-async def validate_booking(
-    write: MemberWrite, payload: BookingPayload, *, allow_move: bool
-) -> Booking | None:
-    """Raise if a rule forbids the booking. Return the member's booking that a move replaces."""
-    stand = await get_stand(write.session, write.club.id, payload.stand_id)
-    if stand.archived:
-        raise ConflictError(f"standId={stand.id} is archived", code="stand_archived")
-
-    min_date = get_local_date(write.now, write.club.timezone)
-    max_date = min_date + BOOKING_WINDOW
-    if not min_date <= payload.date <= max_date:
-        raise ConflictError(
-            f"date={payload.date} is outside min_date={min_date}, max_date={max_date}",
-            code="date_out_of_range",
-        )
-
-    conflicts = await list_conflicting_bookings(write, payload)
-    slot_description = f"date={payload.date}, slot={payload.slot}"
-    if any(booking.user_id != write.user_id for booking in conflicts):
-        raise ConflictError(
-            f"standId={stand.id} is booked for {slot_description}", code="stand_taken"
-        )
-    if conflicts and not allow_move:
-        raise ConflictError(
-            f"the member already has a booking for {slot_description}", code="member_slot_conflict"
-        )
-    return conflicts[0] if conflicts else None
-
-
-async def list_conflicting_bookings(write: MemberWrite, payload: BookingPayload) -> list[Booking]:
-    """List the slot's confirmed bookings that have the same stand or the same member."""
-    bookings = await write.session.scalars(
-        select(Booking).where(
-            IS_CONFIRMED,
-            Booking.club_id == write.club.id,
-            Booking.date == payload.date,
-            Booking.slot == payload.slot,
-            or_(Booking.stand_id == payload.stand_id, Booking.user_id == write.user_id),
-        )
-    )
-    return list(bookings)
-
-
-def add_booking(write: MemberWrite, payload: BookingPayload, status: BookingStatus) -> None:
-    write.session.add(
+def add_bookings(
+    write: MemberWrite, payloads: list[BookingPayload], status: BookingStatus
+) -> list[Booking]:
+    bookings = [
         Booking(
             **payload.model_dump(),
             club_id=write.club.id,
@@ -105,4 +84,7 @@ def add_booking(write: MemberWrite, payload: BookingPayload, status: BookingStat
             created_at=write.now,
             version=write.version,
         )
-    )
+        for payload in payloads
+    ]
+    write.session.add_all(bookings)
+    return bookings

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ARRAY, ForeignKey, Index, Uuid, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from standboard.clubs.models import ClubForeignKey, Version
@@ -9,12 +9,17 @@ from standboard.database import Base
 from standboard.schemas import Slot
 from standboard.stands.models import build_stand_foreign_key
 
+IS_OPEN = text("ended_at IS NULL")
+IS_UNRESOLVED = text("checked_out_at IS NULL")
+
 
 class CheckIn(Base):
     __tablename__ = "check_ins"
     __table_args__ = (
         build_stand_foreign_key(),
-        Index(None, "club_id", "user_id", unique=True, postgresql_where=text("ended_at IS NULL")),
+        Index(None, "club_id", "user_id", unique=True, postgresql_where=IS_OPEN),
+        Index(None, "club_id", postgresql_where=IS_UNRESOLVED),
+        Index(None, "user_id", "started_at"),
         Index(None, "club_id", "version"),
     )
 
@@ -33,4 +38,9 @@ class CheckIn(Base):
     last_contact_at: Mapped[datetime]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    # Each is null once its notification has been created.
+    reminder_due_at: Mapped[datetime | None]
+    alert_due_at: Mapped[datetime | None]
+    # The recipients of an overdue alert that no `overdue_resolved` has followed yet.
+    alerted_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     version: Mapped[Version]

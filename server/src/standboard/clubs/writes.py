@@ -4,13 +4,31 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import Text, bindparam, cast, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.clubs.models import Club, Membership, Role
 from standboard.errors import ForbiddenError, NotFoundError
 
 ADMIN_ROLES: tuple[Role, ...] = ("owner", "admin")
+
+# The PostgreSQL notification channel. Its payload is the id of a club that changed.
+CLUB_CHANGES_CHANNEL = "club_changes"
+
+# The increment locks the club row until commit, so commit order equals version order.
+# PostgreSQL delivers the notification on commit and discards it on rollback.
+LOCK_STATEMENT = (
+    update(Club)
+    .where(Club.id == bindparam("club_id"))
+    .values(change_version=Club.change_version + 1)
+    .returning(Club, func.pg_notify(CLUB_CHANGES_CHANNEL, cast(Club.id, Text)))
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
+ROLE_QUERY = select(Membership.role).where(
+    Membership.club_id == bindparam("club_id"),
+    Membership.user_id == bindparam("user_id"),
+    Membership.removed_at.is_(None),
+)
 
 
 class ClubNotFoundError(NotFoundError):
@@ -46,15 +64,13 @@ def require_role(role: Role, allowed_roles: tuple[Role, ...]) -> None:
         raise ForbiddenError(f"role={role} is not in allowed_roles={','.join(allowed_roles)}")
 
 
+def require_self_or_admin(write: MemberWrite, record_user_id: UUID) -> None:
+    if record_user_id != write.user_id:
+        require_role(write.role, ADMIN_ROLES)
+
+
 async def begin_club_write(session: AsyncSession, club_id: UUID, now: datetime) -> ClubWrite:
-    # The increment locks the club row until commit, so commit order equals version order.
-    club = await session.scalar(
-        update(Club)
-        .where(Club.id == club_id)
-        .values(change_version=Club.change_version + 1)
-        .returning(Club),
-        execution_options={"populate_existing": True, "synchronize_session": False},
-    )
+    club = await session.scalar(LOCK_STATEMENT, {"club_id": club_id})
     if club is None:
         raise ClubNotFoundError
     return ClubWrite(session, club, now)
@@ -65,13 +81,7 @@ async def begin_member_write(
 ) -> MemberWrite:
     write = await begin_club_write(session, club_id, now)
     # This statement runs after the lock is acquired, so it sees a concurrent removal.
-    role = await session.scalar(
-        select(Membership.role).where(
-            Membership.club_id == club_id,
-            Membership.user_id == user_id,
-            Membership.removed_at.is_(None),
-        )
-    )
+    role = await session.scalar(ROLE_QUERY, {"club_id": club_id, "user_id": user_id})
     if role is None or write.club.deleted_at is not None:
         raise ClubNotFoundError
     return MemberWrite(session, write.club, now, user_id, role)

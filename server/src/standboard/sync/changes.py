@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.bookings.models import Booking
 from standboard.bookings.schemas import BookingResponse
+from standboard.check_ins.changes import read_check_ins
 from standboard.clubs.access import ClubAccess
 from standboard.clubs.models import Boundary, Club, Membership
 from standboard.clubs.schemas import BoundaryResponse, ClubResponse, MemberResponse
@@ -47,6 +48,7 @@ async def read_changes(
     changes.members = await read_members(session, club.id, since)
     changes.stands = await read_stands(session, club.id, since)
     changes.bookings = await read_bookings(session, club.id, since, min_date)
+    changes.check_ins = await read_check_ins(session, access, since, min_date)
     return changes
 
 

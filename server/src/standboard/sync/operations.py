@@ -5,6 +5,7 @@ from typing import Annotated
 from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
 from standboard.bookings.operations import BookingOperation
+from standboard.check_ins.operations import CheckInOperation
 from standboard.clubs.writes import MemberWrite
 from standboard.error_handlers import format_validation_errors
 from standboard.errors import InvalidInputError
@@ -32,7 +33,7 @@ def isolate_invalid_operation(value: object, validate: ValidatorFunctionWrapHand
 
 
 Operation = Annotated[
-    StandSaveOperation | BookingOperation | HuntLogOperation,
+    StandSaveOperation | BookingOperation | CheckInOperation | HuntLogOperation,
     Field(discriminator="type"),
     WrapValidator(isolate_invalid_operation),
 ]

@@ -4,8 +4,8 @@ from sqlalchemy import select
 
 from standboard.clubs.writes import MemberWrite
 from standboard.errors import ApiError
+from standboard.sync.base_operation import BaseOperation
 from standboard.sync.models import OperationResult
-from standboard.sync.operations import BaseOperation
 from standboard.sync.schemas import OperationResultResponse
 
 

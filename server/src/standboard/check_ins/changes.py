@@ -1,0 +1,27 @@
+from datetime import date
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from standboard.check_ins.models import CheckIn
+from standboard.check_ins.schemas import CheckInResponse
+from standboard.clubs.access import ClubAccess
+from standboard.clubs.writes import ADMIN_ROLES
+
+
+async def read_check_ins(
+    session: AsyncSession, access: ClubAccess, since: int, min_date: date
+) -> list[CheckInResponse]:
+    check_ins = await session.scalars(
+        select(CheckIn).where(
+            CheckIn.club_id == access.club_id, CheckIn.version > since, CheckIn.date >= min_date
+        )
+    )
+    return [build_check_in_response(check_in, access) for check_in in check_ins]
+
+
+def build_check_in_response(check_in: CheckIn, access: ClubAccess) -> CheckInResponse:
+    response = CheckInResponse.model_validate(check_in)
+    if check_in.user_id != access.user_id and access.role not in ADMIN_ROLES:
+        response.lat = response.lng = None
+    return response
