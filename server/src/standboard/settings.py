@@ -45,6 +45,7 @@ class Settings(DatabaseSettings):
 
     tiles_directory: DirectoryPath | None = None
     tiles_upstream_url: BaseUrl | None = None
+    tiles_upstream_max_zoom: Annotated[int, Field(ge=0, le=22)] = 18
     tiles_attribution: str | None = None
     weather_url: BaseUrl | None = None
     push_relay_url: BaseUrl | None = None
