@@ -1,0 +1,38 @@
+import type {
+  Reminder,
+  ReminderScheduler,
+} from '../../src/platform/notifications';
+
+export class FakeReminderScheduler implements ReminderScheduler {
+  isPermissionGranted = true;
+
+  private readonly remindersById = new Map<string, Reminder>();
+
+  async scheduleReminder(reminder: Reminder): Promise<boolean> {
+    if (this.isPermissionGranted) {
+      this.remindersById.set(reminder.id, reminder);
+    }
+    return this.isPermissionGranted;
+  }
+
+  async cancelReminder(id: string): Promise<void> {
+    this.remindersById.delete(id);
+  }
+
+  async cancelAllReminders(): Promise<void> {
+    this.remindersById.clear();
+  }
+
+  listReminders(): Reminder[] {
+    return [...this.remindersById.values()];
+  }
+
+  /** Removes and returns the reminders that the OS would have shown by `nowMs`. */
+  takeDueReminders(nowMs: number): Reminder[] {
+    const dueReminders = this.listReminders().filter(
+      reminder => reminder.fireAtMs <= nowMs,
+    );
+    dueReminders.forEach(reminder => this.remindersById.delete(reminder.id));
+    return dueReminders;
+  }
+}
