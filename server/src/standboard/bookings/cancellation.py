@@ -1,26 +1,55 @@
-from sqlalchemy import ColumnElement, select
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
 
 from standboard.bookings.models import Booking
 from standboard.bookings.rules import get_editable_booking
 from standboard.bookings.schemas import BookingCancelPayload
+from standboard.check_ins.models import IS_OPEN, CheckIn
+from standboard.clubs.models import Membership
 from standboard.clubs.slots import get_local_date, get_slot_end
 from standboard.clubs.writes import ClubWrite, MemberWrite
+from standboard.notifications.events import FOLLOWS_BOOKING_ALERTS, build_booking_event, notify_user
 
 
-def mark_cancelled(write: ClubWrite, booking: Booking) -> None:
-    booking.status = "cancelled"
-    booking.cancelled_at = write.now
-    booking.version = write.version
+async def cancel_bookings(
+    write: ClubWrite, bookings: Sequence[Booking], actor_id: UUID | None
+) -> None:
+    """Cancel `bookings`, and notify followers and the hunters on their stands, but no holder."""
+    result = await write.session.execute(
+        select(Membership.user_id, FOLLOWS_BOOKING_ALERTS, CheckIn.stand_id)
+        .outerjoin(
+            CheckIn,
+            and_(IS_OPEN, CheckIn.club_id == write.club.id, CheckIn.user_id == Membership.user_id),
+        )
+        .where(Membership.club_id == write.club.id, Membership.removed_at.is_(None))
+    )
+    members = result.all()
+    for booking in bookings:
+        booking.status = "cancelled"
+        booking.cancelled_at = write.now
+        booking.version = write.version
+
+        event = build_booking_event("booking_cancelled", booking, actor_id)
+        for user_id, is_follower, occupied_stand_id in members:
+            is_recipient = is_follower or occupied_stand_id == booking.stand_id
+            if is_recipient and user_id not in (actor_id, booking.user_id):
+                notify_user(write, event, user_id)
 
 
 async def cancel_booking(write: MemberWrite, payload: BookingCancelPayload) -> None:
     booking = await get_editable_booking(write, payload.id)
-    if booking.status == "confirmed":
-        mark_cancelled(write, booking)
+    if booking.status != "confirmed":
+        return
+    await cancel_bookings(write, [booking], write.user_id)
+    if booking.user_id != write.user_id:
+        event = build_booking_event("booking_cancelled", booking, write.user_id)
+        notify_user(write, event, booking.user_id)
 
 
 async def cancel_unfinished_bookings(
-    write: ClubWrite, condition: ColumnElement[bool]
+    write: ClubWrite, condition: ColumnElement[bool], actor_id: UUID | None = None
 ) -> list[Booking]:
     """Cancel and return the confirmed bookings that match `condition` and have not ended."""
     timezone = write.club.timezone
@@ -37,6 +66,5 @@ async def cancel_unfinished_bookings(
         for booking in candidates
         if get_slot_end(booking.date, booking.slot, timezone) > write.now
     ]
-    for booking in bookings:
-        mark_cancelled(write, booking)
+    await cancel_bookings(write, bookings, actor_id)
     return bookings

@@ -42,6 +42,7 @@ class StandTakenError(ConflictError):
         super().__init__(
             f"standId={payload.stand_id} is taken for date={payload.date}, slot={payload.slot}"
         )
+        self.slot = payload.slot
         self.holder_id = holder_id
 
 

@@ -1,6 +1,11 @@
-from standboard.bookings.cancellation import mark_cancelled
+from standboard.bookings.cancellation import cancel_bookings
 from standboard.bookings.models import Booking, BookingStatus
-from standboard.bookings.rules import get_editable_booking, is_replay, validate_booking
+from standboard.bookings.rules import (
+    StandTakenError,
+    get_editable_booking,
+    is_replay,
+    validate_booking,
+)
 from standboard.bookings.schemas import (
     AllDayBookingPayload,
     BookingCompanionsPayload,
@@ -8,6 +13,12 @@ from standboard.bookings.schemas import (
 )
 from standboard.clubs.writes import MemberWrite
 from standboard.errors import ConflictError, InvalidInputError
+from standboard.notifications.events import (
+    FOLLOWS_BOOKING_ALERTS,
+    build_booking_event,
+    notify_members,
+    notify_user,
+)
 from standboard.stands.service import get_stand
 
 
@@ -55,8 +66,10 @@ async def save_bookings(
             await validate_booking(write, stand, payload, allow_move=allow_move)
             for payload in payloads
         ]
-    except ConflictError:
-        add_bookings(write, payloads, "rejected")
+    except ConflictError as error:
+        for booking in add_bookings(write, payloads, "rejected"):
+            if isinstance(error, StandTakenError) and booking.slot == error.slot:
+                notify_user(write, build_booking_event("stand_taken", booking), write.user_id)
         raise
     await confirm_bookings(write, payloads, [booking for booking in own_bookings if booking])
 
@@ -65,11 +78,13 @@ async def confirm_bookings(
     write: MemberWrite, payloads: list[BookingPayload], replaced_bookings: list[Booking]
 ) -> None:
     """Cancel `replaced_bookings` and insert the validated `payloads`."""
-    for booking in replaced_bookings:
-        mark_cancelled(write, booking)
-    # Release the unique index entries before the insert.
-    await write.session.flush()
-    add_bookings(write, payloads, "confirmed")
+    if replaced_bookings:
+        await cancel_bookings(write, replaced_bookings, write.user_id)
+        # Release the unique index entries before the insert.
+        await write.session.flush()
+    for booking in add_bookings(write, payloads, "confirmed"):
+        event = build_booking_event("booking_taken", booking, write.user_id)
+        await notify_members(write, event, FOLLOWS_BOOKING_ALERTS)
 
 
 def add_bookings(

@@ -10,6 +10,7 @@ from standboard.check_ins.models import IS_UNRESOLVED, CheckIn
 from standboard.check_ins.schemas import CheckInEndPayload, CheckInExtendPayload
 from standboard.clubs.writes import ClubWrite, MemberWrite, require_self_or_admin
 from standboard.errors import ConflictError, ForbiddenError, NotFoundError
+from standboard.overdue.alerts import resolve_overdue_alert
 
 
 async def get_check_in(write: ClubWrite, check_in_id: UUID) -> CheckIn:
@@ -23,7 +24,9 @@ async def list_unresolved_check_ins(
     write: ClubWrite, condition: ColumnElement[bool]
 ) -> list[CheckIn]:
     check_ins = await write.session.scalars(
-        select(CheckIn).where(IS_UNRESOLVED, CheckIn.club_id == write.club.id, condition)
+        select(CheckIn)
+        .where(IS_UNRESOLVED, CheckIn.club_id == write.club.id, condition)
+        .order_by(CheckIn.started_at)
     )
     return list(check_ins)
 
@@ -32,6 +35,7 @@ def mark_resolved(write: ClubWrite, check_in: CheckIn, resolved_at: datetime) ->
     check_in.ended_at = check_in.ended_at or min(resolved_at, check_in.closes_at)
     check_in.checked_out_at = resolved_at
     check_in.version = write.version
+    resolve_overdue_alert(write, check_in)
 
 
 async def end_check_in(write: MemberWrite, payload: CheckInEndPayload) -> None:
@@ -56,7 +60,10 @@ async def extend_check_in(write: MemberWrite, payload: CheckInExtendPayload) -> 
     if check_in.checked_out_at is not None:
         raise ConflictError(f"check-in id={payload.id} is resolved", code="check_in_resolved")
 
+    previous_expected_at = check_in.expected_check_out_at
     choose_check_out_time(check_in, payload.expected_check_out_at, write.now)
+    if check_in.expected_check_out_at != previous_expected_at:
+        resolve_overdue_alert(write, check_in)
     check_in.last_contact_at = write.now
     check_in.version = write.version
 
@@ -66,6 +73,7 @@ async def resolve_earlier_check_ins(write: MemberWrite, started_at: datetime) ->
     check_ins = await list_unresolved_check_ins(write, CheckIn.user_id == write.user_id)
     for check_in in check_ins:
         mark_resolved(write, check_in, started_at)
+        check_in.last_contact_at = write.now
     # Release the unique index entry before the new check-in is inserted.
     await write.session.flush()
 

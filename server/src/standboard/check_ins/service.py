@@ -1,12 +1,13 @@
 """The rules for starting a check-in."""
 
 from datetime import timedelta
-from uuid import uuid4
+from itertools import permutations
+from uuid import UUID, uuid4
 
 from sqlalchemy import and_, func, or_, select
 
 from standboard.bookings.models import Booking
-from standboard.bookings.rules import require_available_slot, validate_booking
+from standboard.bookings.rules import StandTakenError, require_available_slot, validate_booking
 from standboard.bookings.schemas import BookingPayload
 from standboard.bookings.service import confirm_bookings
 from standboard.check_ins.closing import find_afternoon_stands, move_to_afternoon
@@ -21,6 +22,7 @@ from standboard.check_ins.schemas import CheckInStartPayload
 from standboard.clubs.slots import get_earliest_check_in_time, get_slot_end
 from standboard.clubs.writes import MemberWrite
 from standboard.errors import ConflictError, NotFoundError
+from standboard.notifications.events import NotificationEvent, notify_user
 from standboard.stands.models import Stand
 from standboard.stands.service import get_stand
 
@@ -43,10 +45,12 @@ async def start_check_in(write: MemberWrite, payload: CheckInStartPayload) -> No
         if payload.expected_check_out_at is not None:
             choose_check_out_time(check_in, payload.expected_check_out_at, write.now)
         await reserve_stand(write, stand, check_in, payload)
-    except ConflictError:
+    except ConflictError as error:
         # An offline hunter did not see the rejection, and may be on the stand.
         if write.now - check_in.started_at > MAX_ONLINE_DELAY or check_in.closes_at <= write.now:
             add_check_in(write, check_in, is_closed=True)
+            if isinstance(error, StandTakenError):
+                notify_conflict(write, check_in, error.holder_id)
         raise
     await resolve_earlier_check_ins(write, check_in.started_at)
     add_check_in(write, check_in, is_closed=check_in.closes_at <= write.now)
@@ -121,6 +125,14 @@ async def reserve_stand(
     if payload.booking_id and await write.session.get(Booking, payload.booking_id) is None:
         booking.id = payload.booking_id
     await confirm_bookings(write, [booking], [own_booking] if own_booking else [])
+
+
+def notify_conflict(write: MemberWrite, check_in: CheckIn, holder_id: UUID) -> None:
+    for recipient_id, other_id in permutations([check_in.user_id, holder_id]):
+        event = NotificationEvent(
+            "check_in_conflict", other_id, check_in.stand_id, check_in.date, check_in.slot
+        )
+        notify_user(write, event, recipient_id)
 
 
 def add_check_in(write: MemberWrite, check_in: CheckIn, *, is_closed: bool) -> None:

@@ -3,11 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from standboard.bookings.cancellation import cancel_unfinished_bookings
-from standboard.bookings.models import Booking
 from standboard.clubs.dependencies import ReadAsMember, WriteAsAdmin
 from standboard.dependencies import Session
-from standboard.stands import service
+from standboard.stands import archiving, service
 from standboard.stands.schemas import StandResponse
 
 router = APIRouter(prefix="/clubs/{clubId}/stands/{standId}", tags=["stands"])
@@ -22,9 +20,7 @@ async def get_stand(stand_id: StandId, access: ReadAsMember, session: Session) -
 
 @router.post("/archive")
 async def archive_stand(stand_id: StandId, write: WriteAsAdmin) -> StandResponse:
-    stand = await service.set_stand_archived(write, stand_id, archived=True)
-    await cancel_unfinished_bookings(write, Booking.stand_id == stand_id)
-    return StandResponse.model_validate(stand)
+    return StandResponse.model_validate(await archiving.archive_stand(write, stand_id))
 
 
 @router.post("/restore")
