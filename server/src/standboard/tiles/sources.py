@@ -2,7 +2,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Protocol
 
+from standboard.errors import ServiceUnavailableError
 from standboard.tiles.schemas import Tileset
+
+
+class TilesUnavailableError(ServiceUnavailableError):
+    default_code = "tiles_unavailable"
 
 
 @dataclass(frozen=True)
@@ -15,7 +20,7 @@ class TileSource(Protocol):
     def list_tilesets(self) -> list[Tileset]: ...
 
     async def get_tile(self, zoom: int, x: int, y: int) -> Tile | None:
-        """Return the XYZ tile or None. Raise `ServiceUnavailableError` if the source fails."""
+        """Return the XYZ tile or None. Raise `TilesUnavailableError` if the source fails."""
 
 
 class CompositeTileSource:
