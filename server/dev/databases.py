@@ -9,17 +9,19 @@ from uuid import uuid4
 import psycopg
 from alembic import command
 from alembic.config import Config
-from dotenv import load_dotenv
 from psycopg import sql
 from sqlalchemy import make_url
 
+from dev.environment import load_environment
+
 SERVER_DIRECTORY = Path(__file__).parents[1]
+DEV_DATA_DIRECTORY = SERVER_DIRECTORY / ".dev-data"
 DEFAULT_DATABASE_URL = "postgresql://postgres@127.0.0.1:5432/standboard_dev"
 
 
 def get_dev_database_url() -> str:
-    load_dotenv(SERVER_DIRECTORY.parent / ".env")
-    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+    load_environment(SERVER_DIRECTORY.parent)
+    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
 
 
 def replace_database_name(database_url: str, database_name: str) -> str:

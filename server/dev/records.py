@@ -21,6 +21,10 @@ async def create_signed_in_user(
     )
     session.add(user)
     await session.flush()
+    return sign_in_user(session, user, now)
+
+
+def sign_in_user(session: AsyncSession, user: User, now: datetime) -> TokenResponse:
     token = issue_token(session, user.id, now)
     return TokenResponse(token=token, user=UserResponse.model_validate(user))
 

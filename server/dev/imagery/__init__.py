@@ -1,0 +1,1 @@
+"""Generated aerial imagery of the demo club, for development without MBTiles files."""
