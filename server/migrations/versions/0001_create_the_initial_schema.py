@@ -357,6 +357,7 @@ def upgrade() -> None:
         sa.Column(
             "weather", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
+        sa.Column("weather_queued_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("notes", sa.Text(), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -377,6 +378,13 @@ def upgrade() -> None:
         op.f("ix_hunt_logs_club_id_version"), "hunt_logs", ["club_id", "version"], unique=False
     )
     op.create_index(op.f("ix_hunt_logs_user_id"), "hunt_logs", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_hunt_logs_weather_queued_at"),
+        "hunt_logs",
+        ["weather_queued_at"],
+        unique=False,
+        postgresql_where=sa.text("weather_queued_at IS NOT NULL"),
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -544,6 +552,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_club_id_stand_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        op.f("ix_hunt_logs_weather_queued_at"),
+        table_name="hunt_logs",
+        postgresql_where=sa.text("weather_queued_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_hunt_logs_user_id"), table_name="hunt_logs")
     op.drop_index(op.f("ix_hunt_logs_club_id_version"), table_name="hunt_logs")
     op.drop_table("hunt_logs")

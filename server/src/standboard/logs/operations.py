@@ -3,6 +3,7 @@ from typing import Literal
 from standboard.clubs.writes import MemberWrite
 from standboard.logs.schemas import HuntLogDeletePayload, HuntLogSavePayload
 from standboard.logs.service import delete_log, save_log
+from standboard.photos.operations import PhotoDeleteOperation
 from standboard.sync.base_operation import BaseOperation
 
 
@@ -22,4 +23,4 @@ class HuntLogDeleteOperation(BaseOperation):
         await delete_log(write, self.payload)
 
 
-HuntLogOperation = HuntLogSaveOperation | HuntLogDeleteOperation
+HuntLogOperation = HuntLogSaveOperation | HuntLogDeleteOperation | PhotoDeleteOperation

@@ -1,6 +1,6 @@
 from datetime import date, datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -39,6 +39,14 @@ class Harvest(ApiModel):
     time: TimeOfDay | None = None
 
 
+class SightingPayload(Sighting):
+    id: UUID = Field(default_factory=uuid4)
+
+
+class HarvestPayload(Harvest):
+    id: UUID = Field(default_factory=uuid4)
+
+
 class HuntLogSavePayload(ApiModel):
     id: UUID
     stand_id: UUID
@@ -46,8 +54,8 @@ class HuntLogSavePayload(ApiModel):
     slot: Slot
     start_time: TimeOfDay
     end_time: TimeOfDay
-    sightings: Annotated[list[Sighting], Field(max_length=100)]
-    harvests: Annotated[list[Harvest], Field(max_length=20)]
+    sightings: Annotated[list[SightingPayload], Field(max_length=100)]
+    harvests: Annotated[list[HarvestPayload], Field(max_length=20)]
     notes: Notes | None = None
     weather: Weather | None = None
     updated_at: Instant
@@ -70,5 +78,5 @@ class HuntLogResponse(ApiModel):
     photos: list[PhotoResponse]
     notes: str | None
     weather: Weather | None
-    deleted: bool
+    deleted: bool = Field(description="A deleted log has no records, photos, notes or weather")
     updated_at: datetime

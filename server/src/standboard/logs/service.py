@@ -1,32 +1,78 @@
+from datetime import date, timedelta
+from uuid import UUID
+
+from standboard.clubs.models import Role
 from standboard.clubs.writes import ADMIN_ROLES, MemberWrite, require_role
-from standboard.errors import ConflictError, NotFoundError
+from standboard.errors import ConflictError, InvalidInputError, NotFoundError
 from standboard.logs.models import HuntLog
 from standboard.logs.schemas import HuntLogDeletePayload, HuntLogSavePayload
+from standboard.logs.times import convert_to_instant
+from standboard.logs.weather import load_weather, resolve_weather, serialize_weather
+from standboard.photos.deletion import delete_photos
+from standboard.photos.models import Photo
 from standboard.stands.service import get_stand
 from standboard.sync.timestamps import resolve_updated_at
+
+MAX_CLOCK_SKEW = timedelta(minutes=2)
+
+
+class LogNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("logId matches no log of this club")
+
+
+class LogDeletedError(ConflictError):
+    def __init__(self, log_id: UUID) -> None:
+        super().__init__(f"log id={log_id} is deleted", code="log_deleted")
+
+
+def get_weather_key(log: HuntLog | HuntLogSavePayload) -> tuple[UUID, date, str]:
+    """Return the fields that determine a log's weather."""
+    return log.stand_id, log.date, log.start_time
+
+
+def require_author_or_admin(log: HuntLog, user_id: UUID, role: Role) -> None:
+    if log.user_id != user_id:
+        require_role(role, ADMIN_ROLES)
 
 
 def require_editable_log(write: MemberWrite, log: HuntLog | None) -> HuntLog:
     if log is None or log.club_id != write.club.id:
-        raise NotFoundError("logId matches no log of this club")
-    if log.user_id != write.user_id:
-        require_role(write.role, ADMIN_ROLES)
+        raise LogNotFoundError
+    require_author_or_admin(log, write.user_id, write.role)
     return log
 
 
+def reject_future_start(write: MemberWrite, payload: HuntLogSavePayload) -> None:
+    started_at = convert_to_instant(payload.date, payload.start_time, write.club.timezone)
+    if started_at > write.now + MAX_CLOCK_SKEW:
+        raise InvalidInputError(
+            f"start={started_at.isoformat()} is after now={write.now.isoformat()}",
+            code="start_in_future",
+        )
+
+
 async def save_log(write: MemberWrite, payload: HuntLogSavePayload) -> None:
-    await get_stand(write.session, write.club.id, payload.stand_id)
     stored = await write.session.get(HuntLog, payload.id)
     if stored is not None and require_editable_log(write, stored).deleted:
-        raise ConflictError(f"log id={payload.id} is deleted", code="log_deleted")
+        raise LogDeletedError(payload.id)
+    await get_stand(write.session, write.club.id, payload.stand_id)
+    reject_future_start(write, payload)
 
-    nested_fields = {"sightings", "harvests", "weather"}
+    weather = resolve_weather(
+        payload.weather,
+        load_weather(stored) if stored else None,
+        has_key_changed=stored is not None and get_weather_key(stored) != get_weather_key(payload),
+    )
+    nested_fields = {"sightings", "harvests"}
     await write.session.merge(
         HuntLog(
-            **payload.model_dump(exclude={"updated_at", *nested_fields}),
+            **payload.model_dump(exclude={"updated_at", "weather", *nested_fields}),
             **payload.model_dump(include=nested_fields, mode="json", by_alias=True),
             club_id=write.club.id,
             user_id=stored.user_id if stored else write.user_id,
+            weather=serialize_weather(weather),
+            weather_queued_at=None if weather and weather.source_time else write.now,
             updated_at=resolve_updated_at(
                 payload.updated_at, stored.updated_at if stored else None, write.now
             ),
@@ -36,6 +82,13 @@ async def save_log(write: MemberWrite, payload: HuntLogSavePayload) -> None:
 
 
 async def delete_log(write: MemberWrite, payload: HuntLogDeletePayload) -> None:
+    """Reduce the log to a tombstone, which syncs the deletion and refuses later saves."""
     log = require_editable_log(write, await write.session.get(HuntLog, payload.id))
     log.deleted = True
+    log.sightings = []
+    log.harvests = []
+    log.notes = None
+    log.weather = None
+    log.weather_queued_at = None
     log.version = write.version
+    await delete_photos(write, Photo.log_id == log.id)

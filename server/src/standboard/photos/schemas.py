@@ -7,3 +7,7 @@ class PhotoResponse(ApiModel):
     id: UUID
     width: int
     height: int
+
+
+class PhotoDeletePayload(ApiModel):
+    id: UUID
