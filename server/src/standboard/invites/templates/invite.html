@@ -1,0 +1,13 @@
+{% extends "layout.html" %}
+
+{% block title %}Join {{ club_name }}{% endblock %}
+
+{% block content %}
+<p class="overline">You’re invited to join</p>
+<h1 dir="auto">{{ club_name }}</h1>
+<p>Send your request in the app, and a club admin will let you in.</p>
+<a class="button" href="standboard://join/{{ token }}">Open in Standboard</a>
+<p class="caption">
+  No app yet? Install Standboard on your phone, then tap this link again or paste it in the app.
+</p>
+{% endblock %}
