@@ -17,4 +17,5 @@ def build_dev_settings(
         smtp_port=1025,
         smtp_from="Standboard <standboard@example.com>",
         smtp_security="none",
+        app_store_product_ids=["unlock.1", "unlock.2", "unlock.3"],
     )

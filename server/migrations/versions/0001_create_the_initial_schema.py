@@ -81,6 +81,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "group", name=op.f("pk_group_preferences")),
     )
     op.create_table(
+        "purchases",
+        sa.Column("original_transaction_id", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("original_transaction_id", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
         "boundaries",
         sa.Column("club_id", sa.Uuid(), nullable=False),
         sa.Column("ring", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -137,6 +150,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_invites_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_invites_created_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("token", name=op.f("uq_invites_token")),
+    )
+    op.create_index(op.f("ix_invites_club_id"), "invites", ["club_id"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -386,6 +417,48 @@ def upgrade() -> None:
         postgresql_where=sa.text("weather_queued_at IS NOT NULL"),
     )
     op.create_table(
+        "join_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("invite_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "denied", "cancelled", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_join_requests_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by"],
+            ["users.id"],
+            name=op.f("fk_join_requests_decided_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["invite_id"],
+            ["invites.id"],
+            name=op.f("fk_join_requests_invite_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_join_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_join_requests")),
+    )
+    op.create_index(
+        op.f("ix_join_requests_club_id_user_id"),
+        "join_requests",
+        ["club_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_join_requests_user_id"), "join_requests", ["user_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -552,6 +625,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_club_id_stand_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_join_requests_user_id"), table_name="join_requests")
+    op.drop_index(
+        op.f("ix_join_requests_club_id_user_id"),
+        table_name="join_requests",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_table("join_requests")
     op.drop_index(
         op.f("ix_hunt_logs_weather_queued_at"),
         table_name="hunt_logs",
@@ -593,12 +673,16 @@ def downgrade() -> None:
     op.drop_table("operation_results")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_invites_club_id"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_bearer_token_hash"), table_name="device_tokens")
     op.drop_table("device_tokens")
     op.drop_index(op.f("ix_club_preferences_user_id"), table_name="club_preferences")
     op.drop_table("club_preferences")
     op.drop_table("boundaries")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_table("group_preferences")
     op.drop_table("clubs")
     op.drop_index(op.f("ix_bearer_tokens_user_id"), table_name="bearer_tokens")
