@@ -1,0 +1,118 @@
+import * as L from 'leaflet';
+import type {MapCommand, MapState} from '../messages';
+import {convertToCoordinates, sendEvent, subscribeToCommands} from './bridge';
+import {Camera} from './Camera';
+import {ImageryLayer} from './ImageryLayer';
+import {createElement} from './markers';
+import {
+  createOutline,
+  createOverlay,
+  createScentCone,
+  createUserMarker,
+} from './overlays';
+import {PinLayer} from './PinLayer';
+import {RingEditor} from './RingEditor';
+import {resolveTile} from './tileRequests';
+
+const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+
+const map = L.map(createElement('map', document.body), {
+  center: [0, 0],
+  zoom: 2,
+  minZoom: 2,
+  maxZoom: 20,
+  zoomSnap: 0,
+  maxBounds: [
+    [-90, -180],
+    [90, 180],
+  ],
+  zoomControl: false,
+  attributionControl: false,
+  trackResize: false,
+  renderer: L.svg({padding: 1}),
+  zoomAnimation: isAnimated,
+  fadeAnimation: isAnimated,
+  inertia: isAnimated,
+});
+const attribution = createElement('attribution', document.body);
+const camera = new Camera(map, isAnimated ? {} : {animate: false});
+const imageryLayer = new ImageryLayer().addTo(map);
+const pinLayer = new PinLayer(map);
+const ringEditor = new RingEditor(map);
+const setBoundary = createOverlay(map, createOutline);
+const setUserPosition = createOverlay(map, createUserMarker);
+const setScentCone = createOverlay(map, createScentCone);
+
+let state: MapState;
+
+function updateAttribution(): void {
+  attribution.textContent = imageryLayer.getVisibleAttribution();
+}
+
+const RENDERERS: Record<keyof MapState, () => void> = {
+  theme: () => {
+    document.body.dataset.theme = state.theme;
+    pinLayer.setLabelSize(state);
+  },
+  fontScale: () => pinLayer.setLabelSize(state),
+  insets: () =>
+    attribution.style.setProperty('bottom', `${state.insets.bottom}px`),
+  tilesets: () => {
+    imageryLayer.setTilesets(state.tilesets);
+    updateAttribution();
+  },
+  boundary: () => setBoundary(state.boundary),
+  pins: () => pinLayer.setPins(state.pins),
+  userPosition: () => setUserPosition(state.userPosition),
+  scentCone: () => setScentCone(state.scentCone),
+  editableRing: () => ringEditor.setRing(state.editableRing),
+  focusPoints: () => camera.maintainFit(state),
+};
+
+function applyChanges(changes: Partial<MapState>): void {
+  state = {...state, ...changes};
+  if (changes.boundary) {
+    camera.resumeFit();
+  }
+  // The view is set first, so that tiles are requested only for the final view.
+  camera.maintainFit(state);
+  (Object.keys(changes) as (keyof MapState)[]).forEach(key => RENDERERS[key]());
+}
+
+function runCommand(command: MapCommand): void {
+  switch (command.type) {
+    case 'setState':
+      return applyChanges(command.changes);
+    case 'fitProperty':
+      return camera.fitProperty(state);
+    case 'centerOn':
+      return camera.centerOn(command.position, state);
+    case 'revealPosition':
+      return camera.revealPosition(
+        command.position,
+        command.bottomInset,
+        state,
+      );
+    case 'resolveTile':
+      return resolveTile(command.requestKey, command.result);
+    case 'retryTiles':
+      return imageryLayer.retryFailedTiles();
+  }
+}
+
+new ResizeObserver(([{contentRect}]) => {
+  // A screen that another covers may have no size. Its view is kept for when it returns.
+  if (contentRect.height > 0) {
+    map.invalidateSize();
+    if (state) {
+      camera.maintainFit(state);
+    }
+  }
+}).observe(map.getContainer());
+
+map.on('moveend', updateAttribution);
+map.on('click', ({latlng}) =>
+  sendEvent({type: 'mapPress', position: convertToCoordinates(latlng)}),
+);
+subscribeToCommands(runCommand);
+sendEvent({type: 'ready'});

@@ -1,0 +1,78 @@
+import type {MapPin} from './messages';
+
+// Slightly smaller than the drawn disc, so that discs may touch before one shrinks to a dot.
+const DISC_SIZE = 30;
+const LABEL_OFFSET = 20;
+
+export type PinDetail = 'label' | 'disc' | 'dot';
+
+/** A pin's center and label size, in screen points. */
+export interface PinMetrics {
+  x: number;
+  y: number;
+  labelWidth: number;
+  labelHeight: number;
+}
+
+interface Rectangle {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+function hasOverlap(a: Rectangle, others: Rectangle[]): boolean {
+  return others.some(
+    b =>
+      a.left < b.left + b.width &&
+      b.left < a.left + a.width &&
+      a.top < b.top + b.height &&
+      b.top < a.top + a.height,
+  );
+}
+
+/** Ranks the pins that compete for space. A stand that may have a hunter on it outranks a booking. */
+export function getPinPriority(pin: MapPin): number {
+  const criteria = [
+    !pin.isMuted,
+    pin.status === 'booked',
+    pin.status === 'mine',
+    pin.isPulsing || pin.mayBeOccupied,
+    pin.isSelected || pin.isDraggable,
+  ];
+  return criteria.lastIndexOf(true) + 1;
+}
+
+/** Returns the most detail that each pin can show without overlap. Earlier `pins` take precedence. */
+export function computePinDetails(pins: PinMetrics[]): PinDetail[] {
+  const occupied: Rectangle[] = [];
+  const reserveSpace = (rectangle: Rectangle): boolean => {
+    const isFree = !hasOverlap(rectangle, occupied);
+    if (isFree) {
+      occupied.push(rectangle);
+    }
+    return isFree;
+  };
+
+  // All discs are placed before any label, so a label never displaces a disc.
+  const hasDisc = pins.map(({x, y}) =>
+    reserveSpace({
+      left: x - DISC_SIZE / 2,
+      top: y - DISC_SIZE / 2,
+      width: DISC_SIZE,
+      height: DISC_SIZE,
+    }),
+  );
+  return pins.map(({x, y, labelWidth, labelHeight}, index) => {
+    if (!hasDisc[index]) {
+      return 'dot';
+    }
+    const label = {
+      left: x - labelWidth / 2,
+      top: y + LABEL_OFFSET,
+      width: labelWidth,
+      height: labelHeight,
+    };
+    return reserveSpace(label) ? 'label' : 'disc';
+  });
+}
