@@ -30,3 +30,6 @@ GROUP_BY_KIND: dict[NotificationKind, NotificationGroup] = {
 
 # These kinds have no toggle, are sent first, and go by both push and e-mail.
 URGENT_KINDS: tuple[NotificationKind, ...] = ("overdue", "overdue_resolved")
+
+# `standboard.overdue` builds the text of these kinds and rechecks them before each send.
+OVERDUE_TRACKING_KINDS: tuple[NotificationKind, ...] = ("check_out_reminder", *URGENT_KINDS)
