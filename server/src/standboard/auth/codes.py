@@ -3,17 +3,15 @@ import secrets
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from standboard.auth.models import SignInCode
-from standboard.errors import RateLimitError
+from standboard.auth.rate_limits import enforce_rate_limit
 from standboard.mail.sender import Email
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
-RATE_LIMIT_WINDOW = timedelta(hours=1)
 MAX_CODES_PER_EMAIL = 5
 MAX_CODES_PER_CLIENT_IP = 60
 
@@ -36,22 +34,6 @@ def build_code_email(email: str, code: str) -> Email:
             "If you didn't ask for it, you can ignore this message.\n"
         ),
     )
-
-
-async def enforce_rate_limit(
-    session: AsyncSession,
-    column: InstrumentedAttribute[str],
-    value: str,
-    max_count: int,
-    now: datetime,
-) -> None:
-    # The advisory lock serializes concurrent requests, so each one counts its predecessors.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(value, 0))))
-    result = await session.scalars(
-        select(func.count()).where(column == value, SignInCode.created_at > now - RATE_LIMIT_WINDOW)
-    )
-    if result.one() >= max_count:
-        raise RateLimitError(f"{column.key} reached the limit of {max_count} codes per hour")
 
 
 async def store_code(

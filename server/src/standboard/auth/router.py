@@ -1,23 +1,39 @@
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Depends
 
 from standboard.auth import codes, tokens
 from standboard.auth.dependencies import TokenHash, require_user
-from standboard.auth.schemas import SignInCodeRequest, TokenRequest, TokenResponse
+from standboard.auth.rate_limits import ClientIp
+from standboard.auth.schemas import (
+    SignInCodeRequest,
+    SignInMethodsResponse,
+    TokenRequest,
+    TokenResponse,
+)
 from standboard.dependencies import Context, CurrentTime, Session
 from standboard.errors import ServiceUnavailableError, UnauthorizedError
+from standboard.users.models import User
 from standboard.users.schemas import UserResponse
 from standboard.users.service import get_or_create_user
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
+@router.get("/methods")
+async def get_sign_in_methods(context: Context) -> SignInMethodsResponse:
+    """Report the optional sign-in methods. Sign-in by e-mail code is always available."""
+    return SignInMethodsResponse(apple=context.adapters.apple_identity_provider is not None)
+
+
 @router.post("/codes", status_code=204)
 async def send_sign_in_code(
-    body: SignInCodeRequest, request: Request, context: Context, session: Session, now: CurrentTime
+    body: SignInCodeRequest,
+    client_ip: ClientIp,
+    context: Context,
+    session: Session,
+    now: CurrentTime,
 ) -> None:
     code = codes.generate_code()
     code_hash = codes.hash_code(context.settings.secret_key, body.email, code)
-    client_ip = request.client.host if request.client else "unknown"
     stored_code = await codes.store_code(session, body.email, code_hash, client_ip, now)
     # Commit first, so that no lock or connection is held during the SMTP exchange.
     await session.commit()
@@ -40,7 +56,7 @@ async def create_token(
         await session.commit()
         raise UnauthorizedError("code is incorrect, expired or already used", code="invalid_code")
 
-    user = await get_or_create_user(session, body.email, now)
+    user = await get_or_create_user(session, User.email, body.email, now)
     token = tokens.issue_token(session, user.id, now)
     return TokenResponse(token=token, user=UserResponse.model_validate(user))
 

@@ -8,6 +8,10 @@ from standboard.users.schemas import UserResponse
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 
 
+class SignInMethodsResponse(ApiModel):
+    apple: bool
+
+
 class SignInCodeRequest(ApiModel):
     email: EmailAddress
 

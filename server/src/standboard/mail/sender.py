@@ -51,7 +51,8 @@ class SmtpEmailSender:
         message = EmailMessage()
         message["From"] = self._settings.smtp_from
         message["To"] = email.recipient
-        message["Subject"] = email.subject
+        # "=?" starts an RFC 2047 encoded word, which could decode to a line break.
+        message["Subject"] = email.subject.replace("=?", "= ?")
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=urlsplit(self._settings.public_url).hostname)
         message.set_content(email.body)

@@ -10,7 +10,7 @@ class User(Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # Lower case. Null for an Apple identity that has no verified address.
+    # Lower case. Null for an Apple identity that has no verified address, and after deletion.
     email: Mapped[str | None] = mapped_column(unique=True)
     # The `sub` claim of the user's Apple identity.
     auth_subject: Mapped[str | None] = mapped_column(unique=True)

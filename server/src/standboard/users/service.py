@@ -4,15 +4,28 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from standboard.clubs.models import Membership
 from standboard.clubs.writes import begin_club_write
 from standboard.users.models import User
 
 
-async def get_or_create_user(session: AsyncSession, email: str, now: datetime) -> User:
-    await session.execute(insert(User).values(email=email, created_at=now).on_conflict_do_nothing())
-    return (await session.scalars(select(User).where(User.email == email))).one()
+async def get_or_create_user(
+    session: AsyncSession,
+    unique_column: InstrumentedAttribute[str | None],
+    value: str,
+    now: datetime,
+) -> User:
+    """Return the user whose `unique_column` equals `value`, creating one if there is none."""
+    # The redundant update locks an existing row, which serializes this with an account deletion.
+    result = await session.scalars(
+        insert(User)
+        .values({unique_column: value, User.created_at: now})
+        .on_conflict_do_update(index_elements=[unique_column], set_={unique_column: value})
+        .returning(User)
+    )
+    return result.one()
 
 
 async def rename_user(

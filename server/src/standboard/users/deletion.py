@@ -1,0 +1,43 @@
+"""The immediate part of an account deletion. `standboard.users.purge` removes the rest."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from standboard.auth.models import BearerToken, SignInCode
+from standboard.clubs.models import Club, Membership
+from standboard.clubs.writes import ClubWrite, begin_club_write
+from standboard.invites.join_requests import cancel_pending_join_requests
+from standboard.members.service import find_active_membership, remove_member
+from standboard.users.models import User
+
+
+async def lock_user_clubs(session: AsyncSession, user_id: UUID, now: datetime) -> list[ClubWrite]:
+    """Begin a write to each undeleted club of which the user is or was a member."""
+    # Clubs are locked in id order, which prevents a deadlock between two multi-club writes.
+    club_ids = await session.scalars(
+        select(Club.id)
+        .join(Membership)
+        .where(Membership.user_id == user_id, Club.deleted_at.is_(None))
+        .order_by(Club.id)
+    )
+    return [await begin_club_write(session, club_id, now) for club_id in club_ids.all()]
+
+
+async def request_deletion(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    """End the user's access and free their bookings. Raise `owns_club` for a club's owner."""
+    # The row lock makes a concurrent sign-in or approval wait for this transaction.
+    user = await session.get_one(User, user_id, with_for_update={"key_share": True})
+    for write in await lock_user_clubs(session, user_id, now):
+        if await find_active_membership(session, write.club.id, user_id):
+            await remove_member(write, user_id)
+    await cancel_pending_join_requests(session, user_id, now)
+    await session.execute(delete(BearerToken).where(BearerToken.user_id == user_id))
+    await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+
+    # Without these identifiers, a sign-in before the purge creates a new account.
+    user.email = None
+    user.auth_subject = None
+    user.deletion_requested_at = now
