@@ -9,7 +9,7 @@ from standboard.apple.models import AppleNonce
 from standboard.auth.rate_limits import enforce_rate_limit
 from standboard.auth.tokens import TOKEN_BYTE_COUNT, hash_token
 from standboard.users.models import User
-from standboard.users.service import get_or_create_user
+from standboard.users.service import get_or_create_user, upsert_user
 
 NONCE_LIFETIME = timedelta(minutes=10)
 MAX_NONCES_PER_CLIENT_IP = 60
@@ -47,9 +47,9 @@ async def get_or_create_apple_user(
         select(User.id).where(User.auth_subject == identity.subject)
     )
     if linked_user_id is not None or identity.verified_email is None:
-        return await get_or_create_user(session, User.auth_subject, identity.subject, now)
+        return await upsert_user(session, User.auth_subject, identity.subject, now)
 
-    user = await get_or_create_user(session, User.email, identity.verified_email, now)
+    user = await get_or_create_user(session, identity.verified_email, now)
     # An account keeps its first identity, whose address may have changed since it was linked.
     user.auth_subject = user.auth_subject or identity.subject
     return user

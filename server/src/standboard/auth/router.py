@@ -11,7 +11,6 @@ from standboard.auth.schemas import (
 )
 from standboard.dependencies import Context, CurrentTime, Session
 from standboard.errors import ServiceUnavailableError, UnauthorizedError
-from standboard.users.models import User
 from standboard.users.schemas import UserResponse
 from standboard.users.service import get_or_create_user
 
@@ -56,7 +55,7 @@ async def create_token(
         await session.commit()
         raise UnauthorizedError("code is incorrect, expired or already used", code="invalid_code")
 
-    user = await get_or_create_user(session, User.email, body.email, now)
+    user = await get_or_create_user(session, body.email, now)
     token = tokens.issue_token(session, user.id, now)
     return TokenResponse(token=token, user=UserResponse.model_validate(user))
 

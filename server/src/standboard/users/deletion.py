@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from standboard.auth.models import BearerToken, SignInCode
 from standboard.clubs.models import Club, Membership
 from standboard.clubs.writes import ClubWrite, begin_club_write
-from standboard.invites.join_requests import cancel_pending_join_requests
 from standboard.members.service import find_active_membership, remove_member
 from standboard.users.models import User
 
@@ -33,7 +32,6 @@ async def request_deletion(session: AsyncSession, user_id: UUID, now: datetime) 
     for write in await lock_user_clubs(session, user_id, now):
         if await find_active_membership(session, write.club.id, user_id):
             await remove_member(write, user_id)
-    await cancel_pending_join_requests(session, user_id, now)
     await session.execute(delete(BearerToken).where(BearerToken.user_id == user_id))
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
 

@@ -11,7 +11,7 @@ from standboard.clubs.writes import begin_club_write
 from standboard.users.models import User
 
 
-async def get_or_create_user(
+async def upsert_user(
     session: AsyncSession,
     unique_column: InstrumentedAttribute[str | None],
     value: str,
@@ -26,6 +26,10 @@ async def get_or_create_user(
         .returning(User)
     )
     return result.one()
+
+
+async def get_or_create_user(session: AsyncSession, email: str, now: datetime) -> User:
+    return await upsert_user(session, User.email, email, now)
 
 
 async def rename_user(
