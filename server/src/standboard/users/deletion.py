@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from standboard.auth.models import BearerToken, SignInCode
 from standboard.clubs.models import Club, Membership
 from standboard.clubs.writes import ClubWrite, begin_club_write
+from standboard.invites.join_requests import cancel_pending_join_requests
 from standboard.members.service import find_active_membership, remove_member
 from standboard.users.models import User
 
@@ -29,6 +30,7 @@ async def request_deletion(session: AsyncSession, user_id: UUID, now: datetime) 
     """End the user's access and free their bookings. Raise `owns_club` for a club's owner."""
     # The row lock makes a concurrent sign-in or approval wait for this transaction.
     user = await session.get_one(User, user_id, with_for_update={"key_share": True})
+    await cancel_pending_join_requests(session, user_id, now)
     for write in await lock_user_clubs(session, user_id, now):
         if await find_active_membership(session, write.club.id, user_id):
             await remove_member(write, user_id)
