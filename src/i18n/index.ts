@@ -1,0 +1,18 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import english from '../../translations/en.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof english};
+  }
+}
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: {en: {translation: english}},
+  // React renders every value as text.
+  interpolation: {escapeValue: false},
+});

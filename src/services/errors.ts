@@ -1,0 +1,17 @@
+/** An error response that the API itself produced. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    detail: string,
+  ) {
+    super(detail);
+  }
+}
+
+/** No response from the API: a network failure, a timeout, or a proxy's or captive portal's page. */
+export class ConnectionError extends Error {}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}

@@ -1,0 +1,192 @@
+import {createStore} from 'zustand/vanilla';
+import type {Adapters} from '../platform/adapters';
+import type {Credentials} from '../services/auth';
+import type {ApiClient} from '../services/client';
+import type {Operation} from '../services/sync';
+import {LiveConnection} from './LiveConnection';
+import {isUnsent} from './Outbox';
+import {ScopedStorage} from './ScopedStorage';
+import {
+  FILE_AREAS,
+  getClubDirectory,
+  getUserDirectory,
+  getUserKeyPrefix,
+} from './storageKeys';
+import {SyncEngine} from './SyncEngine';
+import {SyncScheduler} from './SyncScheduler';
+
+const REGISTRY_NAME = 'registry';
+
+export interface RemovalNotice {
+  clubName: string;
+  unsentOperationTypes: Operation['type'][];
+}
+
+interface Registry {
+  /** The clubs that have data on this device. */
+  clubIds: string[];
+  removalNotices: RemovalNotice[];
+}
+
+interface OpenClub {
+  engine: SyncEngine;
+  scheduler: SyncScheduler;
+  liveConnection: LiveConnection;
+}
+
+interface SyncManagerOptions {
+  adapters: Pick<Adapters, 'apiUrl' | 'clock' | 'files' | 'storage'>;
+  client: ApiClient;
+  credentials: Credentials;
+  onClubRemoved(clubId: string): void;
+}
+
+/** Runs the sync engines of all of one user's clubs. */
+export class SyncManager {
+  readonly store = createStore<Registry>(() => ({
+    clubIds: [],
+    removalNotices: [],
+  }));
+  readonly storage: ScopedStorage;
+
+  private readonly openClubs = new Map<string, OpenClub>();
+  private readonly registryLoad: Promise<void>;
+  private isStarted = false;
+
+  constructor(private readonly options: SyncManagerOptions) {
+    this.storage = new ScopedStorage(
+      options.adapters.storage,
+      getUserKeyPrefix(options.credentials.user.id),
+    );
+    this.registryLoad = this.loadRegistry();
+  }
+
+  getEngine(clubId: string): SyncEngine {
+    return (this.openClubs.get(clubId) ?? this.openClub(clubId)).engine;
+  }
+
+  listEngines(): SyncEngine[] {
+    return [...this.openClubs.values()].map(club => club.engine);
+  }
+
+  /** Syncs now, then polls and listens. Call it again whenever the network returns. */
+  start(): void {
+    this.isStarted = true;
+    this.openClubs.forEach(startClub);
+  }
+
+  stop(): void {
+    this.isStarted = false;
+    this.openClubs.forEach(stopClub);
+  }
+
+  async eraseUserData(): Promise<void> {
+    const {adapters, credentials} = this.options;
+    this.stop();
+    await Promise.all(this.listEngines().map(engine => engine.erase()));
+    await this.storage.erase();
+    await Promise.all(
+      FILE_AREAS.map(area =>
+        adapters.files.removePath(getUserDirectory(area, credentials.user.id)),
+      ),
+    );
+  }
+
+  dismissRemovalNotice(): Promise<void> {
+    return this.updateRegistry(({removalNotices}) => ({
+      removalNotices: removalNotices.slice(1),
+    }));
+  }
+
+  private async loadRegistry(): Promise<void> {
+    const registry = await this.storage.readValue<Registry>(REGISTRY_NAME);
+    if (registry) {
+      this.store.setState(registry);
+      registry.clubIds.forEach(clubId => this.getEngine(clubId));
+    }
+  }
+
+  private async updateRegistry(
+    update: (registry: Registry) => Partial<Registry>,
+  ): Promise<void> {
+    await this.registryLoad;
+    this.store.setState(update);
+    // After a failed write the registry stays in memory, and the next update stores it whole.
+    await this.storage
+      .writeValues({[REGISTRY_NAME]: this.store.getState()})
+      .catch(() => {});
+  }
+
+  private openClub(clubId: string): OpenClub {
+    const {adapters, client, credentials} = this.options;
+    const {apiUrl, clock, storage} = adapters;
+    const engine = new SyncEngine({
+      scope: {userId: credentials.user.id, clubId},
+      client,
+      storage,
+      clock,
+    });
+    const club: OpenClub = {
+      engine,
+      scheduler: new SyncScheduler(engine),
+      liveConnection: new LiveConnection({
+        apiUrl,
+        token: credentials.token,
+        clubId,
+        onChange: () => engine.sync(),
+      }),
+    };
+    const unsubscribe = engine.store.subscribe(({isAccessLost}) => {
+      if (isAccessLost) {
+        unsubscribe();
+        this.removeClub(club);
+      }
+    });
+    this.openClubs.set(clubId, club);
+    this.updateRegistry(({clubIds}) => ({
+      clubIds: [...new Set([...clubIds, clubId])],
+    }));
+    if (this.isStarted) {
+      startClub(club);
+    }
+    return club;
+  }
+
+  private async removeClub(club: OpenClub): Promise<void> {
+    const {scope, store} = club.engine;
+    const {records, outbox} = store.getState();
+    stopClub(club);
+    this.options.onClubRemoved(scope.clubId);
+    if (records) {
+      const notice: RemovalNotice = {
+        clubName: records.club.name,
+        unsentOperationTypes: outbox
+          .filter(isUnsent)
+          .map(entry => entry.operation.type),
+      };
+      await this.updateRegistry(({removalNotices}) => ({
+        removalNotices: [...removalNotices, notice],
+      }));
+    }
+    await club.engine.erase();
+    await Promise.all(
+      FILE_AREAS.map(area =>
+        this.options.adapters.files.removePath(getClubDirectory(area, scope)),
+      ),
+    );
+    this.openClubs.delete(scope.clubId);
+    await this.updateRegistry(({clubIds}) => ({
+      clubIds: clubIds.filter(clubId => clubId !== scope.clubId),
+    }));
+  }
+}
+
+function startClub({scheduler, liveConnection}: OpenClub): void {
+  scheduler.start();
+  liveConnection.connect();
+}
+
+function stopClub({scheduler, liveConnection}: OpenClub): void {
+  scheduler.stop();
+  liveConnection.disconnect();
+}
