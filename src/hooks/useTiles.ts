@@ -1,0 +1,54 @@
+import {useCallback, useEffect} from 'react';
+import type {Tileset} from '../map/messages';
+import {TileCache} from '../map/TileCache';
+import {listTilesets} from '../services/tiles';
+import {getClubDirectory} from '../sync/storageKeys';
+import type {SyncEngine} from '../sync/SyncEngine';
+import {useAdapters, useApiClient, useSyncEngine} from './contexts';
+import {useCachedQuery} from './useCachedQuery';
+
+const cachesByEngine = new WeakMap<SyncEngine, TileCache>();
+
+/** Calls `listener` after each successful pull, which proves that the API is reachable. */
+export function usePullListener(listener: () => void): void {
+  const {store} = useSyncEngine();
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        if (previousState.isSyncing && !state.isSyncing && !state.error) {
+          listener();
+        }
+      }),
+    [store, listener],
+  );
+}
+
+/** Returns the cache that all maps of the selected club share. */
+export function useTileCache(): TileCache {
+  const {files} = useAdapters();
+  const client = useApiClient();
+  const engine = useSyncEngine();
+  const cache =
+    cachesByEngine.get(engine) ??
+    new TileCache(files, client, getClubDirectory('tiles', engine.scope));
+  cachesByEngine.set(engine, cache);
+  return cache;
+}
+
+/** Returns undefined until the list has been read from storage or fetched. */
+export function useTilesets(): Tileset[] | undefined {
+  const client = useApiClient();
+  const {scope, storage} = useSyncEngine();
+  const {data, isError, refetch} = useCachedQuery(storage, {
+    queryKey: ['tilesets', scope.clubId],
+    queryFn: () => listTilesets(client),
+  });
+  usePullListener(
+    useCallback(() => {
+      if (isError) {
+        refetch();
+      }
+    }, [isError, refetch]),
+  );
+  return data;
+}

@@ -1,0 +1,127 @@
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import type {Coordinates} from '../domain/records';
+import {useAdapters} from '../hooks/contexts';
+import {usePullListener, useTileCache, useTilesets} from '../hooks/useTiles';
+import type {MapFrameHandle} from '../platform/views';
+import {useThemeName} from '../theme/ThemeScope';
+import {PAGE_HTML} from './generated/pageHtml';
+import {MapChannel} from './MapChannel';
+import type {MapEvent, MapState, RingEdit} from './messages';
+
+export interface MapHandle {
+  fitProperty(): void;
+  centerOn(position: Coordinates): void;
+  /** Pans just far enough to show `position` above a sheet that is `bottomInset` points high. */
+  revealPosition(position: Coordinates, bottomInset: number): void;
+}
+
+interface MapViewProps
+  extends
+    Pick<MapState, 'boundary' | 'pins' | 'insets'>,
+    Partial<
+      Pick<
+        MapState,
+        'scentCone' | 'userPosition' | 'editableRing' | 'focusPoints'
+      >
+    > {
+  ref?: Ref<MapHandle>;
+  onPinPress?(id: string): void;
+  onMapPress?(position: Coordinates): void;
+  onPinDrag?(position: Coordinates): void;
+  onRingEdit?(edit: RingEdit): void;
+}
+
+/** Shows the selected club's imagery with the given overlays. It fills its parent. */
+export function MapView({
+  ref,
+  boundary,
+  pins,
+  insets,
+  scentCone = null,
+  userPosition = null,
+  editableRing = null,
+  focusPoints = null,
+  onPinPress,
+  onMapPress,
+  onPinDrag,
+  onRingEdit,
+}: MapViewProps): ReactNode {
+  const {t} = useTranslation();
+  const {MapFrame} = useAdapters();
+  const tileCache = useTileCache();
+  const state: MapState = {
+    theme: useThemeName(),
+    fontScale: useWindowDimensions().fontScale,
+    insets,
+    tilesets: useTilesets() ?? [],
+    boundary,
+    pins,
+    userPosition,
+    scentCone,
+    editableRing,
+    focusPoints,
+  };
+  const frameRef = useRef<MapFrameHandle>(null);
+  const [channel] = useState(
+    () =>
+      new MapChannel(state, message => frameRef.current?.postMessage(message)),
+  );
+
+  useLayoutEffect(() => channel.setState(state));
+  usePullListener(
+    useCallback(() => channel.sendCommand({type: 'retryTiles'}), [channel]),
+  );
+  useImperativeHandle(
+    ref,
+    () => ({
+      fitProperty: () => channel.moveCamera({type: 'fitProperty'}),
+      centerOn: position => channel.moveCamera({type: 'centerOn', position}),
+      revealPosition: (position, bottomInset) =>
+        channel.moveCamera({type: 'revealPosition', position, bottomInset}),
+    }),
+    [channel],
+  );
+
+  async function handleMessage(message: string): Promise<void> {
+    const event: MapEvent = JSON.parse(message);
+    switch (event.type) {
+      case 'ready':
+        return channel.handleReady();
+      case 'tileRequest':
+        return channel.sendCommand({
+          type: 'resolveTile',
+          requestKey: event.requestKey,
+          result: await tileCache.loadTile(event.tile, event.origin),
+        });
+      case 'mapPress':
+        return onMapPress?.(event.position);
+      case 'pinPress':
+        return onPinPress?.(event.id);
+      case 'pinDrag':
+        return onPinDrag?.(event.position);
+      case 'ringEdit':
+        return onRingEdit?.(event.edit);
+    }
+  }
+
+  return (
+    <View className="absolute inset-0">
+      <MapFrame
+        ref={frameRef}
+        html={PAGE_HTML}
+        title={t('mapView.title')}
+        onMessage={handleMessage}
+      />
+    </View>
+  );
+}
