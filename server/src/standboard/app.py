@@ -9,6 +9,7 @@ from standboard.adapters import Adapters
 from standboard.context import AppContext
 from standboard.database import create_database_engine, create_session_factory
 from standboard.error_handlers import ERROR_RESPONSES, register_error_handlers
+from standboard.live.listener import run_version_relay
 from standboard.routers import ROUTERS
 from standboard.scheduler import create_scheduler
 from standboard.settings import Settings
@@ -19,10 +20,12 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     context = AppContext(settings, adapters, create_session_factory(engine))
 
     @asynccontextmanager
-    async def run_background_tasks(_: FastAPI) -> AsyncIterator[None]:
+    async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
         scheduler = create_scheduler(context)
         scheduler.start()
-        yield
+        async with run_version_relay(context) as version_relay:
+            app.state.version_relay = version_relay
+            yield
         scheduler.shutdown()
         await engine.dispose()
 

@@ -11,19 +11,17 @@ from standboard.auth.tokens import InvalidTokenError
 from standboard.clubs.models import Club, Membership, Role
 from standboard.clubs.writes import ClubNotFoundError
 
+IS_ACTIVE_MEMBERSHIP = and_(
+    Membership.user_id == BearerToken.user_id, Membership.removed_at.is_(None)
+)
+IS_ACTIVE_CLUB = and_(Club.id == Membership.club_id, Club.deleted_at.is_(None))
+
 # Built once, because every poll executes it.
 ACCESS_QUERY = (
     select(BearerToken.user_id, Membership.role, Club.epoch, Club.change_version)
     .select_from(BearerToken)
-    .outerjoin(
-        Membership,
-        and_(
-            Membership.user_id == BearerToken.user_id,
-            Membership.club_id == bindparam("club_id"),
-            Membership.removed_at.is_(None),
-        ),
-    )
-    .outerjoin(Club, and_(Club.id == Membership.club_id, Club.deleted_at.is_(None)))
+    .outerjoin(Membership, and_(IS_ACTIVE_MEMBERSHIP, Membership.club_id == bindparam("club_id")))
+    .outerjoin(Club, IS_ACTIVE_CLUB)
     .where(BearerToken.token_hash == bindparam("token_hash"))
 )
 
@@ -46,3 +44,22 @@ async def require_membership(session: AsyncSession, token_hash: bytes, club_id: 
     if row.epoch is None:
         raise ClubNotFoundError
     return ClubAccess(club_id, row.user_id, row.role, row.epoch, row.change_version)
+
+
+async def read_versions_by_token(
+    session: AsyncSession, token_hashes: set[bytes]
+) -> dict[bytes, dict[UUID, int]]:
+    """Map each valid token to the version of every club that its user may read."""
+    rows = await session.execute(
+        select(BearerToken.token_hash, Club.id, Club.change_version)
+        .select_from(BearerToken)
+        .outerjoin(Membership, IS_ACTIVE_MEMBERSHIP)
+        .outerjoin(Club, IS_ACTIVE_CLUB)
+        .where(BearerToken.token_hash.in_(token_hashes))
+    )
+    versions_by_token: dict[bytes, dict[UUID, int]] = {}
+    for token_hash, club_id, version in rows:
+        versions_by_club = versions_by_token.setdefault(token_hash, {})
+        if club_id is not None:
+            versions_by_club[club_id] = version
+    return versions_by_token
