@@ -1,7 +1,9 @@
 from datetime import timedelta
 
 from tests.support.builders import TODAY, build_booking
+from tests.support.check_ins import get_end_times
 from tests.support.clubs import get_poll_status_code, remove_member
+from tests.support.logs import build_log, pull_only_log
 from tests.support.responses import get_error
 
 
@@ -27,6 +29,23 @@ async def test_removal_cancels_only_unfinished_bookings_of_member(owner, member,
         unfinished["id"]: "cancelled",
         unrelated["id"]: "confirmed",
     }
+
+
+async def test_removal_resolves_open_check_in(owner, member, check_in, clock):
+    clock.advance_time(timedelta(hours=1))
+
+    await remove_member(owner, member)
+
+    assert await get_end_times(owner, check_in) == ("2026-11-14T11:00:00Z", "2026-11-14T11:00:00Z")
+
+
+async def test_removal_keeps_logs(owner, member, stand):
+    await member.apply_operation("log.save", build_log(stand, notes="Fresh scrape"))
+
+    await remove_member(owner, member)
+
+    log = await pull_only_log(owner)
+    assert (log["userId"], log["notes"]) == (member.user_id, "Fresh scrape")
 
 
 async def test_leaving_ends_access(member):

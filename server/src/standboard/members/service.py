@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.bookings.cancellation import cancel_unfinished_bookings
 from standboard.bookings.models import Booking
+from standboard.check_ins.resolution import close_member_check_ins
 from standboard.clubs.models import Membership, Role
 from standboard.clubs.writes import ClubWrite
 from standboard.errors import ConflictError, NotFoundError
@@ -87,11 +88,12 @@ async def change_role(write: ClubWrite, user_id: UUID, role: AssignableRole) -> 
 
 
 async def remove_member(write: ClubWrite, user_id: UUID) -> None:
-    """End the membership and cancel the member's unfinished bookings. Logs are kept."""
+    """End the membership, its unresolved check-ins and its unfinished bookings. Logs are kept."""
     require_non_owner(write, user_id)
     membership = await get_active_membership(write, user_id)
     membership.removed_at = write.now
     membership.version = write.version
+    await close_member_check_ins(write, user_id)
     await cancel_unfinished_bookings(write, Booking.user_id == user_id)
 
 

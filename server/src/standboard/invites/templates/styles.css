@@ -114,4 +114,5 @@ section {
 footer {
   font-size: 0.8125rem;
   font-weight: 400;
+  text-wrap: balance;
 }
