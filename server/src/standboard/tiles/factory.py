@@ -31,7 +31,7 @@ def create_upstream_source(url_template: str, settings: Settings) -> TileSource:
     return UpstreamTileSource(
         httpx.AsyncClient(follow_redirects=True, headers={"User-Agent": "Standboard"}),
         url_template,
-        18,
+        settings.tiles_upstream_max_zoom,
         settings.tiles_attribution,
     )
 

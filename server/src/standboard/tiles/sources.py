@@ -33,7 +33,14 @@ class CompositeTileSource:
         return [tileset for source in self._sources for tileset in source.list_tilesets()]
 
     async def get_tile(self, zoom: int, x: int, y: int) -> Tile | None:
+        last_error = None
         for source in self._sources:
-            if tile := await source.get_tile(zoom, x, y):
-                return tile
+            try:
+                if tile := await source.get_tile(zoom, x, y):
+                    return tile
+            except TilesUnavailableError as error:
+                last_error = error
+        # The failed source may have the tile, so a device must not record it as missing.
+        if last_error is not None:
+            raise last_error
         return None

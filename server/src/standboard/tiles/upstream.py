@@ -46,8 +46,9 @@ class UpstreamTileSource:
         if response.status_code in MISSING_TILE_STATUSES:
             return None
         media_type = response.headers.get("content-type", "")
-        if not (response.is_success and media_type.startswith("image/")):
+        if not (response.is_success and media_type.startswith("image/") and response.content):
             raise TilesUnavailableError(
-                f"the upstream returned status={response.status_code}, content_type={media_type}"
+                f"the upstream returned status={response.status_code}, "
+                f"content_type={media_type}, byte_count={len(response.content)}"
             )
         return Tile(response.content, media_type)
