@@ -2,7 +2,7 @@ import type {MapPin} from './messages';
 import {computePinDetails, getPinPriority} from './pinLayout';
 
 function buildMetrics(x: number, y: number) {
-  return {x, y, labelWidth: 80, labelHeight: 18};
+  return {x, y, labelWidth: 80, labelHeight: 18, isHideable: true};
 }
 
 test.each([
@@ -19,6 +19,18 @@ test.each([
   expect(computePinDetails([buildMetrics(0, 0), buildMetrics(x, y)])).toEqual(
     expected,
   );
+});
+
+test('among over 150 pins, hides the covered dots that are hideable', () => {
+  const pins = Array.from({length: 150}, () => buildMetrics(0, 0));
+
+  const details = computePinDetails([
+    ...pins,
+    buildMetrics(0, -25),
+    {...buildMetrics(0, 0), isHideable: false},
+  ]);
+
+  expect(details.slice(-3)).toEqual(['hidden', 'dot', 'dot']);
 });
 
 test('a stand that may be occupied outranks my booking', () => {

@@ -2,9 +2,12 @@ import type {MapPin} from './messages';
 
 // Slightly smaller than the drawn disc, so that discs may touch before one shrinks to a dot.
 const DISC_SIZE = 30;
+const DOT_SIZE = 10;
 const LABEL_OFFSET = 20;
+// Above this count, covered dots are omitted, because each marker adds to every frame of a pinch.
+const MAX_UNCULLED_PIN_COUNT = 150;
 
-export type PinDetail = 'label' | 'disc' | 'dot';
+export type PinDetail = 'label' | 'disc' | 'dot' | 'hidden';
 
 /** A pin's center and label size, in screen points. */
 export interface PinMetrics {
@@ -12,6 +15,7 @@ export interface PinMetrics {
   y: number;
   labelWidth: number;
   labelHeight: number;
+  isHideable: boolean;
 }
 
 interface Rectangle {
@@ -28,6 +32,20 @@ function hasOverlap(a: Rectangle, others: Rectangle[]): boolean {
       b.left < a.left + a.width &&
       a.top < b.top + b.height &&
       b.top < a.top + a.height,
+  );
+}
+
+function buildSquare({x, y}: PinMetrics, size: number): Rectangle {
+  return {left: x - size / 2, top: y - size / 2, width: size, height: size};
+}
+
+/** The user's own stand, the selected one and any that may have a hunter on it are always drawn. */
+export function isHideablePin(pin: MapPin): boolean {
+  return !(
+    pin.status === 'mine' ||
+    pin.isPulsing ||
+    pin.mayBeOccupied ||
+    pin.isSelected
   );
 }
 
@@ -55,18 +73,16 @@ export function computePinDetails(pins: PinMetrics[]): PinDetail[] {
   };
 
   // All discs are placed before any label, so a label never displaces a disc.
-  const hasDisc = pins.map(({x, y}) =>
-    reserveSpace({
-      left: x - DISC_SIZE / 2,
-      top: y - DISC_SIZE / 2,
-      width: DISC_SIZE,
-      height: DISC_SIZE,
-    }),
-  );
-  return pins.map(({x, y, labelWidth, labelHeight}, index) => {
+  const hasDisc = pins.map(pin => reserveSpace(buildSquare(pin, DISC_SIZE)));
+  return pins.map((pin, index) => {
     if (!hasDisc[index]) {
-      return 'dot';
+      const isHidden =
+        pins.length > MAX_UNCULLED_PIN_COUNT &&
+        pin.isHideable &&
+        !reserveSpace(buildSquare(pin, DOT_SIZE));
+      return isHidden ? 'hidden' : 'dot';
     }
+    const {x, y, labelWidth, labelHeight} = pin;
     const label = {
       left: x - labelWidth / 2,
       top: y + LABEL_OFFSET,

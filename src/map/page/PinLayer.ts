@@ -1,6 +1,11 @@
 import type * as L from 'leaflet';
 import type {MapPin, MapState} from '../messages';
-import {computePinDetails, getPinPriority, type PinMetrics} from '../pinLayout';
+import {
+  computePinDetails,
+  getPinPriority,
+  isHideablePin,
+  type PinMetrics,
+} from '../pinLayout';
 import {PinMarker} from './PinMarker';
 
 const LABEL_FONT_SIZE = 12;
@@ -72,8 +77,12 @@ export class PinLayer {
       visibleMarkers.map(({pin}) => this.measurePin(pin)),
     );
     visibleMarkers.forEach((pinMarker, index) => {
-      pinMarker.setDetail(details[index]);
-      pinMarker.marker.addTo(this.map);
+      if (details[index] === 'hidden') {
+        pinMarker.marker.remove();
+      } else {
+        pinMarker.setDetail(details[index]);
+        pinMarker.marker.addTo(this.map);
+      }
     });
   }
 
@@ -86,6 +95,7 @@ export class PinLayer {
       y,
       labelWidth: Math.min(width, MAX_LABEL_WIDTH * this.fontSize),
       labelHeight: LABEL_HEIGHT * this.fontSize,
+      isHideable: isHideablePin(pin),
     };
   }
 }
