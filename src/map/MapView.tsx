@@ -10,13 +10,14 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import type {Coordinates} from '../domain/records';
+import type {RingEdit} from '../domain/ringDraft';
 import {useAdapters} from '../hooks/contexts';
 import {usePullListener, useTileCache, useTilesets} from '../hooks/useTiles';
 import type {MapFrameHandle} from '../platform/views';
 import {useThemeName} from '../theme/ThemeScope';
 import {PAGE_HTML} from './generated/pageHtml';
 import {MapChannel} from './MapChannel';
-import type {MapEvent, MapState, RingEdit} from './messages';
+import type {MapEvent, MapState} from './messages';
 
 export interface MapHandle {
   fitProperty(): void;

@@ -1,4 +1,5 @@
 import type {Coordinates, Schemas} from '../domain/records';
+import type {RingEdit} from '../domain/ringDraft';
 import type {ThemeName} from '../theme/palettes';
 
 export type Tileset = Schemas['Tileset'];
@@ -56,10 +57,6 @@ export interface EditableRing {
   /** Accessibility labels. The page appends each vertex's number to `vertex`. */
   labels: {vertex: string; midpoint: string; crossing: string};
 }
-
-export type RingEdit =
-  | {type: 'pressVertex'; index: number}
-  | {type: 'moveVertex' | 'insertVertex'; index: number; position: Coordinates};
 
 export interface MapState {
   theme: ThemeName;

@@ -1,6 +1,7 @@
 import * as L from 'leaflet';
 import type {Coordinates} from '../../domain/records';
-import type {EditableRing, RingEdit} from '../messages';
+import type {RingEdit} from '../../domain/ringDraft';
+import type {EditableRing} from '../messages';
 import {convertToCoordinates, sendEvent} from './bridge';
 import {createButtonMarker, createElement, createMarker} from './markers';
 import {createOutline} from './overlays';
