@@ -2,7 +2,6 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.adapters import FakeAdapters
-from dev.databases import DEV_DATA_DIRECTORY
 from dev.imagery.source import DemoTileSource
 from dev.routers import DEV_ROUTERS
 from standboard.app import create_app
@@ -17,9 +16,7 @@ def has_configured_imagery(settings: Settings) -> bool:
 def create_dev_app(settings: Settings) -> FastAPI:
     """Create the API with fake adapters, the /dev routes and CORS for the local preview."""
     tile_source = (
-        create_tile_source(settings)
-        if has_configured_imagery(settings)
-        else DemoTileSource(DEV_DATA_DIRECTORY)
+        create_tile_source(settings) if has_configured_imagery(settings) else DemoTileSource()
     )
     app = create_app(settings, FakeAdapters(tile_source=tile_source))
     for router in DEV_ROUTERS:

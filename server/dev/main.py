@@ -37,7 +37,7 @@ async def seed_database(settings: Settings) -> None:
     engine = create_database_engine(settings.database_url)
     try:
         async with create_session_factory(engine).begin() as session:
-            await ensure_demo_club(session, SystemClock().get_current_time())
+            await ensure_demo_club(session, SystemClock().get_current_time(), settings.media_url)
     finally:
         await engine.dispose()
 
@@ -48,7 +48,7 @@ def main() -> None:
     asyncio.run(seed_database(settings))
     if not has_configured_imagery(settings):
         # Fill the cache in the background, so that the first map view does not wait for it.
-        Thread(target=ensure_demo_mbtiles, args=[DEV_DATA_DIRECTORY], daemon=True).start()
+        Thread(target=ensure_demo_mbtiles, daemon=True).start()
     uvicorn.run(
         "dev.main:create_reloadable_app",
         factory=True,

@@ -1,17 +1,16 @@
 """Renders the landscape once into a cached MBTiles file, and serves that file."""
 
 import asyncio
-import hashlib
 import sqlite3
 from collections.abc import Iterator
 from contextlib import closing
 from io import BytesIO
 from itertools import product
 from pathlib import Path
-from tempfile import TemporaryDirectory
 
 from PIL import Image
 
+from dev.cache import ensure_generated_files
 from dev.imagery.layout import MAX_ZOOM, MIN_ZOOM, TILE_SIZE, X_RANGE, Y_RANGE
 from dev.imagery.rendering import render_landscape
 from standboard.tiles.grid import compute_bounds, flip_row
@@ -19,6 +18,7 @@ from standboard.tiles.mbtiles import MbtilesTileSource
 from standboard.tiles.schemas import Tileset
 from standboard.tiles.sources import Tile
 
+FILE_NAME = "demo.mbtiles"
 JPEG_QUALITY = 85
 MBTILES_SCHEMA = """
     CREATE TABLE metadata (name TEXT, value TEXT);
@@ -52,29 +52,21 @@ def generate_tile_rows(image: Image.Image) -> Iterator[tuple[int, int, int, byte
             yield zoom, first_x + column, flip_row(zoom, first_y + row), encode_jpeg(tile)
 
 
-def ensure_demo_mbtiles(cache_directory: Path) -> Path:
-    """Return the cached file, which is rendered again whenever this package's source changes."""
-    source = b"".join(path.read_bytes() for path in sorted(Path(__file__).parent.glob("*.py")))
-    cache_path = cache_directory / f"imagery-{hashlib.sha256(source).hexdigest()[:12]}.mbtiles"
-    if cache_path.exists():
-        return cache_path
+def write_demo_mbtiles(output_directory: Path) -> None:
+    rows = generate_tile_rows(render_landscape())
+    with closing(sqlite3.connect(output_directory / FILE_NAME)) as connection, connection:
+        connection.executescript(MBTILES_SCHEMA)
+        connection.executemany("INSERT INTO tiles VALUES (?, ?, ?, ?)", rows)
 
-    rows = list(generate_tile_rows(render_landscape()))
-    cache_directory.mkdir(parents=True, exist_ok=True)
-    with TemporaryDirectory(dir=cache_directory) as temporary_directory:
-        temporary_path = Path(temporary_directory) / cache_path.name
-        with closing(sqlite3.connect(temporary_path)) as connection, connection:
-            connection.executescript(MBTILES_SCHEMA)
-            connection.executemany("INSERT INTO tiles VALUES (?, ?, ?, ?)", rows)
-        # The rename is atomic, so a concurrent server never opens a partial file.
-        return temporary_path.replace(cache_path)
+
+def ensure_demo_mbtiles() -> Path:
+    return ensure_generated_files(write_demo_mbtiles) / FILE_NAME
 
 
 class DemoTileSource:
     """Defers rendering to the first tile request, so that the server starts without it."""
 
-    def __init__(self, cache_directory: Path) -> None:
-        self._cache_directory = cache_directory
+    def __init__(self) -> None:
         self._lock = asyncio.Lock()
         self._source: MbtilesTileSource | None = None
 
@@ -84,6 +76,6 @@ class DemoTileSource:
     async def get_tile(self, zoom: int, x: int, y: int) -> Tile | None:
         async with self._lock:
             if self._source is None:
-                path = await asyncio.to_thread(ensure_demo_mbtiles, self._cache_directory)
+                path = await asyncio.to_thread(ensure_demo_mbtiles)
                 self._source = MbtilesTileSource(path)
         return await self._source.get_tile(zoom, x, y)

@@ -8,7 +8,7 @@ from dev.seed.club import DEMO_CLUB_ID, create_demo_club
 from dev.seed.people import MEMBERS, PEOPLE
 from standboard.auth.schemas import EmailAddress, TokenResponse
 from standboard.clubs.models import Membership, Role
-from standboard.dependencies import CurrentTime, Session
+from standboard.dependencies import Context, CurrentTime, Session
 from standboard.errors import NotFoundError
 from standboard.schemas import ApiModel
 from standboard.users.models import User
@@ -65,9 +65,13 @@ async def create_token(body: DevTokenRequest, session: Session, now: CurrentTime
 
 
 @router.post("/demo-clubs")
-async def create_demo_club_copy(session: Session, now: CurrentTime) -> DemoClubResponse:
+async def create_demo_club_copy(
+    session: Session, now: CurrentTime, context: Context
+) -> DemoClubResponse:
     """Seed a copy of the demo club that shares no user or record with any other."""
     club_id = uuid4()
-    users = await create_demo_club(session, club_id, now, email_suffix=f".{club_id.hex[:8]}")
+    users = await create_demo_club(
+        session, club_id, now, context.settings.media_url, email_suffix=f".{club_id.hex[:8]}"
+    )
     owner, admin, *members = (sign_in_user(session, users[person], now) for person in MEMBERS)
     return DemoClubResponse(club_id=club_id, owner=owner, admin=admin, members=members)

@@ -21,6 +21,7 @@ SCHEDULE: list[tuple[int, Slot, DemoPerson, DemoStand]] = [
     (0, "am", SAM, CREEK_BOTTOM),
     (0, "am", DALE, BIG_FIELD),
     (0, "am", RAY, OAK_FLAT),
+    (0, "pm", SAM, OAK_FLAT),
     (0, "pm", DALE, BIG_FIELD),
     (0, "pm", RAY, PINE_RIDGE),
     (0, "pm", JO, BEAVER_POND),
@@ -37,6 +38,7 @@ SCHEDULE: list[tuple[int, Slot, DemoPerson, DemoStand]] = [
     (6, "am", JO, CREEK_BOTTOM),
     (6, "pm", ALEX, BIG_FIELD),
 ]
+COMPANIONS_BY_PERSON = {DALE: ["Wyatt"], JO: ["Emma", "Chris Turner"]}
 
 
 def build_booking_row(
@@ -45,12 +47,36 @@ def build_booking_row(
     return {
         **seed.build_row(person, stand, day, slot),
         "status": "confirmed",
+        "companions": COMPANIONS_BY_PERSON.get(person, []),
         "created_at": seed.write.now,
     }
 
 
+async def ensure_current_booking(seed: SeedContext, person: DemoPerson) -> DemoStand | None:
+    """Return the stand that `person` holds in the current slot, and book a free one if needed."""
+    if person not in seed.user_ids:
+        return None
+    bookings = await seed.write.session.scalars(
+        select(Booking).filter_by(
+            club_id=seed.write.club.id, date=seed.today, slot=seed.current_slot, status="confirmed"
+        )
+    )
+    user_id_by_stand_id = {booking.stand_id: booking.user_id for booking in bookings}
+    free_stands = []
+    for stand, stand_id in seed.stand_ids.items():
+        if stand_id not in user_id_by_stand_id:
+            free_stands.append(stand)
+        elif user_id_by_stand_id[stand_id] == seed.user_ids[person]:
+            return stand
+    for stand in free_stands:
+        row = build_booking_row(seed, person, stand, seed.today, seed.current_slot)
+        if await seed.insert_missing_rows(Booking, [row]):
+            return stand
+    return None
+
+
 async def seed_bookings(seed: SeedContext) -> None:
-    """Apply `SCHEDULE` to each date that has no booking of any status."""
+    """Apply `SCHEDULE` to each date without bookings, and give Sam one in the current slot."""
     booked_dates = set(
         await seed.write.session.scalars(
             select(Booking.date).where(
@@ -65,3 +91,4 @@ async def seed_bookings(seed: SeedContext) -> None:
         and seed.can_hunt(person, stand)
     ]
     await seed.insert_missing_rows(Booking, rows)
+    await ensure_current_booking(seed, SAM)

@@ -8,8 +8,11 @@ from dev.records import add_membership
 from dev.seed.bookings import seed_bookings
 from dev.seed.check_ins import seed_check_in
 from dev.seed.context import SeedContext, derive_id
+from dev.seed.invites import ensure_active_invite, seed_join_request
 from dev.seed.logs import seed_logs
-from dev.seed.people import MEMBERS, PEOPLE, SAM, DemoPerson
+from dev.seed.notifications import add_past_notifications
+from dev.seed.people import CASEY, MEMBERS, PEOPLE, SAM, DemoPerson
+from dev.seed.photos import seed_photos
 from dev.seed.stands import BOUNDARY_RING, STANDS, TIMEZONE
 from standboard.clubs.boundaries import save_boundary
 from standboard.clubs.models import Club, Membership
@@ -52,7 +55,7 @@ def add_stands(write: ClubWrite) -> None:
     )
 
 
-async def load_seed_context(write: ClubWrite, email_suffix: str) -> SeedContext:
+async def load_seed_context(write: ClubWrite, email_suffix: str = "") -> SeedContext:
     club_id = write.club.id
     members = await write.session.scalars(
         select(User)
@@ -71,16 +74,16 @@ async def load_seed_context(write: ClubWrite, email_suffix: str) -> SeedContext:
     )
 
 
-async def seed_activity(write: ClubWrite, email_suffix: str = "") -> None:
-    """Add the bookings, check-in and logs that are missing around `write.now`."""
-    seed = await load_seed_context(write, email_suffix)
+async def seed_activity(seed: SeedContext, media_url: str) -> None:
+    """Add the bookings, check-in, logs and invite that are missing around `seed.write.now`."""
     await seed_bookings(seed)
     await seed_check_in(seed)
-    await seed_logs(seed)
+    await seed_photos(seed, await seed_logs(seed), media_url)
+    await ensure_active_invite(seed.write)
 
 
 async def create_demo_club(
-    session: AsyncSession, club_id: UUID, now: datetime, email_suffix: str = ""
+    session: AsyncSession, club_id: UUID, now: datetime, media_url: str, email_suffix: str = ""
 ) -> dict[DemoPerson, User]:
     """Create the club with all its records, and return its users."""
     created_at = now - CLUB_AGE
@@ -103,14 +106,18 @@ async def create_demo_club(
     await save_boundary(initial_write, BOUNDARY_RING)
 
     write = await begin_club_write(session, club_id, now)
-    await seed_activity(write, email_suffix)
+    seed = await load_seed_context(write, email_suffix)
+    await seed_activity(seed, media_url)
+    add_past_notifications(seed)
+    await seed_join_request(write, users[CASEY].id)
     return users
 
 
-async def ensure_demo_club(session: AsyncSession, now: datetime) -> None:
+async def ensure_demo_club(session: AsyncSession, now: datetime, media_url: str) -> None:
     """Create the club `DEMO_CLUB_ID`, or bring its activity up to `now`."""
     club = await session.get(Club, DEMO_CLUB_ID)
     if club is None:
-        await create_demo_club(session, DEMO_CLUB_ID, now)
+        await create_demo_club(session, DEMO_CLUB_ID, now, media_url)
     elif club.deleted_at is None:
-        await seed_activity(await begin_club_write(session, club.id, now))
+        write = await begin_club_write(session, club.id, now)
+        await seed_activity(await load_seed_context(write), media_url)

@@ -8,17 +8,20 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from random import Random
+from typing import get_args
 
 from astral import Observer, sun
 
+from dev.fakes.weather_source import generate_weather
 from dev.seed.people import MEMBERS, DemoPerson
 from dev.seed.stands import STANDS, TIMEZONE, DemoStand
-from dev.seed.weather import COLD_FRONT_SECTORS, choose_wind_sector, generate_weather
 from standboard.schemas import Slot
 from standboard.stands.models import WindSector
 from standboard.weather.schemas import Weather
 
 SLOTS: tuple[Slot, ...] = ("am", "pm")
+WIND_SECTORS: tuple[WindSector, ...] = get_args(WindSector)
+COLD_FRONT_SECTORS = ("N", "NW")
 # The probability that one member hunts on a weekday.
 HUNT_PROBABILITY_BY_MONTH = {10: 0.08, 11: 0.14, 12: 0.08, 1: 0.02, 4: 0.03, 5: 0.015}
 OFF_SEASON_HUNT_PROBABILITY = 0.004
@@ -43,7 +46,8 @@ def sample_binomial(random: Random, trial_count: int, probability: float) -> int
     return sum(random.random() < probability for _ in range(trial_count))
 
 
-def compute_sighting_rate(stand: DemoStand, day: date, slot: Slot, wind: WindSector) -> float:
+def compute_sighting_rate(stand: DemoStand, day: date, slot: Slot, weather: Weather) -> float:
+    wind = WIND_SECTORS[round((weather.wind_from_deg or 0) / 45) % len(WIND_SECTORS)]
     return (
         (stand.am_sighting_rate if slot == "am" else stand.pm_sighting_rate)
         * (1.1 if wind in stand.preferred_wind_sectors else 0.5)
@@ -52,9 +56,7 @@ def compute_sighting_rate(stand: DemoStand, day: date, slot: Slot, wind: WindSec
     )
 
 
-def simulate_hunt(
-    random: Random, person: DemoPerson, stand: DemoStand, day: date, wind: WindSector
-) -> Hunt:
+def simulate_hunt(random: Random, person: DemoPerson, stand: DemoStand, day: date) -> Hunt:
     slot = random.choices(SLOTS, [1 + stand.am_sighting_rate, 1 + stand.pm_sighting_rate])[0]
     observer = Observer(stand.lat, stand.lng)
     # Offsets are minutes after sunrise or sunset.
@@ -67,16 +69,15 @@ def simulate_hunt(
         start_offset, end_offset = random.randrange(-190, -110, 5), random.randrange(25, 40, 5)
         sighting_offsets = (start_offset + 20, 20, -10)
     sun_time = sun_time.replace(minute=sun_time.minute // 5 * 5, second=0, microsecond=0)
+    start, end = (sun_time + timedelta(minutes=offset) for offset in (start_offset, end_offset))
+    weather = generate_weather(start)
 
-    rate = compute_sighting_rate(stand, day, slot, wind)
+    rate = compute_sighting_rate(stand, day, slot, weather)
     sighting_count = sample_binomial(random, MAX_SIGHTING_COUNT, rate / MAX_SIGHTING_COUNT)
     sighting_times = sorted(
         sun_time + timedelta(minutes=random.triangular(*sighting_offsets))
         for _ in range(sighting_count)
     )
-    start, end = (sun_time + timedelta(minutes=offset) for offset in (start_offset, end_offset))
-    # Hunts in the same slot share their weather.
-    weather = generate_weather(Random(f"weather/{day}/{slot}"), start, wind)
     return Hunt(person, stand, slot, start, end, sighting_times, weather)
 
 
@@ -87,7 +88,6 @@ def simulate_day(day: date, min_hunt_count: int) -> Iterator[Hunt]:
     if day.isoweekday() in (6, 7):
         probability *= WEEKEND_FACTOR
     hunt_count = max(sample_binomial(random, len(MEMBERS), probability), min_hunt_count)
-    wind = choose_wind_sector(random)
 
     people, stands = list(MEMBERS), list(STANDS)
     for _ in range(hunt_count):
@@ -97,4 +97,4 @@ def simulate_day(day: date, min_hunt_count: int) -> Iterator[Hunt]:
         )
         people.remove(person)
         stands.remove(stand)
-        yield simulate_hunt(random, person, stand, day, wind)
+        yield simulate_hunt(random, person, stand, day)

@@ -7,6 +7,7 @@ from dev.seed.context import Row, SeedContext
 from dev.seed.hunts import Hunt, simulate_day
 from standboard.logs.models import HuntLog
 from standboard.logs.schemas import Harvest, Sex, Sighting
+from standboard.logs.weather import serialize_weather
 
 SEASON_START_MONTH = 7
 # These days before today have a hunt in any month.
@@ -105,14 +106,14 @@ def build_log_row(seed: SeedContext, hunt: Hunt) -> Row:
         "end_time": format_time(hunt.end),
         "sightings": [item.model_dump(mode="json", by_alias=True) for item in sightings],
         "harvests": [item.model_dump(mode="json", by_alias=True) for item in harvests],
-        "weather": hunt.weather.model_dump(mode="json", by_alias=True),
+        "weather": serialize_weather(hunt.weather),
         "notes": random.choice(notes) if random.random() < NOTES_PROBABILITY else None,
         "updated_at": hunt.end,
     }
 
 
-async def seed_logs(seed: SeedContext) -> None:
-    """Insert the missing logs from the start of the previous season until yesterday."""
+async def seed_logs(seed: SeedContext) -> list[Row]:
+    """Insert and return the missing logs, from yesterday back to the previous season's start."""
     today = seed.today
     season_year = today.year if today.month >= SEASON_START_MONTH else today.year - 1
     day_count = (today - date(season_year - 1, SEASON_START_MONTH, 1)).days
@@ -124,4 +125,4 @@ async def seed_logs(seed: SeedContext) -> None:
         )
         if seed.can_hunt(hunt.person, hunt.stand)
     ]
-    await seed.insert_missing_rows(HuntLog, rows)
+    return await seed.insert_missing_rows(HuntLog, rows)

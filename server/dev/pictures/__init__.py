@@ -1,0 +1,1 @@
+"""Generated photos for the logs of the demo club."""
