@@ -6,3 +6,7 @@ declare module 'iconsax-react-nativejs/dist/cjs/*' {
   const icon: Icon;
   export default icon;
 }
+
+declare module '@env' {
+  export const API_URL: string | undefined;
+}

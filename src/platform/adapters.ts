@@ -1,5 +1,12 @@
 import type {Billing} from './billing';
-import type {AppleSignIn, Clock, LinkSource, LocationProvider, NetworkMonitor, ShareSheet} from './device';
+import type {
+  AppleSignIn,
+  Clock,
+  LinkSource,
+  LocationProvider,
+  NetworkMonitor,
+  ShareSheet,
+} from './device';
 import type {DocumentPicker, FileStore, PhotoPicker} from './files';
 import type {PushGateway, ReminderScheduler} from './notifications';
 import type {KeyValueStorage, TokenStore} from './storage';

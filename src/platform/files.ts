@@ -40,6 +40,7 @@ export interface FileStore {
   getUploadPart(path: string, mediaType: string): Promise<UploadPart>;
   /** Removes a file or a directory tree. A missing path is not an error. */
   removePath(path: string): Promise<void>;
+  getFreeByteCount(): Promise<number>;
 }
 
 /** An upright JPEG whose long edge is at most 2048 pixels. */

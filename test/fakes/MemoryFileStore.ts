@@ -29,6 +29,7 @@ const DEFAULT_CONTENT: FileContent = {base64: 'AAAA', byteCount: 3};
 export class MemoryFileStore implements FileStore {
   /** While true, every write rejects and changes nothing. */
   isFull = false;
+  freeByteCount = 10e9;
   /** Serves downloads. Reject to simulate a network error. */
   handleDownload: (request: DownloadRequest) => Promise<DownloadResponse> =
     async ({mediaTypePrefix}) => ({
@@ -105,6 +106,10 @@ export class MemoryFileStore implements FileStore {
       name: getFileName(path),
       type: mediaType,
     };
+  }
+
+  async getFreeByteCount(): Promise<number> {
+    return this.isFull ? 0 : this.freeByteCount;
   }
 
   async removePath(rootPath: string): Promise<void> {

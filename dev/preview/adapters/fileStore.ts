@@ -123,6 +123,11 @@ export const fileStore: FileStore = {
     });
   },
 
+  async getFreeByteCount() {
+    const {quota = 0, usage = 0} = await navigator.storage.estimate();
+    return quota - usage;
+  },
+
   async removePath(rootPath) {
     const cache = await openCache();
     const paths = (await listPaths()).filter(path =>
