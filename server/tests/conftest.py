@@ -11,9 +11,10 @@ from dev.settings import build_dev_settings
 from standboard.app import create_app
 from standboard.clubs.writes import begin_club_write
 from standboard.context import AppContext
-from standboard.database import Base, create_database_engine, create_session_factory
+from standboard.database import create_database_engine, create_session_factory
 from tests.support.actors import Actor
 from tests.support.builders import START_TIME, build_check_in, build_stand
+from tests.support.tables import replace_tables
 
 
 @pytest.fixture(scope="session")
@@ -54,9 +55,7 @@ def adapters(clock):
 @pytest.fixture
 async def context(settings, adapters, engine):
     yield AppContext(settings, adapters, create_session_factory(engine))
-    async with engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            await connection.execute(table.delete())
+    await replace_tables(engine, {})
 
 
 @pytest.fixture

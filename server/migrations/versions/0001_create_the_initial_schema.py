@@ -107,19 +107,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "group", name=op.f("pk_group_preferences")),
     )
     op.create_table(
-        "purchases",
-        sa.Column("original_transaction_id", sa.Text(), nullable=False),
-        sa.Column("product_id", sa.Text(), nullable=False),
-        sa.Column("club_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("original_transaction_id", name=op.f("pk_purchases")),
-    )
-    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
-    op.create_table(
         "boundaries",
         sa.Column("club_id", sa.Uuid(), nullable=False),
         sa.Column("ring", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -242,6 +229,23 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("club_id", "photo_id", name=op.f("pk_photo_tombstones")),
     )
+    op.create_table(
+        "purchases",
+        sa.Column("original_transaction_id", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_purchases_club_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("original_transaction_id", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_club_id"), "purchases", ["club_id"], unique=False)
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "refresh_cursors",
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -697,6 +701,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stands_club_id_version"), table_name="stands")
     op.drop_table("stands")
     op.drop_table("refresh_cursors")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_index(op.f("ix_purchases_club_id"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_table("photo_tombstones")
     op.drop_table("operation_results")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
@@ -709,8 +716,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_club_preferences_user_id"), table_name="club_preferences")
     op.drop_table("club_preferences")
     op.drop_table("boundaries")
-    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
-    op.drop_table("purchases")
     op.drop_table("group_preferences")
     op.drop_table("clubs")
     op.drop_index(op.f("ix_bearer_tokens_user_id"), table_name="bearer_tokens")

@@ -31,7 +31,7 @@ async def test_client_secret_is_signed_with_operator_key(sign_in, apple_server, 
     [form] = apple_server.forms_by_path["/auth/token"]
     secret = jwt.decode_complete(
         form["client_secret"],
-        operator_key.public_key(),
+        jwt.Key.load(operator_key.public_key(), "ES256"),
         ["ES256"],
         audience="https://appleid.apple.com",
     )

@@ -2,30 +2,16 @@ import asyncio
 from unittest.mock import AsyncMock
 
 import pytest
-from sqlalchemy import select
 
 from standboard.clubs.jobs import purge_deleted_clubs
-from standboard.database import Base
+from standboard.clubs.models import Club
 from standboard.photos.storage import StorageUnavailableError
+from tests.support.activity import create_owner_activity
 from tests.support.builders import build_stand
 from tests.support.clubs import delete_club, get_poll_status_code
-from tests.support.invites import create_invite, create_join_request
 from tests.support.logs import build_log, upload_photo
 from tests.support.responses import get_error
-
-
-async def create_photo(owner):
-    stand = await owner.apply_operation("stand.save", build_stand())
-    return await upload_photo(owner, await owner.apply_operation("log.save", build_log(stand)))
-
-
-async def list_tables_containing(context, text):
-    async with context.session_factory() as session:
-        return [
-            table.name
-            for table in Base.metadata.sorted_tables
-            if text in str((await session.execute(select(table))).all())
-        ]
+from tests.support.tables import list_referring_tables, list_tables_containing
 
 
 async def test_deletion_ends_access_immediately(owner, member):
@@ -53,22 +39,27 @@ async def test_confirmation_ignores_keyboard_differences(owner, name):
     assert response.status_code == 204
 
 
-async def test_purge_on_two_workers_deletes_all_rows_and_files(
-    owner, non_member, check_in, context, tmp_path
+async def test_no_table_or_directory_holds_purged_club(
+    owner, non_member, context, engine, tmp_path
 ):
-    await create_photo(owner)
-    await create_join_request(non_member, await create_invite(owner))
+    await create_owner_activity(context, owner, non_member)
     await delete_club(owner)
-    assert len(list(tmp_path.rglob("*.jpg"))) == 2
+    identifiers = (owner.club_id, "Creek Lease", "Pine Ridge")
+    club_directory = tmp_path / "media" / "clubs" / owner.club_id
+    assert await list_tables_containing(engine, *identifiers) >= list_referring_tables(Club)
+    assert len(list(club_directory.iterdir())) == 4
 
+    # Every worker runs the job.
     await asyncio.gather(purge_deleted_clubs(context), purge_deleted_clubs(context))
 
-    assert await list_tables_containing(context, owner.club_id) == []
-    assert list(tmp_path.rglob("*.jpg")) == []
+    assert await list_tables_containing(engine, *identifiers) == set()
+    assert not club_directory.exists()
 
 
 async def test_purge_keeps_other_clubs(owner, non_member, context):
-    photo = await create_photo(non_member)
+    stand = await non_member.apply_operation("stand.save", build_stand())
+    log = await non_member.apply_operation("log.save", build_log(stand))
+    photo = await upload_photo(non_member, log)
     await delete_club(owner)
 
     await purge_deleted_clubs(context)
@@ -76,7 +67,7 @@ async def test_purge_keeps_other_clubs(owner, non_member, context):
     assert (await non_member.get(f"/photos/{photo['id']}")).status_code == 200
 
 
-async def test_storage_failure_keeps_club_row_for_retry(owner, context, monkeypatch):
+async def test_storage_failure_keeps_club_row_for_retry(owner, context, engine, monkeypatch):
     delete_files = AsyncMock(side_effect=StorageUnavailableError("is_available=False"))
     monkeypatch.setattr("standboard.clubs.jobs.delete_club_files", delete_files)
     await delete_club(owner)
@@ -84,4 +75,4 @@ async def test_storage_failure_keeps_club_row_for_retry(owner, context, monkeypa
     with pytest.raises(StorageUnavailableError):
         await purge_deleted_clubs(context)
 
-    assert "clubs" in await list_tables_containing(context, owner.club_id)
+    assert "clubs" in await list_tables_containing(engine, owner.club_id)

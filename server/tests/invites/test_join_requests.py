@@ -101,6 +101,14 @@ async def test_decision_is_unlisted_after_14_days(owner, invitee, join_request, 
     assert await list_request_statuses(invitee) == []
 
 
+async def test_approved_request_is_unlisted_after_removal(owner, invitee, join_request):
+    await approve_join_request(owner, join_request)
+
+    await remove_member(owner, invitee)
+
+    assert await list_request_statuses(invitee) == []
+
+
 async def test_request_to_deleted_club_is_unlisted(owner, invitee, join_request):
     await delete_club(owner)
 

@@ -40,4 +40,5 @@ def sign_identity_token(raw_nonce, key=SIGNING_KEY, algorithm="RS256", kid="key-
         **overrides,
     }
     present_claims = {name: value for name, value in claims.items() if value is not None}
-    return jwt.encode(present_claims, key, algorithm, {"kid": kid})
+    signing_key = jwt.Key.load(key, algorithm) if key else None
+    return jwt.encode(present_claims, signing_key, algorithm, {"kid": kid})

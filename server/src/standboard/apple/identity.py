@@ -138,7 +138,8 @@ class HttpAppleIdentityProvider:
             "iat": issued_at,
             "exp": issued_at + CLIENT_SECRET_LIFETIME,
         }
-        return jwt.encode(claims, credentials.private_key, "ES256", {"kid": credentials.key_id})
+        signing_key = jwt.Key.load(credentials.private_key, "ES256")
+        return jwt.encode(claims, signing_key, "ES256", {"kid": credentials.key_id})
 
 
 def create_apple_identity_provider(settings: Settings) -> AppleIdentityProvider | None:

@@ -3,10 +3,10 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from standboard.clubs.models import Club
+from standboard.clubs.models import Club, Membership
 from standboard.invites.models import JoinRequest
 from standboard.invites.schemas import JoinRequestResponse
 from standboard.users.models import User
@@ -19,6 +19,11 @@ JOIN_REQUEST_QUERY = (
     .join(User, User.id == JoinRequest.user_id)
     .where(Club.deleted_at.is_(None))
     .order_by(JoinRequest.created_at, JoinRequest.decided_at.nulls_last(), JoinRequest.id)
+)
+REQUESTER_IS_MEMBER = exists().where(
+    Membership.club_id == JoinRequest.club_id,
+    Membership.user_id == JoinRequest.user_id,
+    Membership.removed_at.is_(None),
 )
 
 
@@ -39,9 +44,12 @@ async def list_pending_join_requests(
 async def list_user_join_requests(
     session: AsyncSession, user_id: UUID, now: datetime
 ) -> list[JoinRequestResponse]:
-    """List the user's latest request to each club, if it is pending or was recently decided."""
+    """List the user's latest request to each club, if it is pending or was recently decided.
+
+    A cancelled request is omitted, and so is an approved one whose membership has ended.
+    """
     rows = await session.execute(
-        JOIN_REQUEST_QUERY.where(
+        JOIN_REQUEST_QUERY.add_columns(REQUESTER_IS_MEMBER.label("is_member")).where(
             JoinRequest.user_id == user_id,
             or_(JoinRequest.status == "pending", JoinRequest.decided_at > now - DECISION_HISTORY),
         )
@@ -50,5 +58,5 @@ async def list_user_join_requests(
     return [
         JoinRequestResponse.model_validate(row)
         for row in latest_row_by_club_id.values()
-        if row.status != "cancelled"
+        if row.status in ("pending", "denied") or row.is_member
     ]

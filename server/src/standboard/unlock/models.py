@@ -14,7 +14,10 @@ class Purchase(Base):
 
     original_transaction_id: Mapped[str] = mapped_column(primary_key=True)
     product_id: Mapped[str]
-    club_id: Mapped[UUID]
+    # Null once the club is purged.
+    club_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("clubs.id", ondelete="SET NULL"), index=True
+    )
     # The last user who submitted the transaction, and whose store account thus owns the product.
     user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True

@@ -39,13 +39,13 @@ def unlock_club(write: ClubWrite) -> None:
 
 
 async def record_purchase(write: MemberWrite, transaction: StoreTransaction) -> Purchase:
-    """Store the purchase under this user. Its `club_id` never changes after the first insert."""
+    """Store the purchase under this user. A repeated submission keeps the first `club_id`."""
     purchases = await write.session.scalars(
         insert(Purchase)
         .values(
             original_transaction_id=transaction.original_transaction_id,
             product_id=transaction.product_id,
-            club_id=transaction.club_id,
+            club_id=select(Club.id).where(Club.id == transaction.club_id).scalar_subquery(),
             user_id=write.user_id,
             created_at=write.now,
         )

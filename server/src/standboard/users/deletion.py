@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.auth.models import BearerToken, SignInCode
@@ -14,13 +14,15 @@ from standboard.members.service import find_active_membership, remove_member
 from standboard.users.models import User
 
 
-async def lock_user_clubs(session: AsyncSession, user_id: UUID, now: datetime) -> list[ClubWrite]:
-    """Begin a write to each undeleted club of which the user is or was a member."""
+async def lock_member_clubs(
+    session: AsyncSession, condition: ColumnElement[bool], now: datetime
+) -> list[ClubWrite]:
+    """Begin a write to each undeleted club that has a `Membership` matching `condition`."""
     # Clubs are locked in id order, which prevents a deadlock between two multi-club writes.
     club_ids = await session.scalars(
         select(Club.id)
         .join(Membership)
-        .where(Membership.user_id == user_id, Club.deleted_at.is_(None))
+        .where(condition, Club.deleted_at.is_(None))
         .order_by(Club.id)
     )
     return [await begin_club_write(session, club_id, now) for club_id in club_ids.all()]
@@ -31,7 +33,10 @@ async def request_deletion(session: AsyncSession, user_id: UUID, now: datetime) 
     # The row lock makes a concurrent sign-in or approval wait for this transaction.
     user = await session.get_one(User, user_id, with_for_update={"key_share": True})
     await cancel_pending_join_requests(session, user_id, now)
-    for write in await lock_user_clubs(session, user_id, now):
+    # Locking a former club could deadlock with an approval that waits for the user row.
+    is_active_membership = (Membership.user_id == user_id) & Membership.removed_at.is_(None)
+    for write in await lock_member_clubs(session, is_active_membership, now):
+        # An admin may have removed the user before the club lock was acquired.
         if await find_active_membership(session, write.club.id, user_id):
             await remove_member(write, user_id)
     await session.execute(delete(BearerToken).where(BearerToken.user_id == user_id))

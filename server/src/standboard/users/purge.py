@@ -3,14 +3,15 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from standboard.check_ins.models import CheckIn
 from standboard.clubs.models import Club, Membership
 from standboard.clubs.writes import ClubWrite
 from standboard.logs.models import HuntLog
 from standboard.photos.deletion import delete_user_photos
-from standboard.users.deletion import lock_user_clubs
+from standboard.users.deletion import lock_member_clubs
 from standboard.users.models import User
 
 # A deleted club refers to its owner and its logs' authors until `purge_deleted_clubs` has run.
@@ -40,13 +41,22 @@ async def anonymize_logs(write: ClubWrite, user_id: UUID) -> None:
         await write.session.execute(update(HuntLog), changes)
 
 
+async def remove_alert_recipient(write: ClubWrite, user_id: UUID) -> None:
+    """Remove `user_id` from `alerted_user_ids`, an array that no foreign key cascades to."""
+    await write.session.execute(
+        update(CheckIn)
+        .where(CheckIn.club_id == write.club.id, CheckIn.alerted_user_ids.any_() == user_id)
+        .values(alerted_user_ids=func.array_remove(CheckIn.alerted_user_ids, user_id))
+    )
+
+
 async def purge_user(session: AsyncSession, user_id: UUID, now: datetime) -> None:
     """Purge one account, unless another worker is purging it or already has."""
     lock_options = {"key_share": True, "skip_locked": True}
     if await session.get(User, user_id, with_for_update=lock_options) is None:
         return
 
-    writes = await lock_user_clubs(session, user_id, now)
+    writes = await lock_member_clubs(session, Membership.user_id == user_id, now)
     # Only a request that overlapped the deletion can have created one of these clubs.
     if owned_clubs := [write.club for write in writes if write.club.owner_id == user_id]:
         for club in owned_clubs:
@@ -56,6 +66,7 @@ async def purge_user(session: AsyncSession, user_id: UUID, now: datetime) -> Non
     for write in writes:
         await delete_user_photos(write, user_id)
         await anonymize_logs(write, user_id)
+        await remove_alert_recipient(write, user_id)
         # The cascade leaves no versioned rows, so every device must rebuild its replica.
         write.club.epoch = uuid4()
     await session.execute(delete(User).where(User.id == user_id))
