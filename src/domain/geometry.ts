@@ -10,6 +10,7 @@ export const MIN_VERTEX_COUNT = 3;
 export const MAX_VERTEX_COUNT = 2000;
 // Equals the server's threshold. Collinear vertices leave a smaller area through rounding.
 const MIN_AREA_SQUARE_DEGREES = 1e-12;
+const METERS_PER_DEGREE = 111_195;
 
 export type Bounds = Schemas['Bounds'];
 
@@ -116,4 +117,28 @@ export function getBounds(points: Coordinates[]): Bounds {
 export function getCenter(points: Coordinates[]): Coordinates {
   const {west, south, east, north} = getBounds(points);
   return {lat: (south + north) / 2, lng: (west + east) / 2};
+}
+
+/** Extends `bounds` by `marginMeters` on each side. */
+export function padBounds(bounds: Bounds, marginMeters: number): Bounds {
+  const latMargin = marginMeters / METERS_PER_DEGREE;
+  const lngMargin = latMargin / Math.cos((bounds.north * Math.PI) / 180);
+  return {
+    west: bounds.west - lngMargin,
+    south: bounds.south - latMargin,
+    east: bounds.east + lngMargin,
+    north: bounds.north + latMargin,
+  };
+}
+
+export function isInsideBounds(
+  {lat, lng}: Coordinates,
+  bounds: Bounds,
+): boolean {
+  return (
+    lat >= bounds.south &&
+    lat <= bounds.north &&
+    lng >= bounds.west &&
+    lng <= bounds.east
+  );
 }

@@ -99,7 +99,7 @@ export function reduceRingDraft(
     case 'undo':
       return {
         ...draft,
-        ...undoStack.at(-1),
+        ...undoStack[undoStack.length - 1],
         selectedIndex: null,
         undoStack: undoStack.slice(0, -1),
       };

@@ -71,10 +71,10 @@ export class TileCache {
   }
 
   async removeAllTiles(): Promise<void> {
+    this.abortDownloads();
     try {
       await this.files.removePath(this.directory);
     } finally {
-      this.abortDownloads();
       this.missingKeys.clear();
       this.byteCountsByKey.clear();
       this.indexLoad = null;

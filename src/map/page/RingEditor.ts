@@ -4,7 +4,7 @@ import type {RingEdit} from '../../domain/ringDraft';
 import type {EditableRing} from '../messages';
 import {convertToCoordinates, sendEvent} from './bridge';
 import {createButtonMarker, createElement, createMarker} from './markers';
-import {createOutline} from './overlays';
+import {createOutline, type Outline} from './overlays';
 
 // Screen distances, in points. Zooming in reveals the handles that these limits omit.
 const MIN_HANDLE_SPACING = 22;
@@ -19,7 +19,7 @@ function sendEdit(edit: RingEdit): void {
 export class RingEditor {
   private readonly layers = L.layerGroup();
   private ring: EditableRing | null = null;
-  private outline: L.Polyline[] = [];
+  private outline: Outline = [];
 
   constructor(private readonly map: L.Map) {
     this.layers.addTo(map);

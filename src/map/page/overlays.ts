@@ -3,11 +3,13 @@ import type {Coordinates} from '../../domain/records';
 import type {ScentCone} from '../messages';
 import {createElement, createMarker} from './markers';
 
-/** Returns the dark casing and the yellow line of a boundary. */
+/** The dark casing and the yellow line of a boundary. */
+export type Outline = (L.Polygon | L.Polyline)[];
+
 export function createOutline(
   vertices: Coordinates[],
   isClosed = true,
-): L.Polyline[] {
+): Outline {
   return ['boundary-casing', 'boundary'].map(className => {
     const options = {className, fill: false, interactive: false};
     return isClosed
