@@ -54,7 +54,7 @@ def adapters(clock):
 
 @pytest.fixture
 async def context(settings, adapters, engine):
-    yield AppContext(settings, adapters, create_session_factory(engine))
+    yield AppContext(settings, adapters, create_session_factory(engine), started_at=START_TIME)
     await replace_tables(engine, {})
 
 

@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from standboard.adapters import Adapters
+from standboard.body_limit import BodyLimitMiddleware
 from standboard.context import AppContext
 from standboard.database import create_database_engine, create_session_factory
 from standboard.error_handlers import ERROR_RESPONSES, register_error_handlers
@@ -17,7 +18,9 @@ from standboard.settings import Settings
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     engine = create_database_engine(settings.database_url)
-    context = AppContext(settings, adapters, create_session_factory(engine))
+    context = AppContext(
+        settings, adapters, create_session_factory(engine), adapters.clock.get_current_time()
+    )
 
     @asynccontextmanager
     async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
@@ -40,6 +43,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         redoc_url=None,
     )
     app.state.context = context
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -1,5 +1,6 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from datetime import datetime
 
 from standboard.adapters import Adapters
 from standboard.database import SessionFactory
@@ -13,6 +14,7 @@ class AppContext:
     settings: Settings
     adapters: Adapters
     session_factory: SessionFactory
+    started_at: datetime
 
 
 Job = Callable[[AppContext], Awaitable[None]]

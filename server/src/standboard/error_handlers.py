@@ -12,7 +12,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from standboard.errors import ApiError
+from standboard.errors import ApiError, PayloadTooLargeError
 from standboard.schemas import ErrorResponse
 
 MAX_REPORTED_ERROR_COUNT = 5
@@ -21,6 +21,12 @@ MAX_MESSAGE_LENGTH = 200
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     "4XX": {"model": ErrorResponse, "description": "The request was refused"},
     503: {"model": ErrorResponse, "description": "A dependency is unavailable"},
+}
+
+ERROR_CODE_BY_STATUS = {
+    # The app erases a club on `not_found`, so an unknown route must have a different code.
+    404: "unknown_route",
+    413: PayloadTooLargeError.default_code,
 }
 
 logger = logging.getLogger(__name__)
@@ -48,9 +54,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
-        # The app erases a club on `not_found`, so an unknown route must have a different code.
-        status = HTTPStatus(error.status_code)
-        code = "unknown_route" if status is HTTPStatus.NOT_FOUND else status.name.lower()
+        code = ERROR_CODE_BY_STATUS.get(
+            error.status_code, HTTPStatus(error.status_code).name.lower()
+        )
         response = build_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response
