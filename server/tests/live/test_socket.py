@@ -12,7 +12,7 @@ from standboard.live.listener import run_version_relay
 from tests.support.actors import generate_id
 from tests.support.builders import build_stand
 from tests.support.check_ins import build_instant, get_check_in, set_club_time
-from tests.support.database import wait_for_backend
+from tests.support.database import wait_for_backends
 from tests.support.live import (
     open_socket,
     open_subscription,
@@ -32,7 +32,7 @@ def short_access_check_interval(monkeypatch):
 async def relay(app, context, engine):
     async with run_version_relay(context) as relay:
         app.state.version_relay = relay
-        await wait_for_backend(engine, IS_LISTENING)
+        await wait_for_backends(engine, IS_LISTENING)
         yield relay
 
 
@@ -131,7 +131,7 @@ async def test_revoked_token_receives_no_further_version(socket, owner, member):
 
 
 async def terminate_listener(engine):
-    pid = await wait_for_backend(engine, IS_LISTENING)
+    [pid] = await wait_for_backends(engine, IS_LISTENING)
     async with engine.connect() as connection:
         await connection.execute(select(func.pg_terminate_backend(pid)))
     return pid
@@ -139,7 +139,7 @@ async def terminate_listener(engine):
 
 async def test_commit_after_listener_reconnect_is_sent(socket, owner, engine):
     terminated_pid = await terminate_listener(engine)
-    await wait_for_backend(engine, f"{IS_LISTENING} AND pid <> {terminated_pid}")
+    await wait_for_backends(engine, f"{IS_LISTENING} AND pid <> {terminated_pid}")
 
     await owner.apply_operation("stand.save", build_stand())
 

@@ -2,7 +2,8 @@ from datetime import UTC, datetime
 from zoneinfo import ZoneInfo
 
 from standboard.check_ins.jobs import process_due_check_ins
-from tests.support.builders import TODAY
+from tests.support.builders import TODAY, build_check_in
+from tests.support.notifications import list_notifications
 
 
 def build_instant(club_time, date=TODAY):
@@ -20,6 +21,19 @@ def set_club_time(clock, club_time, date=TODAY):
 async def run_check_in_job(context, club_time, date=TODAY):
     set_club_time(context.adapters.clock, club_time, date)
     await process_due_check_ins(context)
+
+
+async def start_check_in(actor, stand, clock, club_time, date=TODAY, **overrides):
+    """Set the clock to `club_time`, check in online and return the payload."""
+    set_club_time(clock, club_time, date)
+    started_at = build_instant(club_time, date)
+    payload = build_check_in(stand, date=date, startedAt=started_at, **overrides)
+    return await actor.apply_operation("checkIn.start", payload)
+
+
+async def list_notification_kinds(actor):
+    """List the kinds of `actor`'s notifications, oldest first."""
+    return [row["kind"] for row in reversed(await list_notifications(actor))]
 
 
 async def get_check_in(actor, check_in):

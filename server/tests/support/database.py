@@ -1,7 +1,10 @@
 import asyncio
-from contextlib import contextmanager
+from contextlib import asynccontextmanager, contextmanager
+from uuid import UUID
 
 from sqlalchemy import event, text
+
+from standboard.clubs.writes import begin_club_write
 
 TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.01
@@ -22,14 +25,27 @@ def record_statements(engine):
         event.remove(engine.sync_engine, "before_cursor_execute", append_statement)
 
 
-async def wait_for_backend(engine, condition):
-    """Return the pid of a connection whose pg_stat_activity row matches the SQL `condition`."""
+@asynccontextmanager
+async def lock_club(context, club_id):
+    """Yield a club write that holds the club's lock, and commit it when the block exits."""
+    now = context.adapters.clock.get_current_time()
+    async with context.session_factory.begin() as session:
+        yield await begin_club_write(session, UUID(club_id), now)
+
+
+async def wait_for_backends(engine, condition, min_count=1):
+    """Wait until `min_count` rows of pg_stat_activity match `condition`, and return their pids."""
     query = text(
         f"SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND {condition}"
     )
     async with asyncio.timeout(TIMEOUT_SECONDS):
         while True:
             async with engine.connect() as connection:
-                if pid := await connection.scalar(query):
-                    return pid
+                pids = (await connection.scalars(query)).all()
+            if len(pids) >= min_count:
+                return pids
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+async def wait_for_blocked_backends(engine, min_count):
+    await wait_for_backends(engine, "wait_event_type = 'Lock'", min_count)

@@ -1,9 +1,9 @@
 from datetime import date
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from standboard.check_ins.models import CheckIn
+from standboard.check_ins.models import IS_UNRESOLVED, CheckIn
 from standboard.check_ins.schemas import CheckInResponse
 from standboard.clubs.access import ClubAccess
 from standboard.clubs.writes import ADMIN_ROLES
@@ -14,7 +14,9 @@ async def read_check_ins(
 ) -> list[CheckInResponse]:
     check_ins = await session.scalars(
         select(CheckIn).where(
-            CheckIn.club_id == access.club_id, CheckIn.version > since, CheckIn.date >= min_date
+            CheckIn.club_id == access.club_id,
+            CheckIn.version > since,
+            or_(CheckIn.date >= min_date, IS_UNRESOLVED),
         )
     )
     return [build_check_in_response(check_in, access) for check_in in check_ins]

@@ -60,9 +60,9 @@ async def extend_check_in(write: MemberWrite, payload: CheckInExtendPayload) -> 
     if check_in.checked_out_at is not None:
         raise ConflictError(f"check-in id={payload.id} is resolved", code="check_in_resolved")
 
-    previous_expected_at = check_in.expected_check_out_at
     choose_check_out_time(check_in, payload.expected_check_out_at, write.now)
-    if check_in.expected_check_out_at != previous_expected_at:
+    # An extension that was queued offline can arrive after its own time has passed.
+    if check_in.expected_check_out_at > write.now:
         resolve_overdue_alert(write, check_in)
     check_in.last_contact_at = write.now
     check_in.version = write.version

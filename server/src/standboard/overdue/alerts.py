@@ -54,8 +54,9 @@ async def create_overdue_alerts(write: ClubWrite, check_ins: Sequence[CheckIn]) 
     check_in_ids_by_recipient = defaultdict(list)
     for check_in in check_ins:
         check_in.alert_due_at = None
-        check_in.alerted_user_ids = list(recipient_ids - {check_in.user_id})
-        for user_id in check_in.alerted_user_ids:
+        user_ids = recipient_ids - {check_in.user_id}
+        check_in.alerted_user_ids = list(user_ids.union(check_in.alerted_user_ids))
+        for user_id in user_ids:
             check_in_ids_by_recipient[user_id].append(check_in.id)
 
     for user_id, check_in_ids in check_in_ids_by_recipient.items():

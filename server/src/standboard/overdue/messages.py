@@ -17,7 +17,7 @@ EMAIL_ADVICE = (
 
 def is_still_applicable(kind: NotificationKind, check_in: CheckIn, now: datetime) -> bool:
     if kind == "overdue_resolved":
-        return True
+        return check_in.checked_out_at is not None or check_in.expected_check_out_at > now
     if check_in.checked_out_at is not None:
         return False
     # A due time that is set again means that the hunter extended the check-in.
@@ -90,6 +90,7 @@ def build_alert_text(items: list[CheckInDetails], timezone: str) -> Notification
     paragraphs = [format_alert_details(item, timezone) for item in items]
     return NotificationText(
         title=f"{subject} overdue",
-        body=" ".join([*summaries, NO_SIGNAL_NOTE]),
+        # The note comes first, because a push about many hunters is truncated.
+        body=" ".join([NO_SIGNAL_NOTE, *summaries]),
         email_body="\n\n".join([*paragraphs, f"{NO_SIGNAL_NOTE} {EMAIL_ADVICE}"]),
     )
