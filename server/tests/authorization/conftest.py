@@ -31,7 +31,9 @@ class ConstantTileSource:
 async def scenario(shared_app, database_url, engine, tmp_path_factory):
     settings = build_dev_settings(database_url, tmp_path_factory.mktemp("media"))
     adapters = FakeAdapters(clock=FakeClock(START_TIME), tile_source=ConstantTileSource())
-    shared_app.state.context = AppContext(settings, adapters, create_session_factory(engine))
+    shared_app.state.context = AppContext(
+        settings, adapters, create_session_factory(engine), START_TIME
+    )
     clients = await create_clients(shared_app)
     placeholders = {
         **dict.fromkeys(["z", "x", "y"], "0"),
