@@ -13,13 +13,12 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
 def split_comma_separated(value: str | list[str]) -> list[str]:
-    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
+    return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
 CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
-BaseUrl = Annotated[
-    str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
-]
+WebUrl = Annotated[str, Field(pattern=r"^https?://\S+$")]
+BaseUrl = Annotated[WebUrl, AfterValidator(lambda url: url.rstrip("/"))]
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://")]
 
 
@@ -62,6 +61,10 @@ class Settings(DatabaseSettings):
 
     android_package_name: str | None = None
     android_certificate_fingerprints: CommaSeparatedList = []
+
+    # The invite page links to these store listings.
+    ios_download_url: WebUrl | None = None
+    android_download_url: WebUrl | None = None
 
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)

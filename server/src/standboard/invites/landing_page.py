@@ -4,7 +4,7 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from standboard.dependencies import CurrentTime, Session
+from standboard.dependencies import Context, CurrentTime, Session
 from standboard.errors import GoneError, NotFoundError
 from standboard.invites.service import LANDING_PATH_PREFIX, get_invite_club_name
 
@@ -12,7 +12,8 @@ from standboard.invites.service import LANDING_PATH_PREFIX, get_invite_club_name
 RESPONSE_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": (
-        "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'"
+        "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:; "
+        "frame-ancestors 'none'"
     ),
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex",
@@ -24,15 +25,24 @@ templates = Environment(
 )
 
 
-def render_page(template_name: str, status_code: int, **variables: str) -> HTMLResponse:
+def render_page(template_name: str, status_code: int, **variables: str | None) -> HTMLResponse:
     html = templates.get_template(template_name).render(variables)
     return HTMLResponse(html, status_code, RESPONSE_HEADERS)
 
 
 @router.get("/{token}")
-async def get_landing_page(token: str, session: Session, now: CurrentTime) -> HTMLResponse:
+async def get_landing_page(
+    token: str, session: Session, context: Context, now: CurrentTime
+) -> HTMLResponse:
     try:
         club_name = await get_invite_club_name(session, token, now)
     except (GoneError, NotFoundError) as error:
         return render_page("unavailable.html", error.status_code, error_code=error.code)
-    return render_page("invite.html", 200, club_name=club_name, token=token)
+    return render_page(
+        "invite.html",
+        200,
+        club_name=club_name,
+        token=token,
+        ios_download_url=context.settings.ios_download_url,
+        android_download_url=context.settings.android_download_url,
+    )

@@ -10,4 +10,10 @@
 <p class="caption">
   No app yet? Install Standboard on your phone, then tap this link again or paste it in the app.
 </p>
+{% if ios_download_url or android_download_url %}
+<nav aria-label="Get the app">
+  {% if ios_download_url %}<a href="{{ ios_download_url }}">Get for iPhone</a>{% endif %}
+  {% if android_download_url %}<a href="{{ android_download_url }}">Get for Android</a>{% endif %}
+</nav>
+{% endif %}
 {% endblock %}

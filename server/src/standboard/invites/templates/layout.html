@@ -1,3 +1,4 @@
+{% set icon %}{% include "icon.svg" %}{% endset -%}
 <!doctype html>
 <html lang="en">
   <head>
@@ -6,12 +7,14 @@
     <meta property="og:site_name" content="Standboard" />
     <meta property="og:title" content="{{ self.title() }}" />
     <title>{% block title %}{% endblock %} · Standboard</title>
+    <link rel="icon" href="data:image/svg+xml,{{ icon | urlencode }}" />
     <style>
+      {% include "generated/fonts.css" %}
       {% include "styles.css" %}
     </style>
   </head>
   <body>
-    <header>Standboard</header>
+    <header>{{ icon }} Standboard</header>
     <main class="{% block state %}{% endblock %}">
       {% include "illustration.svg" %}
       <section>{% block content %}{% endblock %}</section>

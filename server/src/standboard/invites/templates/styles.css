@@ -2,6 +2,7 @@
   color-scheme: light dark;
   --background: #f4f4f5;
   --surface: #ffffff;
+  --surface-raised: #e9e9ec;
   --border: #e0e0e4;
   --foreground: #16181b;
   --muted: #5d5f66;
@@ -19,6 +20,7 @@
   :root {
     --background: #1b1d21;
     --surface: #25282d;
+    --surface-raised: #30333a;
     --border: #363940;
     --foreground: #f4f4f5;
     --muted: #aaabad;
@@ -55,7 +57,15 @@ h1 {
 }
 
 header {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 10px;
   font-size: 1.25rem;
+}
+
+header svg {
+  width: 36px;
 }
 
 h1 {
@@ -72,7 +82,7 @@ main {
   background: var(--surface);
 }
 
-svg {
+main svg {
   display: block;
 }
 
@@ -91,21 +101,39 @@ section {
   font-weight: 600;
 }
 
-.button {
-  margin: 12px 0 8px;
-  padding: 15px 20px;
+a {
   border-radius: 999px;
-  background: var(--accent);
-  color: var(--on-accent);
   font-weight: 600;
   text-decoration: none;
 }
 
-.button:active {
+.button {
+  margin: 12px 0 8px;
+  padding: 15px 20px;
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 4px;
+}
+
+nav a {
+  flex: 1 0 8rem;
+  padding: 13px 8px;
+  background: var(--surface-raised);
+  color: var(--foreground);
+  font-size: 0.8125rem;
+}
+
+a:active {
   opacity: 0.8;
 }
 
-.button:focus-visible {
+a:focus-visible {
   outline: 2px solid var(--foreground);
   outline-offset: 2px;
 }
@@ -113,6 +141,5 @@ section {
 .caption,
 footer {
   font-size: 0.8125rem;
-  font-weight: 400;
   text-wrap: balance;
 }
