@@ -2,6 +2,7 @@ from uuid import UUID
 
 import pytest
 
+from standboard.users.jobs import purge_deleted_users
 from tests.support.actors import build_operation, generate_id
 from tests.support.builders import TODAY, TOMORROW, build_stand
 from tests.support.logs import (
@@ -108,6 +109,19 @@ async def test_clock_one_day_fast_does_not_block_later_edit(member, admin, log):
 
     stored = await pull_only_log(member)
     assert (stored["notes"], stored["updatedAt"]) == ("Corrected", "2026-11-14T10:00:00.001000Z")
+
+
+async def test_edit_does_not_restore_text_of_purged_author(context, member, admin, stand):
+    log = build_log(stand, notes="Hard frost", sightings=[build_sighting(note="By the creek")])
+    await member.apply_operation("log.save", log)
+    (await member.delete("/me")).raise_for_status()
+    await purge_deleted_users(context)
+
+    await admin.apply_operation("log.save", build_log_edit(log, endTime="10:00"))
+
+    stored = await pull_only_log(admin)
+    assert stored["endTime"] == "10:00"
+    assert (stored["userId"], stored["notes"], stored["sightings"][0]["note"]) == (None, None, None)
 
 
 async def test_admin_edit_keeps_author(member, admin, log):

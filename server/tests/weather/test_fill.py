@@ -169,6 +169,31 @@ async def test_edited_field_survives_new_start(context, member, stand):
     assert await pull_weather(member) == {**weather, "sourceTime": "2026-11-13T13:00:00Z"}
 
 
+async def test_edited_field_survives_save_from_stale_device(member, admin, filled_log):
+    edit = build_log_edit(filled_log, weather=FILLED_WEATHER | TEMPERATURE_EDIT)
+    await member.apply_operation("log.save", edit)
+    weather = {**FILLED_WEATHER, "symbol": "fog", "editedFields": ["symbol"]}
+
+    await admin.apply_operation(
+        "log.save", {**edit, "weather": weather, "updatedAt": "2026-11-14T09:45:00Z"}
+    )
+
+    expected = {**weather, "tempC": -8, "editedFields": ["symbol", "tempC"]}
+    assert await pull_weather(member) == expected
+
+
+async def test_offline_edit_of_start_and_one_field_refills_other_fields(
+    context, member, filled_log
+):
+    weather = FILLED_WEATHER | TEMPERATURE_EDIT
+    edit = build_log_edit(filled_log, startTime="08:00", weather=weather)
+
+    await member.apply_operation("log.save", edit)
+    await fill_queued_weather(context)
+
+    assert await pull_weather(member) == {**weather, "sourceTime": "2026-11-13T13:00:00Z"}
+
+
 async def test_field_edited_during_fetch_is_kept(context, member, log, run_during_fetch):
     edit = build_log_edit(log, weather=TEMPERATURE_EDIT)
     run_during_fetch(lambda: member.apply_operation("log.save", edit))

@@ -52,12 +52,20 @@ def reject_future_start(write: MemberWrite, payload: HuntLogSavePayload) -> None
         )
 
 
+def remove_free_text(payload: HuntLogSavePayload) -> HuntLogSavePayload:
+    sightings = [sighting.model_copy(update={"note": None}) for sighting in payload.sightings]
+    return payload.model_copy(update={"notes": None, "sightings": sightings})
+
+
 async def save_log(write: MemberWrite, payload: HuntLogSavePayload) -> None:
     stored = await write.session.get(HuntLog, payload.id)
     if stored is not None and require_editable_log(write, stored).deleted:
         raise LogDeletedError(payload.id)
     await get_stand(write.session, write.club.id, payload.stand_id)
     reject_future_start(write, payload)
+    if stored is not None and stored.user_id is None:
+        # An admin's device can still hold the text that the author's account purge removed.
+        payload = remove_free_text(payload)
 
     weather = resolve_weather(
         payload.weather,

@@ -34,13 +34,22 @@ def infer_edited_fields(weather: Weather) -> Weather:
     return weather.model_copy(update={"edited_fields": list(values)})
 
 
+def merge_edited_fields(incoming: Weather, stored: Weather) -> Weather:
+    """Keep the edits in `stored` that `incoming` lacks, which its device may not have pulled."""
+    weather = apply_edited_fields(apply_edited_fields(incoming, stored), incoming)
+    edited_fields = list(dict.fromkeys([*incoming.edited_fields, *stored.edited_fields]))
+    return weather.model_copy(update={"edited_fields": edited_fields})
+
+
 def resolve_weather(
     incoming: Weather | None, stored: Weather | None, *, has_key_changed: bool
 ) -> Weather | None:
     """Choose the weather of a saved log. `has_key_changed` means a new stand, date or start."""
-    # An offline edit cannot refresh the weather, so it either omits or repeats the stored record.
-    if incoming is not None and incoming != stored:
-        return infer_edited_fields(incoming)
-    if stored is None or not has_key_changed:
-        return stored
-    return apply_edited_fields(Weather(), stored) if stored.edited_fields else None
+    if stored is None:
+        return infer_edited_fields(incoming) if incoming else None
+    weather = merge_edited_fields(infer_edited_fields(incoming), stored) if incoming else stored
+    # An offline edit cannot refresh the weather, so it omits or repeats the source's values.
+    is_refreshed = weather != apply_edited_fields(stored, weather)
+    if is_refreshed or not has_key_changed:
+        return weather
+    return apply_edited_fields(Weather(), weather) if weather.edited_fields else None
