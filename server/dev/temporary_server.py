@@ -12,8 +12,10 @@ from threading import Thread
 
 import uvicorn
 
-from dev.app import create_dev_app
+from dev.app import create_dev_app, has_configured_imagery
 from dev.databases import create_temporary_database
+from dev.imagery.source import ensure_demo_mbtiles
+from dev.pictures.files import load_pictures
 from dev.settings import build_dev_settings
 
 # Longer than any test, so that the server never closes a connection that a client is reusing.
@@ -32,7 +34,12 @@ def main() -> None:
         socket.create_server(("127.0.0.1", 0)) as listener,
     ):
         base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        app = create_dev_app(build_dev_settings(database_url, Path(media_directory), base_url))
+        settings = build_dev_settings(database_url, Path(media_directory), base_url)
+        # Fill a cold cache now, so that no test's request waits for rendering.
+        load_pictures()
+        if not has_configured_imagery(settings):
+            ensure_demo_mbtiles()
+        app = create_dev_app(settings)
         server = uvicorn.Server(
             uvicorn.Config(app, log_level="warning", timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS)
         )

@@ -50,13 +50,14 @@ def compute_sighting_rate(stand: DemoStand, day: date, slot: Slot, weather: Weat
     wind = WIND_SECTORS[round((weather.wind_from_deg or 0) / 45) % len(WIND_SECTORS)]
     return (
         (stand.am_sighting_rate if slot == "am" else stand.pm_sighting_rate)
-        * (1.1 if wind in stand.preferred_wind_sectors else 0.5)
+        * (1.3 if wind in stand.preferred_wind_sectors else 0.65)
         * (1.3 if wind in COLD_FRONT_SECTORS else 1)
         * (1.25 if day.month == RUT_MONTH else 1)
     )
 
 
-def simulate_hunt(random: Random, person: DemoPerson, stand: DemoStand, day: date) -> Hunt:
+def simulate_hunt(person: DemoPerson, stand: DemoStand, day: date, min_sighting_count: int) -> Hunt:
+    random = Random(f"hunt/{day}/{stand.name}")
     slot = random.choices(SLOTS, [1 + stand.am_sighting_rate, 1 + stand.pm_sighting_rate])[0]
     observer = Observer(stand.lat, stand.lng)
     # Offsets are minutes after sunrise or sunset.
@@ -76,17 +77,21 @@ def simulate_hunt(random: Random, person: DemoPerson, stand: DemoStand, day: dat
     sighting_count = sample_binomial(random, MAX_SIGHTING_COUNT, rate / MAX_SIGHTING_COUNT)
     sighting_times = sorted(
         sun_time + timedelta(minutes=random.triangular(*sighting_offsets))
-        for _ in range(sighting_count)
+        for _ in range(max(sighting_count, min_sighting_count))
     )
     return Hunt(person, stand, slot, start, end, sighting_times, weather)
 
 
-def simulate_day(day: date, min_hunt_count: int) -> Iterator[Hunt]:
-    """Yield the hunts of `day`, each with a different member and stand."""
+def simulate_day(day: date, min_sighting_count: int) -> Iterator[Hunt]:
+    """Yield the hunts of `day`, each with a different member and stand.
+
+    A positive `min_sighting_count` also guarantees one hunt.
+    """
     random = Random(day.toordinal())
     probability = HUNT_PROBABILITY_BY_MONTH.get(day.month, OFF_SEASON_HUNT_PROBABILITY)
     if day.isoweekday() in (6, 7):
         probability *= WEEKEND_FACTOR
+    min_hunt_count = min(min_sighting_count, 1)
     hunt_count = max(sample_binomial(random, len(MEMBERS), probability), min_hunt_count)
 
     people, stands = list(MEMBERS), list(STANDS)
@@ -97,4 +102,4 @@ def simulate_day(day: date, min_hunt_count: int) -> Iterator[Hunt]:
         )
         people.remove(person)
         stands.remove(stand)
-        yield simulate_hunt(random, person, stand, day)
+        yield simulate_hunt(person, stand, day, min_sighting_count)

@@ -10,8 +10,8 @@ from standboard.logs.schemas import Harvest, Sex, Sighting
 from standboard.logs.weather import serialize_weather
 
 SEASON_START_MONTH = 7
-# These days before today have a hunt in any month.
-RECENT_DAY_OFFSETS = (1, 2, 3, 5, 6, 8, 11)
+# These days before today have sightings in any month, so the top of the feed has content.
+MIN_SIGHTING_COUNT_BY_DAY_OFFSET = {1: 3, 2: 1, 3: 2, 5: 1, 6: 2, 8: 1, 11: 1}
 NOTES_PROBABILITY = 0.55
 SIGHTING_NOTE_PROBABILITY = 0.3
 KILOGRAMS_PER_POUND = 0.45359237
@@ -121,7 +121,7 @@ async def seed_logs(seed: SeedContext) -> list[Row]:
         build_log_row(seed, hunt)
         for day_offset in range(1, day_count + 1)
         for hunt in simulate_day(
-            today - timedelta(days=day_offset), min_hunt_count=int(day_offset in RECENT_DAY_OFFSETS)
+            today - timedelta(days=day_offset), MIN_SIGHTING_COUNT_BY_DAY_OFFSET.get(day_offset, 0)
         )
         if seed.can_hunt(hunt.person, hunt.stand)
     ]

@@ -1,0 +1,37 @@
+from dataclasses import replace
+from io import BytesIO
+
+import httpx
+import pytest
+from PIL import Image
+
+from dev.app import create_dev_app
+
+
+@pytest.fixture
+async def client(context):
+    """A client of the dev app, without configured imagery."""
+    context.settings.tiles_directory = context.settings.tiles_upstream_url = None
+    app = create_dev_app(context.settings)
+    app.state.context = replace(context, adapters=app.state.context.adapters)
+    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+
+
+async def test_demo_club_copies_share_no_user(client):
+    first, second = [(await client.post("/dev/demo-clubs")).json() for _ in range(2)]
+
+    client.headers["Authorization"] = f"Bearer {first['owner']['token']}"
+    responses = [
+        await client.get("/changes", params={"clubId": club["clubId"]}) for club in (first, second)
+    ]
+    assert [response.status_code for response in responses] == [200, 404]
+
+
+async def test_generated_imagery_is_served_and_labelled(client, owner):
+    client.headers = owner.headers
+
+    [tileset] = (await client.get("/tilesets")).json()
+    response = await client.get("/tiles/17/36795/50559")
+
+    assert tileset["attribution"] == "Demo imagery"
+    assert Image.open(BytesIO(response.content)).size == (256, 256)
