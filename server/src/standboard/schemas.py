@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f-\x9f\u2028\u2029]*$"
 MULTILINE_PATTERN = r"^[^\x00]*$"
 
+MAX_NOTES_LENGTH = 4000
 MIN_DATE = date(1970, 1, 1)
 MAX_DATE = date(2200, 1, 1)
 
@@ -41,7 +42,7 @@ def normalize_instant(value: datetime) -> datetime:
 
 
 SingleLineText = Annotated[str, Field(pattern=SINGLE_LINE_PATTERN)]
-Notes = Annotated[str, Field(pattern=MULTILINE_PATTERN, max_length=4000)]
+Notes = Annotated[str, Field(pattern=MULTILINE_PATTERN, max_length=MAX_NOTES_LENGTH)]
 CalendarDate = Annotated[date, AfterValidator(validate_date_range)]
 Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]

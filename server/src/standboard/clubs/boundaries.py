@@ -1,4 +1,5 @@
 from itertools import groupby
+from typing import TypeVar
 
 from shapely import LinearRing
 
@@ -11,8 +12,10 @@ MIN_VERTEX_COUNT = 3
 # About 0.01 square metres. Collinear vertices leave a smaller area through rounding.
 MIN_AREA_SQUARE_DEGREES = 1e-12
 
+Vertex = TypeVar("Vertex")
 
-def normalize_ring(ring: list[Coordinates]) -> list[Coordinates]:
+
+def normalize_ring(ring: list[Vertex]) -> list[Vertex]:
     """Remove consecutive duplicate vertices and the closing vertex."""
     vertices = [vertex for vertex, _ in groupby(ring)]
     is_closed = len(vertices) > 1 and vertices[0] == vertices[-1]
