@@ -2,11 +2,11 @@
 
 import html
 import re
+from collections.abc import Sequence
 
 import fastkml
 from gpxpy.gpx import GPX, GPXRoute, GPXRoutePoint, GPXWaypoint
 from lxml import etree
-from shapely import Point, Polygon
 
 from standboard.exports.records import ClubRecords
 from standboard.schemas import Coordinates
@@ -73,6 +73,10 @@ def encode_gpx(records: ClubRecords) -> bytes:
     return gpx.to_xml(version="1.1").encode()
 
 
+def build_kml_coordinates(points: Sequence[Stand | Coordinates]) -> fastkml.Coordinates:
+    return fastkml.Coordinates(coords=[(point.lng, point.lat) for point in points])
+
+
 def build_stand_placemark(stand: Stand) -> fastkml.Placemark:
     notes = remove_invalid_characters(stand.notes)
     properties = {**build_stand_properties(stand), "icon": STAND_ICON, "notes": notes}
@@ -82,16 +86,17 @@ def build_stand_placemark(stand: Stand) -> fastkml.Placemark:
         # Viewers render a description as HTML.
         description=html.escape(notes, quote=False).replace("\n", "<br>"),
         extended_data=fastkml.ExtendedData(elements=data),
-        geometry=Point(stand.lng, stand.lat),
+        kml_geometry=fastkml.Point(kml_coordinates=build_kml_coordinates([stand])),
     )
 
 
 def build_boundary_placemark(ring: list[Coordinates]) -> fastkml.Placemark:
-    outline = [fastkml.LineStyle(color=BOUNDARY_COLOR, width=3), fastkml.PolyStyle(fill=False)]
+    line_style = fastkml.LineStyle(color=BOUNDARY_COLOR, width=3)
+    outline = fastkml.LinearRing(kml_coordinates=build_kml_coordinates([*ring, ring[0]]))
     return fastkml.Placemark(
         name=BOUNDARY_NAME,
-        styles=[fastkml.Style(styles=outline)],
-        geometry=Polygon([(vertex.lng, vertex.lat) for vertex in ring]),
+        styles=[fastkml.Style(styles=[line_style, fastkml.PolyStyle(fill=False)])],
+        kml_geometry=fastkml.Polygon(outer_boundary=fastkml.OuterBoundaryIs(kml_geometry=outline)),
     )
 
 
