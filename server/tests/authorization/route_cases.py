@@ -5,6 +5,7 @@ from tests.authorization.scenario import SIGN_IN_EMAIL
 from tests.support.actors import generate_id
 from tests.support.builders import START_TIME, build_ring
 from tests.support.clubs import build_fake_receipt
+from tests.support.imports import build_gpx
 from tests.support.logs import build_jpeg
 
 
@@ -101,4 +102,17 @@ ROUTE_CASES = [
         "GET /weather", SIGNED_IN, params={"lat": 38, "lng": -79, "at": START_TIME.isoformat()}
     ),
     RouteCase("GET /weather/forecast", SIGNED_IN, params={"lat": 38, "lng": -79}),
+    # Import and export
+    RouteCase(
+        "POST /clubs/{clubId}/imports/preview",
+        ADMINS,
+        files={"file": ("map.gpx", build_gpx('<wpt lat="38" lon="-79"/>'))},
+    ),
+    RouteCase("GET /clubs/{clubId}/exports/stands.gpx", ADMINS),
+    RouteCase("GET /clubs/{clubId}/exports/stands.kml", ADMINS),
+    RouteCase("GET /clubs/{clubId}/exports/hunts.csv", ADMINS),
+    RouteCase("GET /clubs/{clubId}/exports/sightings.csv", ADMINS),
+    RouteCase("GET /clubs/{clubId}/exports/harvests.csv", ADMINS),
+    RouteCase("GET /clubs/{clubId}/exports/club.zip", ADMINS),
+    RouteCase("GET /me/exports/records.zip", SIGNED_IN),
 ]
