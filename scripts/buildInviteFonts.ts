@@ -1,27 +1,19 @@
 /** Embeds the Latin characters of the app's typeface in a style sheet of the invite page. */
-import {mkdir, readFile, writeFile} from 'node:fs/promises';
+import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import subsetFont from 'subset-font';
+import {createLatinSubset} from './fontSubset';
 
 const FONT_DIRECTORY = path.join(__dirname, '../src/assets/fonts');
 const OUTPUT_PATH = path.join(
   __dirname,
   '../server/src/standboard/invites/templates/generated/fonts.css',
 );
-const LATIN_EXTENDED_A_END = 0x180;
-const CHARACTERS = `${String.fromCodePoint(...Array(LATIN_EXTENDED_A_END).keys())}–—‘’“”`;
-// The name table entries that hold the license notice, which every copy must include.
-const LICENSE_NAME_IDS = [13, 14];
 
 async function buildFontFace(
   fileName: string,
   weight: number,
 ): Promise<string> {
-  const font = await subsetFont(
-    await readFile(path.join(FONT_DIRECTORY, fileName)),
-    CHARACTERS,
-    {targetFormat: 'woff2', preserveNameIds: LICENSE_NAME_IDS},
-  );
+  const font = await createLatinSubset(path.join(FONT_DIRECTORY, fileName));
   const url = `data:font/woff2;base64,${font.toString('base64')}`;
   return `@font-face { font-family: Poppins; font-weight: ${weight}; src: url(${url}); }\n`;
 }

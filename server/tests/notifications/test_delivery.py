@@ -6,7 +6,7 @@ import pytest
 
 from standboard.notifications.dispatch import dispatch_notifications
 from standboard.notifications.queue import lease_deliveries
-from tests.support.builders import START_TIME
+from tests.support.builders import START_TIME, build_booking
 from tests.support.notifications import (
     add_notifications,
     deliver_notifications,
@@ -194,3 +194,13 @@ async def test_no_connection_is_held_during_send(context, adapters, engine, owne
     await deliver_notifications(context)
 
     assert connection_counts == [0]
+
+
+async def test_rejected_booking_pushes_stand_taken(context, owner, member, stand, sent_pushes):
+    token = await register_device(member)
+    await owner.apply_operation("booking.create", build_booking(stand))
+
+    await member.send_operation("booking.create", build_booking(stand))
+    await deliver_notifications(context)
+
+    assert [(push.token, push.title) for push in sent_pushes] == [(token, "Stand taken")]
