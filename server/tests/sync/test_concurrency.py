@@ -75,14 +75,14 @@ async def test_reader_receives_each_row_of_concurrent_writers_once(
 
 
 async def test_commit_during_pull_is_deferred_whole_to_next_pull(owner, monkeypatch):
-    read_bookings = changes_module.read_bookings
+    read_club_with_versions = changes_module.read_club_with_versions
 
-    async def commit_then_read_bookings(*arguments):
+    async def commit_then_read_versions(*arguments):
         await write_batch(owner)
-        return await read_bookings(*arguments)
+        return await read_club_with_versions(*arguments)
 
     with monkeypatch.context() as patch:
-        patch.setattr(changes_module, "read_bookings", commit_then_read_bookings)
+        patch.setattr(changes_module, "read_club_with_versions", commit_then_read_versions)
         page = await owner.pull_changes()
     next_page = await owner.pull_changes(since=page["cursor"], logsSince=page["logsCursor"])
 

@@ -1,4 +1,4 @@
-from tests.support.builders import build_check_in, build_stand
+from tests.support.builders import build_booking, build_check_in, build_stand
 from tests.support.database import record_statements
 from tests.support.logs import build_log
 
@@ -30,3 +30,10 @@ async def test_statement_count_of_pull_is_independent_of_row_count(engine, creat
     await add_hunts(create_actor, owner, ["Ben", "Cal", "Dee"])
 
     assert await count_pull_statements(engine, owner) == expected_count
+
+
+async def test_pull_after_booking_skips_unchanged_tables(engine, owner, stand, check_in):
+    cursor = (await owner.pull_changes())["cursor"]
+    await owner.apply_operation("booking.create", build_booking(stand))
+
+    assert await count_pull_statements(engine, owner, since=cursor, logsSince=cursor) == 3

@@ -9,14 +9,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from standboard.bookings.models import Booking
 from standboard.bookings.schemas import BookingResponse
 from standboard.check_ins.changes import read_check_ins
+from standboard.check_ins.models import CheckIn
 from standboard.clubs.access import ClubAccess
-from standboard.clubs.models import Boundary, Club, Membership
+from standboard.clubs.models import Boundary, Membership
 from standboard.clubs.schemas import BoundaryResponse, ClubResponse, MemberResponse
 from standboard.clubs.slots import get_local_date
 from standboard.logs.changes import read_log_page
+from standboard.logs.models import HuntLog
 from standboard.stands.models import Stand
 from standboard.stands.schemas import StandResponse
 from standboard.sync.schemas import ChangesResponse
+from standboard.sync.versions import read_club_with_versions
 from standboard.users.models import User
 
 INITIAL_HISTORY = timedelta(days=7)
@@ -33,32 +36,29 @@ async def read_changes(
         cursor=access.change_version,
         logs_cursor=access.change_version,
     )
-    if logs_since < access.change_version:
+    if min(since, logs_since) >= access.change_version:
+        return changes
+
+    club, versions = await read_club_with_versions(session, access.club_id)
+    min_date = get_local_date(now, club.timezone) - INITIAL_HISTORY if since == 0 else date.min
+    if club.version > since:
+        changes.club = ClubResponse.model_validate(club)
+    if versions[Boundary] > since:
+        changes.boundary = BoundaryResponse.model_validate(await session.get_one(Boundary, club.id))
+    if versions[Membership] > since:
+        changes.members = await read_members(session, club.id, since)
+    if versions[Stand] > since:
+        changes.stands = await read_stands(session, club.id, since)
+    if versions[Booking] > since:
+        changes.bookings = await read_bookings(session, club.id, since, min_date)
+    if versions[CheckIn] > since:
+        changes.check_ins = await read_check_ins(session, access, since, min_date)
+    if versions[HuntLog] > logs_since:
         page = await read_log_page(session, access, logs_since)
         changes.logs = page.logs
         changes.logs_cursor = page.cursor
         changes.has_more = page.cursor < access.change_version
-    if since >= access.change_version:
-        return changes
-
-    club = await session.get_one(Club, access.club_id)
-    min_date = get_local_date(now, club.timezone) - INITIAL_HISTORY if since == 0 else date.min
-    changes.club = ClubResponse.model_validate(club) if club.version > since else None
-    changes.boundary = await read_boundary(session, club.id, since)
-    changes.members = await read_members(session, club.id, since)
-    changes.stands = await read_stands(session, club.id, since)
-    changes.bookings = await read_bookings(session, club.id, since, min_date)
-    changes.check_ins = await read_check_ins(session, access, since, min_date)
     return changes
-
-
-async def read_boundary(
-    session: AsyncSession, club_id: UUID, since: int
-) -> BoundaryResponse | None:
-    boundary = await session.scalar(
-        select(Boundary).where(Boundary.club_id == club_id, Boundary.version > since)
-    )
-    return BoundaryResponse.model_validate(boundary) if boundary else None
 
 
 async def read_members(session: AsyncSession, club_id: UUID, since: int) -> list[MemberResponse]:
