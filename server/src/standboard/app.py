@@ -12,7 +12,7 @@ from standboard.database import create_database_engine, create_session_factory
 from standboard.error_handlers import ERROR_RESPONSES, register_error_handlers
 from standboard.live.listener import run_version_relay
 from standboard.routers import ROUTERS
-from standboard.scheduler import create_scheduler
+from standboard.scheduler import run_scheduler
 from standboard.settings import Settings
 
 
@@ -24,12 +24,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     @asynccontextmanager
     async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
-        scheduler = create_scheduler(context)
-        scheduler.start()
-        async with run_version_relay(context) as version_relay:
+        async with run_scheduler(context), run_version_relay(context) as version_relay:
             app.state.version_relay = version_relay
             yield
-        scheduler.shutdown()
         await engine.dispose()
 
     app = FastAPI(
