@@ -58,3 +58,11 @@ def test_line_is_an_area_only_if_closed(name, positions, expected_area_count):
     preview = build_preview(build_geojson(build_feature("LineString", positions, name=name)))
 
     assert len(preview.areas) == expected_area_count
+
+
+def test_simplification_keeps_corners_beside_densely_sampled_edge():
+    south_edge = [(-79 + index / 3_000_000, 38.0) for index in range(30_000)]
+
+    area = import_area([*south_edge, *SQUARE[1:]])
+
+    assert set(SQUARE) <= set(list_positions(area.ring))

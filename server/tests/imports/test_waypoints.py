@@ -73,6 +73,14 @@ def test_control_characters_and_lone_surrogates_are_removed():
     assert (waypoint.name, waypoint.notes) == ("Oak Flat", "a\nb")
 
 
+def test_decomposed_accents_and_no_break_spaces_are_normalized():
+    assert import_waypoint(name="Rene\u0301\u00a0Oak").name == "Ren\u00e9 Oak"
+
+
+def test_html_description_is_converted_to_text():
+    assert import_waypoint(description="<b>16 ft</b><br>N &amp; W").notes == "16 ft\nN & W"
+
+
 def test_long_name_is_truncated_and_kept_in_notes():
     waypoint = import_waypoint(name="n" * 61, notes="16 ft")
 

@@ -1,8 +1,7 @@
 import math
 import re
 
-from shapely import LinearRing, LineString
-from shapely.geometry.base import BaseGeometry
+from shapely import LineString
 
 from standboard.clubs.boundaries import (
     MIN_AREA_SQUARE_DEGREES,
@@ -20,8 +19,8 @@ BOUNDARY_NAME_PATTERN = re.compile(r"\b(boundary|border|lease|perimeter|property
 MAX_GAP_TO_LENGTH_RATIO = 0.05
 # About 10 cm.
 INITIAL_TOLERANCE_DEGREES = 1e-6
-# Simplification is quadratic in the worst case, so a longer ring is downsampled first.
-MAX_SIMPLIFICATION_INPUT_COUNT = 20_000
+# Simplification is quadratic in the worst case, so it runs on short sections of a ring.
+SECTION_EDGE_COUNT = 100
 
 
 def is_closed_line(name: str, positions: list[Position]) -> bool:
@@ -36,24 +35,27 @@ def is_closed_line(name: str, positions: list[Position]) -> bool:
     return has_area and gap <= MAX_GAP_TO_LENGTH_RATIO * line.length
 
 
-def simplify_ring(positions: list[Position]) -> list[Position]:
-    """Return a closed ring of at most `MAX_VERTEX_COUNT` distinct vertices."""
-    step = math.ceil(len(positions) / MAX_SIMPLIFICATION_INPUT_COUNT)
-    outline = LineString(LinearRing(positions[::step]))
-    simplified: BaseGeometry = outline
+def simplify_ring(vertices: list[Position], tolerance: float) -> list[Position]:
+    closed_ring = [*vertices, vertices[0]]
+    sections = (
+        LineString(closed_ring[start : start + SECTION_EDGE_COUNT + 1])
+        for start in range(0, len(vertices), SECTION_EDGE_COUNT)
+    )
+    simplified = (section.simplify(tolerance, preserve_topology=False) for section in sections)
+    return normalize_ring([(lng, lat) for section in simplified for lng, lat in section.coords])
+
+
+def reduce_vertex_count(vertices: list[Position]) -> list[Position]:
     tolerance = INITIAL_TOLERANCE_DEGREES
-    while len(simplified.coords) > MAX_VERTEX_COUNT + 1:
-        simplified = outline.simplify(tolerance, preserve_topology=False)
+    while len(vertices) > MAX_VERTEX_COUNT:
+        vertices = simplify_ring(vertices, tolerance)
         tolerance *= 2
-    return [(lng, lat) for lng, lat in simplified.coords]
+    return vertices
 
 
 def build_area(name: str, positions: list[Position]) -> ImportedArea:
     vertices = normalize_ring(positions)
-    is_simplified = len(vertices) > MAX_VERTEX_COUNT
-    if is_simplified:
-        vertices = normalize_ring(simplify_ring(vertices))
-    ring = [Coordinates(lat=lat, lng=lng) for lng, lat in vertices]
+    ring = [Coordinates(lat=lat, lng=lng) for lng, lat in reduce_vertex_count(vertices)]
     try:
         validate_ring(ring)
         error_code = None
@@ -64,5 +66,5 @@ def build_area(name: str, positions: list[Position]) -> ImportedArea:
         ring=ring,
         is_valid=error_code is None,
         error_code=error_code,
-        is_simplified=is_simplified,
+        is_simplified=len(ring) < len(vertices),
     )

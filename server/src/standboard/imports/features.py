@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from functools import cached_property
 from typing import Literal
 
-from standboard.imports.texts import normalize_name, normalize_notes
+from standboard.imports.texts import convert_description_to_text, normalize_name, normalize_notes
 from standboard.schemas import MAX_NOTES_LENGTH
 
 # Leaves room for onX's wrappers around notes of the maximum length.
@@ -39,4 +39,8 @@ class Feature:
 
     @cached_property
     def notes(self) -> str:
-        return normalize_notes(self.get_property("notes", "description", "desc", "cmt", "comment"))
+        return normalize_notes(
+            self.get_property("notes")
+            or convert_description_to_text(self.get_property("description"))
+            or self.get_property("desc", "cmt", "comment")
+        )

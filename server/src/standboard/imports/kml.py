@@ -1,12 +1,10 @@
 """Reads KML 2.0 to 2.2."""
 
 import logging
-import re
 
 from fastkml.exceptions import KMLParseError
 from fastkml.geometry import Coordinates
 
-from standboard.html_text import convert_html_to_text
 from standboard.imports.features import Feature, Position, Shape, ShapeKind
 from standboard.imports.limits import MAX_FEATURE_COUNT, enforce_count
 from standboard.imports.xml_documents import Element, get_local_name
@@ -24,7 +22,6 @@ SHAPE_KIND_BY_TAG: dict[str, ShapeKind] = {
 }
 GEOMETRY_TAGS = ["{*}Point", "{*}LineString", "{*}Track", "{*}LinearRing", "{*}Model"]
 UNSUPPORTED_TAGS = ["{*}GroundOverlay", "{*}PhotoOverlay", "{*}ScreenOverlay", "{*}NetworkLink"]
-HTML_PATTERN = re.compile(r"</\w+>|<(br|hr|img|p)\b|&#?\w+;", re.IGNORECASE)
 
 # fastkml logs the text of invalid coordinates, which must stay out of the logs.
 logging.getLogger("fastkml").setLevel(logging.CRITICAL)
@@ -66,8 +63,7 @@ def read_shared_icon_names(root: Element) -> dict[str, str]:
 
 def read_description(placemark: Element) -> str:
     element = placemark.find("{*}description")
-    text = "" if element is None else "".join(map(str, element.itertext()))
-    return convert_html_to_text(text) if HTML_PATTERN.search(text) else text
+    return "" if element is None else "".join(map(str, element.itertext()))
 
 
 def read_extended_data(placemark: Element) -> dict[str, str]:
