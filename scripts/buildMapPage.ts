@@ -1,23 +1,18 @@
 /** Bundles src/map/page into one HTML string that the app's web view loads. */
 import {createHash} from 'node:crypto';
-import {mkdir, readFile, writeFile} from 'node:fs/promises';
+import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {build, type Plugin} from 'esbuild';
-import subsetFont from 'subset-font';
+import {createLatinSubset} from './fontSubset';
 
 const MAP_DIRECTORY = path.join(__dirname, '../src/map');
 const OUTPUT_PATH = path.join(MAP_DIRECTORY, 'generated/pageHtml.ts');
-// Basic Latin to Latin Extended-A, and punctuation. Other scripts use the system font.
-const FONT_CHARACTERS =
-  String.fromCodePoint(...Array(0x180).keys()) + '‘’“”–—…';
 
 const fontSubsetPlugin: Plugin = {
   name: 'font-subset',
   setup(bundler) {
     bundler.onLoad({filter: /\.ttf$/}, async font => ({
-      contents: await subsetFont(await readFile(font.path), FONT_CHARACTERS, {
-        targetFormat: 'woff2',
-      }),
+      contents: await createLatinSubset(font.path),
       loader: 'dataurl',
     }));
   },

@@ -1,10 +1,11 @@
+import type {Geometry} from 'geojson';
 import * as L from 'leaflet';
 import type {Coordinates} from '../../domain/records';
 import type {ScentCone} from '../messages';
 import {createElement, createMarker} from './markers';
 
 /** The dark casing and the yellow line of a boundary. */
-export type Outline = (L.Polygon | L.Polyline)[];
+export type Outline = L.Polyline<Geometry>[];
 
 export function createOutline(
   vertices: Coordinates[],
