@@ -1,11 +1,11 @@
-/** Builds the release bundle of each platform, and checks its sources and its bytecode size. */
+/** Builds each platform's release bundle, compiles it with Hermes, and checks its sources and size. */
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/bundles');
-const MAX_BYTECODE_BYTES = 5_500_000;
+const MAX_BUNDLE_BYTES = 5_500_000;
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|e2e|test)\/|^src\/.*\.test\.tsx?$/;
 const HERMESC_PATH = path.join(
   path.dirname(require.resolve('hermes-compiler')),
@@ -16,9 +16,8 @@ function buildBundle(platform: string, bundlePath: string): void {
   const options = {
     platform,
     dev: false,
-    // Xcode and Gradle also skip minification when they compile with Hermes.
-    minify: false,
     'entry-file': 'index.js',
+    'assets-dest': path.join(OUTPUT_DIRECTORY, platform),
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,
   };
@@ -52,6 +51,10 @@ function compileBundle(bundlePath: string): number {
   return statSync(bytecodePath).size;
 }
 
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
+}
+
 function reportFailure(platform: string, message: string): void {
   console.error(`${platform}: ${message}`);
   process.exitCode = 1;
@@ -61,9 +64,10 @@ function checkBundle(platform: string): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
   buildBundle(platform, bundlePath);
   const sources = listSources(bundlePath);
-  const byteCount = compileBundle(bundlePath);
+  const byteCount = statSync(bundlePath).size;
+  const bytecodeByteCount = compileBundle(bundlePath);
   console.log(
-    `${platform}: ${sources.length} modules, ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode`,
+    `${platform}: ${sources.length} modules, ${formatMegabytes(byteCount)} of minified JavaScript, ${formatMegabytes(bytecodeByteCount)} of Hermes bytecode`,
   );
 
   if (!sources.includes('index.js')) {
@@ -77,10 +81,10 @@ function checkBundle(platform: string): void {
     .forEach(source =>
       reportFailure(platform, `source=${source} is development or test code`),
     );
-  if (byteCount > MAX_BYTECODE_BYTES) {
+  if (byteCount > MAX_BUNDLE_BYTES) {
     reportFailure(
       platform,
-      `byteCount=${byteCount} exceeds MAX_BYTECODE_BYTES=${MAX_BYTECODE_BYTES}`,
+      `byteCount=${byteCount} exceeds MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`,
     );
   }
 }
