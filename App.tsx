@@ -1,45 +1,33 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import './global.css';
+import './src/i18n';
+import type {ReactNode} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ToastHost} from './src/components/Toast';
+import {AppNavigation} from './src/navigation/AppNavigation';
+import type {Adapters} from './src/platform/adapters';
+import {DeviceProvider} from './src/providers/DeviceProvider';
+import {ErrorBoundary} from './src/providers/ErrorBoundary';
+import {SessionProvider} from './src/providers/SessionProvider';
+import {ThemeProvider} from './src/providers/ThemeProvider';
+import {InviteLinkListener} from './src/screens/invites/InviteLinkListener';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export function App({adapters}: {adapters: Adapters}): ReactNode {
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <ErrorBoundary>
+            <DeviceProvider adapters={adapters}>
+              <InviteLinkListener />
+              <SessionProvider>
+                <AppNavigation />
+              </SessionProvider>
+            </DeviceProvider>
+          </ErrorBoundary>
+          <ToastHost />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

@@ -5,7 +5,6 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/emptyModule.ts',
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   transformIgnorePatterns: [
     'node_modules/(?!(@gorhom|@react-native|@react-navigation|@shopify|nativewind|p-limit|react-native|standard-navigation|uuid|yocto-queue))',

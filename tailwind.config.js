@@ -1,7 +1,10 @@
 const {PALETTES} = require('./src/theme/palettes');
 
 const colors = Object.fromEntries(
-  Object.keys(PALETTES.light).map(token => [token, `rgb(var(--color-${token}) / <alpha-value>)`]),
+  Object.keys(PALETTES.light).map(token => [
+    token,
+    `rgb(var(--color-${token}) / <alpha-value>)`,
+  ]),
 );
 
 /** @type {import('tailwindcss').Config} */

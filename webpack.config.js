@@ -9,7 +9,11 @@ const TRANSPILED_LIBRARIES =
 /** Builds the browser preview of the app. */
 module.exports = (_, {mode}) => ({
   entry: './dev/preview/index.tsx',
-  output: {path: path.join(__dirname, 'build/preview'), publicPath: '/', clean: true},
+  output: {
+    path: path.join(__dirname, 'build/preview'),
+    publicPath: '/',
+    clean: true,
+  },
   cache: {
     type: 'filesystem',
     cacheDirectory: path.join(__dirname, '.cache/webpack'),
@@ -26,7 +30,12 @@ module.exports = (_, {mode}) => ({
   },
   module: {
     rules: [
-      {test: /\.js$/, type: 'javascript/auto', resolve: {fullySpecified: false}},
+      {
+        test: /\.js$/,
+        type: 'javascript/auto',
+        resolve: {fullySpecified: false},
+      },
+      {test: /\.png$/, type: 'asset'},
       {
         test: /\.(js|tsx?)$/,
         exclude: {and: [/node_modules/], not: [TRANSPILED_LIBRARIES]},
@@ -37,7 +46,10 @@ module.exports = (_, {mode}) => ({
           envName: mode,
           sourceType: 'unambiguous',
           presets: [
-            ['module:@react-native/babel-preset', {disableImportExportTransform: true}],
+            [
+              'module:@react-native/babel-preset',
+              {disableImportExportTransform: true},
+            ],
             'nativewind/babel',
           ],
         },
@@ -47,7 +59,10 @@ module.exports = (_, {mode}) => ({
         use: [
           'style-loader',
           'css-loader',
-          {loader: 'postcss-loader', options: {postcssOptions: {plugins: ['tailwindcss']}}},
+          {
+            loader: 'postcss-loader',
+            options: {postcssOptions: {plugins: ['tailwindcss']}},
+          },
         ],
       },
     ],

@@ -5,6 +5,7 @@ import type {Slot} from './records';
 
 export const SLOTS: readonly Slot[] = ['am', 'pm'];
 export const BOOKING_WINDOW_DAYS = 60;
+export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -78,4 +79,14 @@ export function hasSlotEnded(
 
 export function getLastBookableDate(today: string): string {
   return addDays(today, BOOKING_WINDOW_DAYS);
+}
+
+/** Returns seven bookable dates that include `date`, counting whole weeks from `today`. */
+export function listBookableWeek(date: string, today: string): string[] {
+  const weekIndex = Math.floor(countDaysBetween(today, date) / DAYS_PER_WEEK);
+  const maxOffset = BOOKING_WINDOW_DAYS - DAYS_PER_WEEK + 1;
+  return listDates(
+    addDays(today, Math.min(weekIndex * DAYS_PER_WEEK, maxOffset)),
+    DAYS_PER_WEEK,
+  );
 }

@@ -20,8 +20,14 @@ export function getDeviceKey(name: string): string {
   return `${FORMAT_VERSION}/device/${name}`;
 }
 
+export const THEME_KEY = getDeviceKey('theme');
+
 export function getUserKeyPrefix(userId: string): string {
   return `${FORMAT_VERSION}/users/${userId}/`;
+}
+
+export function getSelectionKey(userId: string): string {
+  return `${getUserKeyPrefix(userId)}selection`;
 }
 
 export function getClubKeyPrefix({userId, clubId}: ClubScope): string {

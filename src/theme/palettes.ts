@@ -20,6 +20,8 @@ const LIGHT_PALETTE = {
   warning: '#7a5200',
   'chart-am': '#ff8a3d',
   'chart-pm': '#9191f1',
+  'scenery-far': '#d9a184',
+  'scenery-near': '#6b4442',
   scrim: '#000000',
 };
 
@@ -44,6 +46,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
     danger: '#ff8a89',
     mine: '#7db4ff',
     warning: '#fed376',
+    'scenery-far': '#8a4637',
+    'scenery-near': '#46292e',
   },
   night: {
     background: '#0b0303',
@@ -64,6 +68,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
     warning: '#d9a441',
     'chart-am': '#c2453a',
     'chart-pm': '#6b5590',
+    'scenery-far': '#401311',
+    'scenery-near': '#240a09',
     scrim: '#000000',
   },
 };

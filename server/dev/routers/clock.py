@@ -9,13 +9,12 @@ router = APIRouter()
 
 
 class ClockRequest(ApiModel):
-    # Null restores the system clock.
-    time: Instant | None
+    time: Instant
 
 
 @router.put("/clock", status_code=204)
 async def set_clock(body: ClockRequest, fakes: Fakes) -> None:
-    fakes.clock.set_time(body.time)
+    fakes.clock.run_from_time(body.time)
 
 
 @router.post("/job-runs", status_code=204)

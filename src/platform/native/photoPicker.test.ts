@@ -48,11 +48,9 @@ test('scales a photo down to a 2048-pixel JPEG without metadata', async () => {
 });
 
 test('keeps maxCount photos when the picker ignores the limit', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{uri: 'file:///a'}, {uri: 'file:///b'}, {uri: 'file:///c'}],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{uri: 'file:///a'}, {uri: 'file:///b'}, {uri: 'file:///c'}],
+  });
 
   expect(await photoPicker.pickPhotos('library', 2)).toMatchObject({
     photos: [{uri: 'file:///a.jpg'}, {uri: 'file:///b.jpg'}],

@@ -1,0 +1,27 @@
+import {useQuery} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import type {PreviewAdapters} from '../adapters';
+import {listTestLogins, signInWithTestLogin} from '../devApi';
+
+export function LoginList({adapters}: {adapters: PreviewAdapters}): ReactNode {
+  const {data: logins, isError} = useQuery({
+    queryKey: ['logins'],
+    queryFn: () => listTestLogins(adapters),
+  });
+  return (
+    <section>
+      <h2>Test logins</h2>
+      {isError && <p>The API at {adapters.apiUrl} does not respond.</p>}
+      {logins?.map(({displayName, email, role}) => (
+        <button
+          key={email}
+          onClick={() => signInWithTestLogin(adapters, email)}>
+          <strong>
+            {displayName} · {role ?? 'no club'}
+          </strong>
+          {email}
+        </button>
+      ))}
+    </section>
+  );
+}

@@ -1,0 +1,16 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium} from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: {executablePath: findChromium()},
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,28 @@
+import type {ReactNode} from 'react';
+import {CheckInReminders} from '../screens/checkIn/CheckInReminders';
+import {PendingInviteOpener} from '../screens/invites/PendingInviteOpener';
+import {PhotoUploadRunner} from '../screens/logs/PhotoUploadRunner';
+import {PushHandler} from '../screens/notifications/PushHandler';
+import {OfflineMapDownloader} from '../screens/offlineMap/OfflineMapDownloader';
+import {RejectionAlerts} from '../screens/sync/RejectionAlerts';
+import {RemovalAlert} from '../screens/sync/RemovalAlert';
+import {PurchaseRecovery} from '../screens/unlock/PurchaseRecovery';
+import {ClubScope} from './ClubScope';
+
+/** What runs, and may raise an alert, on every screen of a signed-in user. */
+export function BackgroundTasks(): ReactNode {
+  return (
+    <>
+      <PushHandler />
+      <PendingInviteOpener />
+      <PurchaseRecovery />
+      <PhotoUploadRunner />
+      <CheckInReminders />
+      <RemovalAlert />
+      <ClubScope>
+        <OfflineMapDownloader />
+        <RejectionAlerts />
+      </ClubScope>
+    </>
+  );
+}

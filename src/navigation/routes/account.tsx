@@ -1,0 +1,24 @@
+import {DisplayNameScreen} from '../../screens/signIn/DisplayNameScreen';
+import {SignInScreen} from '../../screens/signIn/SignInScreen';
+import {Stack} from '../stack';
+
+export type AccountParams = {
+  SignIn: undefined;
+  DisplayName: undefined;
+  Account: undefined;
+  Notifications: undefined;
+};
+
+export const SIGN_IN_SCREENS = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+  </>
+);
+
+export const DISPLAY_NAME_SCREENS = (
+  <>
+    <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+  </>
+);
+
+export const ACCOUNT_SCREENS = <></>;

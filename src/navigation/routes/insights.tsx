@@ -1,0 +1,5 @@
+export type InsightParams = {
+  SeasonSummary: {standId: string} | {userId: string};
+};
+
+export const INSIGHT_SCREENS = <></>;

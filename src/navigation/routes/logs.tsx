@@ -1,0 +1,6 @@
+export type LogParams = {
+  LogEditor: {logId?: string; standId?: string} | undefined;
+  LogDetail: {logId: string};
+};
+
+export const LOG_SCREENS = <></>;

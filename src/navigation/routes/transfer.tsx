@@ -1,0 +1,6 @@
+export type TransferParams = {
+  Import: undefined;
+  Export: undefined;
+};
+
+export const TRANSFER_SCREENS = <></>;

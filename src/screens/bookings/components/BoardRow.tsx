@@ -1,0 +1,67 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {SlotCell} from '../../../components/SlotCell';
+import {abbreviateName} from '../../../domain/members';
+import type {Slot, Stand} from '../../../domain/records';
+import {hasSlotEnded, SLOTS, type DateSlot} from '../../../domain/slots';
+import type {SlotIndex} from '../../../domain/slotStatus';
+import {useMemberNames} from '../../../hooks/useClubRecords';
+import {useSlotStatusText} from '../../../hooks/useSlotStatusText';
+
+export const SLOT_COLUMNS_CLASS = 'w-[58%] flex-row';
+
+interface BoardRowProps {
+  stand: Stand;
+  date: string;
+  currentSlot: DateSlot;
+  slotIndex: SlotIndex;
+  onOpenSlot(standId: string, dateSlot: DateSlot): void;
+}
+
+export function BoardRow({
+  stand,
+  date,
+  currentSlot,
+  slotIndex,
+  onOpenSlot,
+}: BoardRowProps): ReactNode {
+  const {t} = useTranslation();
+  const getMemberName = useMemberNames();
+  const formatStatus = useSlotStatusText();
+
+  function renderCell(slot: Slot): ReactNode {
+    const status = slotIndex.getSlotStatus(stand.id, {date, slot});
+    const hasEnded = hasSlotEnded({date, slot}, currentSlot);
+    const labels = {
+      free: hasEnded ? '–' : t('bookings.free'),
+      mine: t('common.you'),
+      booked: abbreviateName(getMemberName(status.holderId)),
+    };
+    return (
+      <SlotCell
+        key={slot}
+        status={status}
+        label={`${status.openCheckIn ? '• ' : ''}${labels[status.kind]}`}
+        accessibilityLabel={`${stand.name}, ${t(`slots.long.${slot}`)}, ${formatStatus(status)}`}
+        hasEnded={hasEnded}
+        onPress={() => onOpenSlot(stand.id, {date, slot})}
+      />
+    );
+  }
+
+  return (
+    <View className="flex-row items-center py-0.5">
+      <View className="flex-1 pr-2">
+        <AppText variant="strong" numberOfLines={2}>
+          {stand.name}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t(`standTypes.${stand.type}`)}
+        </AppText>
+      </View>
+      <View className={SLOT_COLUMNS_CLASS}>{SLOTS.map(renderCell)}</View>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+
+export function CheckInCard({fallback}: {fallback: ReactNode}): ReactNode {
+  return fallback;
+}

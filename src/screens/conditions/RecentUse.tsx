@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import type {Stand} from '../../domain/records';
+
+export function RecentUse(_: {stand: Stand}): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type {ReactNode} from 'react';
+import type {Stand} from '../../domain/records';
+import type {DateSlot} from '../../domain/slots';
+
+export function WindBadge(_: {stand: Stand; dateSlot: DateSlot}): ReactNode {
+  return null;
+}

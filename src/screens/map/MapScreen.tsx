@@ -1,0 +1,76 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
+import {useRef, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {useTabBarInset, useTopInset} from '../../components/insets';
+import {StatusBarScrim} from '../../components/StatusBarScrim';
+import {useClubRecords, useStandsById} from '../../hooks/useClubRecords';
+import {useSelectedSlot} from '../../hooks/useClubTime';
+import {useScentCone} from '../../hooks/useScentCone';
+import {useSlotIndex} from '../../hooks/useSlotIndex';
+import {MapView, type MapHandle} from '../../map/MapView';
+import type {TabParams} from '../../navigation/stack';
+import {StandSheet} from '../standSheet/StandSheet';
+import {MapFooter} from './components/MapFooter';
+import {MapHeader} from './components/MapHeader';
+import {useLocateButton} from './hooks/useLocateButton';
+import {useStandPins} from './hooks/useStandPins';
+
+export function MapScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParams, 'Map'>): ReactNode {
+  const mapRef = useRef<MapHandle>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isFocused = useIsFocused();
+  const dateSlot = useSelectedSlot();
+  const standsById = useStandsById();
+  const selectedStand = standsById.get(route.params?.standId ?? '');
+  const bookedStand = standsById.get(
+    useSlotIndex().findOwnBooking(dateSlot)?.standId ?? '',
+  );
+  const locateButton = useLocateButton(mapRef);
+
+  return (
+    <View className="flex-1 justify-between">
+      <MapView
+        ref={mapRef}
+        boundary={useClubRecords('boundary')?.ring ?? null}
+        pins={useStandPins(dateSlot, selectedStand?.id)}
+        insets={{top: headerHeight, bottom: footerHeight}}
+        scentCone={useScentCone(selectedStand ?? bookedStand, dateSlot)}
+        userPosition={locateButton.userPosition}
+        onPinPress={standId => navigation.setParams({standId})}
+      />
+      <StatusBarScrim />
+      <View
+        pointerEvents="box-none"
+        className={`px-4 ${selectedStand ? 'opacity-0' : ''}`}
+        style={{paddingTop: useTopInset()}}
+        onLayout={event =>
+          isFocused && setHeaderHeight(event.nativeEvent.layout.height)
+        }>
+        <MapHeader locateButton={locateButton} />
+      </View>
+      <View
+        pointerEvents="box-none"
+        className="gap-2 px-[18px]"
+        style={{paddingBottom: useTabBarInset()}}
+        onLayout={event =>
+          isFocused && setFooterHeight(event.nativeEvent.layout.height)
+        }>
+        <MapFooter />
+      </View>
+      {selectedStand && isFocused && (
+        <StandSheet
+          stand={selectedStand}
+          onHeightChange={height =>
+            mapRef.current?.revealPosition(selectedStand, height)
+          }
+          onClose={() => navigation.setParams({standId: undefined})}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(
+    await screen.findByRole('button', {name, disabled: false}),
+  );
+}
+
+export async function openTab(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('tab', {name}));
+}
