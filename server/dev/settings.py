@@ -2,6 +2,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
+from dev.databases import DEV_DATA_DIRECTORY, get_dev_database_url
 from standboard.settings import Settings
 
 
@@ -19,3 +20,7 @@ def build_dev_settings(
         smtp_security="none",
         app_store_product_ids=["unlock.1", "unlock.2", "unlock.3"],
     )
+
+
+def load_dev_settings() -> Settings:
+    return build_dev_settings(get_dev_database_url(), DEV_DATA_DIRECTORY / "media")
