@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useExportCleanup} from '../hooks/useExports';
 import {CheckInReminders} from '../screens/checkIn/CheckInReminders';
 import {PendingInviteOpener} from '../screens/invites/PendingInviteOpener';
 import {PhotoUploadRunner} from '../screens/logs/PhotoUploadRunner';
@@ -11,6 +12,7 @@ import {ClubScope} from './ClubScope';
 
 /** What runs, and may raise an alert, on every screen of a signed-in user. */
 export function BackgroundTasks(): ReactNode {
+  useExportCleanup();
   return (
     <>
       <PushHandler />
