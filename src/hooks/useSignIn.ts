@@ -1,9 +1,26 @@
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import type {Schemas} from '../domain/records';
-import {createToken, requestSignInCode} from '../services/auth';
+import {
+  createAppleNonce,
+  createAppleToken,
+  createToken,
+  fetchSignInMethods,
+  requestSignInCode,
+} from '../services/auth';
 import {updateCurrentUser} from '../services/users';
-import {startSession, useSessionStore} from '../store/sessionStore';
+import {
+  revokeEndedSession,
+  startSession,
+  updateSessionUser,
+} from '../store/sessionStore';
 import {useAdapters, useApiClient} from './contexts';
+
+const RETRY_INTERVAL_MS = 15_000;
 
 export function useRequestSignInCode(): UseMutationResult<void, Error, string> {
   const client = useApiClient();
@@ -27,6 +44,44 @@ export function useSignInWithCode(): UseMutationResult<
   });
 }
 
+/** True when both the phone and the server support Sign in with Apple. */
+export function useIsAppleSignInOffered(): boolean {
+  const {appleSignIn} = useAdapters();
+  const client = useApiClient();
+  const {data: methods} = useQuery({
+    queryKey: ['signInMethods'],
+    queryFn: () => fetchSignInMethods(client),
+    enabled: appleSignIn.isSupported,
+    refetchInterval: ({state}) => (state.data ? false : RETRY_INTERVAL_MS),
+  });
+  return methods?.apple ?? false;
+}
+
+/** Succeeds without starting a session when the user cancels. */
+export function useSignInWithApple(): UseMutationResult<void, Error, void> {
+  const adapters = useAdapters();
+  const client = useApiClient();
+  return useMutation({
+    mutationFn: async () => {
+      const nonce = await createAppleNonce(client);
+      const credential = await adapters.appleSignIn.requestCredential(nonce);
+      if (!credential) {
+        return;
+      }
+      const {identityToken, authorizationCode, fullName} = credential;
+      if (!authorizationCode) {
+        throw new Error('Apple credential has no authorizationCode');
+      }
+      const credentials = await createAppleToken(client, {
+        identityToken,
+        authorizationCode,
+        nonce,
+      });
+      await startSession(adapters, credentials, fullName);
+    },
+  });
+}
+
 export function useUpdateDisplayName(): UseMutationResult<
   void,
   Error,
@@ -35,12 +90,23 @@ export function useUpdateDisplayName(): UseMutationResult<
   const adapters = useAdapters();
   const client = useApiClient();
   return useMutation({
-    mutationFn: async request => {
-      const user = await updateCurrentUser(client, request);
-      const {credentials} = useSessionStore.getState();
-      if (credentials) {
-        await startSession(adapters, {...credentials, user});
-      }
-    },
+    mutationFn: async request =>
+      updateSessionUser(adapters, await updateCurrentUser(client, request)),
+    meta: {hasInlineError: true},
   });
+}
+
+/** Revokes the token of an ended session: at once, and again until the server responds. */
+export function useTokenRevocation(): void {
+  const adapters = useAdapters();
+  useEffect(() => {
+    const attemptRevocation = (): Promise<void> => revokeEndedSession(adapters);
+    attemptRevocation();
+    const timer = setInterval(attemptRevocation, RETRY_INTERVAL_MS);
+    const unsubscribe = adapters.network.subscribe(attemptRevocation);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [adapters]);
 }

@@ -20,3 +20,20 @@ export async function createToken(
 export async function revokeToken(client: ApiClient): Promise<void> {
   await client.delete('/auth/tokens/current');
 }
+
+export async function fetchSignInMethods(
+  client: ApiClient,
+): Promise<Schemas['SignInMethodsResponse']> {
+  return (await client.get('/auth/methods')).data;
+}
+
+export async function createAppleNonce(client: ApiClient): Promise<string> {
+  return (await client.post('/auth/apple/nonces')).data.nonce;
+}
+
+export async function createAppleToken(
+  client: ApiClient,
+  request: Schemas['AppleTokenRequest'],
+): Promise<Credentials> {
+  return (await client.post('/auth/apple/tokens', request)).data;
+}

@@ -7,3 +7,7 @@ export async function updateCurrentUser(
 ): Promise<User> {
   return (await client.patch('/me', request)).data;
 }
+
+export async function deleteCurrentUser(client: ApiClient): Promise<void> {
+  await client.delete('/me');
+}

@@ -1,9 +1,11 @@
 import {DisplayNameScreen} from '../../screens/signIn/DisplayNameScreen';
+import {SignInCodeScreen} from '../../screens/signIn/SignInCodeScreen';
 import {SignInScreen} from '../../screens/signIn/SignInScreen';
 import {Stack} from '../stack';
 
 export type AccountParams = {
   SignIn: undefined;
+  SignInCode: {email: string};
   DisplayName: undefined;
   Account: undefined;
   Notifications: undefined;
@@ -12,6 +14,7 @@ export type AccountParams = {
 export const SIGN_IN_SCREENS = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
   </>
 );
 
