@@ -26,7 +26,10 @@ export function NotificationsButton(): ReactNode {
           aria-hidden
           pointerEvents="none"
           className="absolute -right-1 -top-0.5 min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1">
-          <AppText variant="badge" color="on-accent" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="badge"
+            color="on-accent"
+            maxFontSizeMultiplier={1.2}>
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </AppText>
         </View>
