@@ -32,6 +32,7 @@ export class InMemoryApi {
   };
 
   private readonly resultsById = new Map<string, OperationResult>();
+  private readonly requests: {route: string; data?: string}[] = [];
   private version = 1;
 
   constructor(
@@ -47,10 +48,10 @@ export class InMemoryApi {
       config,
       data,
     });
+    const route = `${config.method?.toUpperCase()} ${config.url}`;
+    this.requests.push({route, data: config.data});
     try {
-      const body = await this.findHandler(
-        `${config.method?.toUpperCase()} ${config.url}`,
-      )(config);
+      const body = await this.findHandler(route)(config);
       return buildResponse(body === undefined ? 204 : 200, body);
     } catch (error) {
       const response =
@@ -69,6 +70,13 @@ export class InMemoryApi {
       );
     }
   };
+
+  /** Returns the JSON body of each request to `route`, failed ones included; null for no body. */
+  listRequestBodies(route: string): unknown[] {
+    return this.requests
+      .filter(request => request.route === route)
+      .map(({data}) => JSON.parse(data ?? 'null'));
+  }
 
   private findHandler(route: string): RouteHandler {
     if (this.isUnavailable) {

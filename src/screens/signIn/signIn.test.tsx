@@ -1,8 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildUser} from '../../../test/builders';
 import {
   createDevice,
@@ -49,7 +45,8 @@ async function enterCode(text: string) {
 async function expectSignedIn({adapters}: TestDevice) {
   await waitFor(() =>
     expect(
-      screen.queryAllByText('Send me a code', {includeHiddenElements: true}).length,
+      screen.queryAllByText('Send me a code', {includeHiddenElements: true})
+        .length,
     ).toBe(0),
   );
   expect(await adapters.tokenStore.readToken()).toBe('token-2');
