@@ -8,6 +8,7 @@ import type {Coordinates, Schemas} from './records';
 
 export const MIN_VERTEX_COUNT = 3;
 export const MAX_VERTEX_COUNT = 2000;
+export const METERS_PER_YARD = 0.9144;
 // Equals the server's threshold. Collinear vertices leave a smaller area through rounding.
 const MIN_AREA_SQUARE_DEGREES = 1e-12;
 const METERS_PER_DEGREE = 111_195;
@@ -44,6 +45,37 @@ function isCollinear([a, b, ...others]: Coordinates[]): boolean {
   });
 }
 
+/** Tests only edges whose bounds overlap: `kinks` on a whole ring is quadratic in its length. */
+function findCrossing(vertices: Coordinates[]): Coordinates | null {
+  const edges = vertices
+    .map((vertex, index) => {
+      const ends = [vertex, vertices[(index + 1) % vertices.length]];
+      return {index, line: ends.map(convertToPosition), ...getBounds(ends)};
+    })
+    .sort((a, b) => a.west - b.west);
+  let activeEdges: typeof edges = [];
+  for (const edge of edges) {
+    activeEdges = activeEdges.filter(({east}) => east >= edge.west);
+    for (const {index, line, south, north} of activeEdges) {
+      const indexGap = Math.abs(index - edge.index);
+      const isAdjacent = indexGap === 1 || indexGap === edges.length - 1;
+      if (isAdjacent || south > edge.north || north < edge.south) {
+        continue;
+      }
+      const [intersection] = kinks({
+        type: 'MultiLineString',
+        coordinates: [line, edge.line],
+      }).features;
+      if (intersection) {
+        const [lng, lat] = intersection.geometry.coordinates;
+        return {lat, lng};
+      }
+    }
+    activeEdges.push(edge);
+  }
+  return null;
+}
+
 /** Removes consecutive duplicate vertices and the closing vertex. */
 export function normalizeRing(ring: Coordinates[]): Coordinates[] {
   const vertices = ring.filter(
@@ -67,12 +99,8 @@ export function findRingError(ring: Coordinates[]): RingError | null {
   if (isCollinear(vertices)) {
     return {code: 'ring_zero_area'};
   }
-  const [intersection] = kinks(convertToPolygon(vertices)).features;
-  if (!intersection) {
-    return null;
-  }
-  const [lng, lat] = intersection.geometry.coordinates;
-  return {code: 'ring_self_intersection', crossing: {lat, lng}};
+  const crossing = findCrossing(vertices);
+  return crossing && {code: 'ring_self_intersection', crossing};
 }
 
 /** A `position` on an edge is inside. */

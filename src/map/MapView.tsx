@@ -18,15 +18,17 @@ import {useThemeName} from '../theme/ThemeScope';
 import {PAGE_HTML} from './generated/pageHtml';
 import {MapChannel} from './MapChannel';
 import type {MapEvent, MapState} from './messages';
+import {useFallbackPosition} from './useFallbackPosition';
 
 export interface MapHandle {
   fitProperty(): void;
+  changeZoom(delta: number): void;
   centerOn(position: Coordinates): void;
   /** Pans just far enough to show `position` above a sheet that is `bottomInset` points high. */
   revealPosition(position: Coordinates, bottomInset: number): void;
 }
 
-interface MapViewProps
+export interface MapViewProps
   extends
     Pick<MapState, 'boundary' | 'pins' | 'insets'>,
     Partial<
@@ -60,6 +62,9 @@ export function MapView({
   const {t} = useTranslation();
   const {MapFrame} = useAdapters();
   const tileCache = useTileCache();
+  const fallbackPosition = useFallbackPosition(
+    !boundary && !focusPoints && pins.length === 0,
+  );
   const state: MapState = {
     theme: useThemeName(),
     fontScale: useWindowDimensions().fontScale,
@@ -67,7 +72,7 @@ export function MapView({
     tilesets: useTilesets() ?? [],
     boundary,
     pins,
-    userPosition,
+    userPosition: userPosition ?? fallbackPosition,
     scentCone,
     editableRing,
     focusPoints,
@@ -86,6 +91,7 @@ export function MapView({
     ref,
     () => ({
       fitProperty: () => channel.moveCamera({type: 'fitProperty'}),
+      changeZoom: delta => channel.moveCamera({type: 'changeZoom', delta}),
       centerOn: position => channel.moveCamera({type: 'centerOn', position}),
       revealPosition: (position, bottomInset) =>
         channel.moveCamera({type: 'revealPosition', position, bottomInset}),

@@ -32,7 +32,7 @@ export interface MapPin extends Coordinates {
   isPulsing?: boolean;
   mayBeOccupied?: boolean;
   isSelected?: boolean;
-  /** Draws the pin in grey, as context for the pins that are being edited. */
+  /** Draws the pin in grey and without a button, as context for the pins that are being edited. */
   isMuted?: boolean;
   isDraggable?: boolean;
 }
@@ -76,6 +76,7 @@ export interface MapState {
 export type MapCommand =
   | {type: 'setState'; changes: Partial<MapState>}
   | {type: 'fitProperty'}
+  | {type: 'changeZoom'; delta: number}
   | {type: 'centerOn'; position: Coordinates}
   | {type: 'revealPosition'; position: Coordinates; bottomInset: number}
   | {type: 'resolveTile'; requestKey: string; result: TileResult}

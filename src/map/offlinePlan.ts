@@ -15,7 +15,7 @@ import {
   type TileRange,
 } from './tileGrid';
 
-export const MARGIN_METERS = 400;
+const MARGIN_METERS = 400;
 const MAX_TILE_COUNT = 5000;
 // About 0.5 m per pixel, which shows single trees.
 const FULL_DETAIL_ZOOM = 18;

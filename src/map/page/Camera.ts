@@ -85,6 +85,21 @@ export class Camera {
     }
   }
 
+  changeZoom(delta: number, {insets}: MapState): void {
+    this.isFitted = false;
+    const center = this.map
+      .getSize()
+      .add([0, insets.top - insets.bottom])
+      .divideBy(2);
+    const zoom = this.map.getZoom() + delta;
+    // `setZoomAround` would shift the view by the part of `delta` that exceeds the limits.
+    const limitedZoom = Math.min(
+      Math.max(zoom, this.map.getMinZoom()),
+      this.map.getMaxZoom(),
+    );
+    this.map.setZoomAround(center, limitedZoom, this.animation);
+  }
+
   centerOn(position: Coordinates, {insets}: MapState): void {
     this.isFitted = false;
     const zoom =

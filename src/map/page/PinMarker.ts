@@ -2,7 +2,7 @@ import type * as L from 'leaflet';
 import type {MapPin} from '../messages';
 import {getPinPriority, type PinDetail} from '../pinLayout';
 import {convertToCoordinates, sendEvent} from './bridge';
-import {createButtonMarker, createElement} from './markers';
+import {createButtonMarker, createElement, createImageMarker} from './markers';
 
 // Leaflet stacks markers by their y coordinate, so one step must exceed the height of the view.
 const Z_INDEX_STEP = 10_000;
@@ -16,10 +16,12 @@ export class PinMarker {
 
   constructor(public pin: MapPin) {
     const onPress = (): void => sendEvent({type: 'pinPress', id: pin.id});
-    this.marker = createButtonMarker(pin, this.element, onPress, {
-      draggable: pin.isDraggable,
-      autoPan: true,
-    });
+    this.marker = pin.isMuted
+      ? createImageMarker(pin, this.element)
+      : createButtonMarker(pin, this.element, onPress, {
+          draggable: pin.isDraggable,
+          autoPan: true,
+        });
     this.marker.on('dragend', () =>
       sendEvent({
         type: 'pinDrag',

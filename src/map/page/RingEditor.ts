@@ -3,7 +3,7 @@ import type {Coordinates} from '../../domain/records';
 import type {RingEdit} from '../../domain/ringDraft';
 import type {EditableRing} from '../messages';
 import {convertToCoordinates, sendEvent} from './bridge';
-import {createButtonMarker, createElement, createMarker} from './markers';
+import {createButtonMarker, createElement, createImageMarker} from './markers';
 import {createOutline, type Outline} from './overlays';
 
 // Screen distances, in points. Zooming in reveals the handles that these limits omit.
@@ -42,12 +42,10 @@ export class RingEditor {
     }
     if (ring.crossing) {
       const element = createElement('crossing');
-      element.setAttribute('role', 'img');
       element.setAttribute('aria-label', ring.labels.crossing);
-      createMarker(ring.crossing, element, {
-        interactive: false,
-        pane: 'popupPane',
-      }).addTo(this.layers);
+      createImageMarker(ring.crossing, element, {pane: 'popupPane'}).addTo(
+        this.layers,
+      );
     }
   }
 

@@ -85,6 +85,8 @@ function runCommand(command: MapCommand): void {
       return applyChanges(command.changes);
     case 'fitProperty':
       return camera.fitProperty(state);
+    case 'changeZoom':
+      return camera.changeZoom(command.delta, state);
     case 'centerOn':
       return camera.centerOn(command.position, state);
     case 'revealPosition':

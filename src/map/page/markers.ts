@@ -23,6 +23,16 @@ export function createMarker(
   return L.marker(position, {...options, icon, keyboard: false});
 }
 
+/** Creates a marker that screen readers announce and that touches pass through. */
+export function createImageMarker(
+  position: L.LatLngExpression,
+  element: HTMLElement,
+  options?: L.MarkerOptions,
+): L.Marker {
+  element.setAttribute('role', 'img');
+  return createMarker(position, element, {...options, interactive: false});
+}
+
 /** Creates a marker whose `element` is a button for touch, keyboards and screen readers. */
 export function createButtonMarker(
   position: L.LatLngExpression,

@@ -1,4 +1,9 @@
 import type {Coordinates} from '../../domain/records';
+import {BoundaryEditorScreen} from '../../screens/boundary/BoundaryEditorScreen';
+import {OfflineMapScreen} from '../../screens/offlineMap/OfflineMapScreen';
+import {StandEditorScreen} from '../../screens/stands/StandEditorScreen';
+import {StandsScreen} from '../../screens/stands/StandsScreen';
+import {Stack} from '../stack';
 
 export type PropertyParams = {
   StandEditor: {standId?: string} | undefined;
@@ -7,4 +12,11 @@ export type PropertyParams = {
   OfflineMap: undefined;
 };
 
-export const PROPERTY_SCREENS = <></>;
+export const PROPERTY_SCREENS = (
+  <>
+    <Stack.Screen name="StandEditor" component={StandEditorScreen} />
+    <Stack.Screen name="BoundaryEditor" component={BoundaryEditorScreen} />
+    <Stack.Screen name="Stands" component={StandsScreen} />
+    <Stack.Screen name="OfflineMap" component={OfflineMapScreen} />
+  </>
+);
