@@ -10,11 +10,15 @@ router = APIRouter()
 
 class ClockRequest(ApiModel):
     time: Instant
+    is_frozen: bool = False
 
 
 @router.put("/clock", status_code=204)
 async def set_clock(body: ClockRequest, fakes: Fakes) -> None:
-    fakes.clock.run_from_time(body.time)
+    if body.is_frozen:
+        fakes.clock.set_time(body.time)
+    else:
+        fakes.clock.run_from_time(body.time)
 
 
 @router.post("/job-runs", status_code=204)

@@ -27,6 +27,12 @@ async def test_pull_omits_rows_of_other_clubs(non_member, stand):
     assert (await non_member.pull_changes())["stands"] == []
 
 
+async def test_pull_forbids_http_caching(owner):
+    response = await owner.get(f"/changes?clubId={owner.club_id}")
+
+    assert response.headers["cache-control"] == "private, no-store"
+
+
 async def test_unknown_route_code_differs_from_not_found(owner):
     response = await owner.get("/v2/changes")
 

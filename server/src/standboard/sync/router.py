@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from standboard.auth.dependencies import CurrentUserId, TokenHash
 from standboard.clubs.access import require_membership
@@ -30,9 +30,12 @@ async def get_changes(
     token_hash: TokenHash,
     session: Session,
     now: CurrentTime,
+    response: Response,
     since: Annotated[int, Query(ge=0, le=MAX_CURSOR)] = 0,
     logs_since: Annotated[int, Query(alias="logsSince", ge=0, le=MAX_CURSOR)] = 0,
 ) -> ChangesResponse:
+    # A cached response would lack later commits, and would outlive the membership on the phone.
+    response.headers["Cache-Control"] = "private, no-store"
     # One snapshot for the cursor and all rows: a concurrent commit is included whole or not at all.
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     access = await require_membership(session, token_hash, club_id)
