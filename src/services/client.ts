@@ -31,7 +31,7 @@ function convertError({response, message}: AxiosError): Error {
   const body = errorBodySchema.safeParse(response?.data).data;
   return response && body
     ? new ApiError(response.status, body.code, body.detail)
-    : new ConnectionError(message);
+    : new ConnectionError(message, response !== undefined);
 }
 
 /** Creates a client whose requests reject with `ApiError` or `ConnectionError`. */

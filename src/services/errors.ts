@@ -10,7 +10,15 @@ export class ApiError extends Error {
 }
 
 /** No response from the API: a network failure, a timeout, or a proxy's or captive portal's page. */
-export class ConnectionError extends Error {}
+export class ConnectionError extends Error {
+  constructor(
+    message: string,
+    /** True if an error response arrived that is not in the API's format. */
+    readonly hasResponse = false,
+  ) {
+    super(message);
+  }
+}
 
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;

@@ -17,9 +17,9 @@ export async function sendOperations(
   operations: Operation[],
 ): Promise<OperationResult[]> {
   const {data} = await client.post('/sync', {clubId, operations});
-  if (data?.results?.length !== operations.length) {
+  if (operations.some(({id}, index) => data?.results?.[index]?.id !== id)) {
     throw new ConnectionError(
-      `/sync response does not have ${operations.length} results`,
+      `/sync response lacks results for operationCount=${operations.length} operations`,
     );
   }
   return data.results;

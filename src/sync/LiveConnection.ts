@@ -1,13 +1,15 @@
 import {getRetryDelayMs} from './backoff';
 
-/** The server refused the token or the membership. A pull establishes what follows from that. */
 const REFUSAL_CLOSE_CODES = [4401, 4404];
 
 export interface LiveConnectionOptions {
   apiUrl: string;
   token: string;
   clubId: string;
-  onChange(): void;
+  /** Called with the club's version after subscribing, and after each commit. */
+  onVersion(version: number): void;
+  /** Called when the server refuses the token or the membership. */
+  onRefusal(): void;
 }
 
 /** A reconnecting WebSocket that reports each commit to a club. */
@@ -20,13 +22,13 @@ export class LiveConnection {
 
   /** Opens a new socket. An existing one is replaced, because a network change can orphan it. */
   connect(): void {
-    const {apiUrl, token, clubId, onChange} = this.options;
+    const {apiUrl, token, clubId, onVersion, onRefusal} = this.options;
     this.disconnect();
     const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
     socket.onopen = () => socket.send(JSON.stringify({token, clubId}));
-    socket.onmessage = () => {
+    socket.onmessage = ({data}) => {
       this.failureCount = 0;
-      onChange();
+      onVersion(JSON.parse(data).version);
     };
     socket.onclose = ({code = 0}) => {
       this.failureCount += 1;
@@ -35,7 +37,7 @@ export class LiveConnection {
         getRetryDelayMs(this.failureCount),
       );
       if (REFUSAL_CLOSE_CODES.includes(code)) {
-        onChange();
+        onRefusal();
       }
     };
     this.socket = socket;
@@ -45,6 +47,7 @@ export class LiveConnection {
     clearTimeout(this.reconnectTimer);
     if (this.socket) {
       this.socket.onopen = null;
+      this.socket.onmessage = null;
       this.socket.onclose = null;
       this.socket.close();
       this.socket = null;

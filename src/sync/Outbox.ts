@@ -56,16 +56,13 @@ export class Outbox {
     );
   }
 
-  saveResults(
-    entries: OutboxEntry[],
-    results: OperationResult[],
-  ): Promise<void> {
+  saveResults(results: OperationResult[]): Promise<void> {
     const resultsById = indexById(results);
     return this.saveEntries(
-      entries.map(entry => ({
-        ...entry,
-        result: resultsById.get(entry.id) ?? null,
-      })),
+      this.entries.flatMap(entry => {
+        const result = resultsById.get(entry.id);
+        return result ? {...entry, result} : [];
+      }),
     );
   }
 

@@ -141,12 +141,14 @@ export class Replica {
   }
 
   /**
-   * Passes `recoverLogs` the logs of `userId` that earlier generations hold and the rebuilt replica
-   * lacks, then removes those generations. The current generation's logs must be loaded.
+   * Passes `recoverLogs` the logs of the earlier generations and of the current one, which must be
+   * loaded, then removes the earlier generations.
    */
   async retirePreviousGenerations(
-    userId: string,
-    recoverLogs: (lostLogs: HuntLog[]) => Promise<void>,
+    recoverLogs: (
+      previousLogs: HuntLog[],
+      currentLogsById: ReadonlyMap<string, HuntLog>,
+    ) => Promise<void>,
   ): Promise<void> {
     if (!this.header) {
       return;
@@ -155,19 +157,7 @@ export class Replica {
     const names = (await this.storage.listNames('logs/')).filter(
       name => !name.startsWith(currentPrefix),
     );
-    const lostLogsById = new Map<string, HuntLog>();
-    for (const log of await this.storage.readValues<HuntLog>(names)) {
-      if (
-        log.userId === userId &&
-        supersedesLog(
-          log,
-          lostLogsById.get(log.id) ?? this.logsById.get(log.id),
-        )
-      ) {
-        lostLogsById.set(log.id, log);
-      }
-    }
-    await recoverLogs([...lostLogsById.values()].filter(log => !log.deleted));
+    await recoverLogs(await this.storage.readValues(names), this.logsById);
     await this.storage.removeValues(names);
 
     const header = {...this.header, hasPreviousGeneration: false};
@@ -189,18 +179,4 @@ export class Replica {
   private refreshLogs(): void {
     this.logs = [...this.logsById.values()].filter(log => !log.deleted);
   }
-}
-
-function supersedesLog(
-  candidate: HuntLog,
-  known: HuntLog | undefined,
-): boolean {
-  if (!known) {
-    return true;
-  }
-  return (
-    !known.deleted &&
-    (candidate.deleted ||
-      Date.parse(candidate.updatedAt) > Date.parse(known.updatedAt))
-  );
 }

@@ -1,18 +1,15 @@
+import isEqual from 'fast-deep-equal';
 import {v4 as generateUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
-import type {ClubRecords, HuntLog} from '../domain/records';
+import type {ClubRecords} from '../domain/records';
 import type {Clock} from '../platform/device';
 import type {KeyValueStorage} from '../platform/storage';
 import type {ApiClient} from '../services/client';
 import {ConnectionError, hasErrorCode} from '../services/errors';
-import {
-  fetchChanges,
-  sendOperations,
-  type Changes,
-  type Cursors,
-} from '../services/sync';
+import {fetchChanges, type Changes, type Cursors} from '../services/sync';
 import {estimateClockOffset} from './clockOffset';
-import {buildLogRecoveryOperation, type OperationInput} from './operations';
+import {buildRecoveryOperations} from './logRecovery';
+import type {OperationInput} from './operations';
 import {
   isApplied,
   isUnsent,
@@ -22,10 +19,11 @@ import {
 } from './Outbox';
 import {overlayOutbox} from './overlay';
 import {Replica, REPLICA_HEADER_NAME, type PullTiming} from './Replica';
+import {runUntilFirstSuccess} from './runUntilFirstSuccess';
 import {ScopedStorage} from './ScopedStorage';
+import {sendBatch} from './sendBatch';
 import {getClubKeyPrefix, type ClubScope} from './storageKeys';
 
-const MAX_BATCH_SIZE = 50;
 const INITIAL_CURSORS: Cursors = {since: 0, logsSince: 0};
 
 export interface SyncState {
@@ -49,18 +47,20 @@ export interface SyncEngineOptions {
   clock: Clock;
 }
 
-/** Runs `action` once and shares its promise. After a failure, the next call runs it again. */
-function runUntilFirstSuccess(
-  action: () => Promise<void>,
-): () => Promise<void> {
-  let promise: Promise<void> | null = null;
-  return () => {
-    promise ??= action().catch(error => {
-      promise = null;
-      throw error;
-    });
-    return promise;
-  };
+/** Keeps the identity of each table whose content is unchanged, so that no screen re-renders. */
+function reuseEqualTables(
+  previous: ClubRecords | null,
+  next: ClubRecords,
+): ClubRecords {
+  if (!previous) {
+    return next;
+  }
+  const changedTables = Object.entries(next).filter(
+    ([name, table]) => !isEqual(table, previous[name as keyof ClubRecords]),
+  );
+  return changedTables.length === 0
+    ? previous
+    : {...previous, ...Object.fromEntries(changedTables)};
 }
 
 /** Synchronizes one user's copy of one club. It has no timers; `SyncScheduler` calls `sync`. */
@@ -138,6 +138,15 @@ export class SyncEngine {
     return this.activeSync;
   }
 
+  /** Syncs, unless the latest sync succeeded and the replica already has the club's `version`. */
+  async syncToVersion(version: number): Promise<void> {
+    await this.activeSync;
+    const pulledVersion = this.replica.header?.cursors.since ?? 0;
+    if (version > pulledVersion || this.store.getState().error) {
+      await this.sync();
+    }
+  }
+
   async erase(): Promise<void> {
     await this.storage.close();
     // Without its indexes, an interrupted erase loads as an empty club.
@@ -164,26 +173,25 @@ export class SyncEngine {
     try {
       await this.pushOperations();
     } catch (error) {
-      // The API is reachable, and only /changes can report that the membership has ended.
-      if (!(error instanceof ConnectionError)) {
+      // A failing /sync must not stop pulls, and only /changes can report an ended membership.
+      if (!(error instanceof ConnectionError) || error.hasResponse) {
         await this.pullPage();
       }
       throw error;
     }
+    // This pull satisfies the requests made so far, except those for a newly queued operation.
+    this.isSyncRequested = this.outbox.entries.some(isUnsent);
     await this.pullPage();
   }
 
   private async pushOperations(): Promise<void> {
     while (this.outbox.entries.some(isUnsent)) {
-      const batch = this.outbox.entries
-        .filter(isUnsent)
-        .slice(0, MAX_BATCH_SIZE);
-      const results = await sendOperations(
+      const results = await sendBatch(
         this.client,
         this.scope.clubId,
-        batch.map(entry => entry.operation),
+        this.outbox.entries.filter(isUnsent).map(entry => entry.operation),
       );
-      await this.outbox.saveResults(batch, results);
+      await this.outbox.saveResults(results);
       this.publishState();
     }
   }
@@ -215,10 +223,7 @@ export class SyncEngine {
       await this.outbox.removeEntries(appliedIds);
     }
     if (this.replica.header?.hasPreviousGeneration) {
-      await this.loadLogs();
-      await this.replica.retirePreviousGenerations(this.scope.userId, logs =>
-        this.recoverLogs(logs),
-      );
+      await this.recoverLogs();
     }
   }
 
@@ -246,12 +251,22 @@ export class SyncEngine {
     return {changes, timing: {syncedAtMs: serverTimeMs, clockOffsetMs}};
   }
 
-  /** Queues the user's logs that a server restored from a backup no longer has. */
-  private async recoverLogs(lostLogs: HuntLog[]): Promise<void> {
-    if (lostLogs.length > 0) {
-      await this.enqueueOperations(lostLogs.map(buildLogRecoveryOperation));
-      this.isSyncRequested = true;
-    }
+  /** Queues the changes to the user's logs that the rebuilt replica lacks. */
+  private async recoverLogs(): Promise<void> {
+    await this.loadLogs();
+    await this.replica.retirePreviousGenerations(
+      async (previousLogs, currentLogsById) => {
+        const operations = buildRecoveryOperations(
+          previousLogs.filter(log => log.userId === this.scope.userId),
+          currentLogsById,
+          this.outbox.entries,
+        );
+        if (operations.length > 0) {
+          await this.enqueueOperations(operations);
+          this.isSyncRequested = true;
+        }
+      },
+    );
   }
 
   private publishState(otherFields: Partial<SyncState> = {}): void {
@@ -260,7 +275,10 @@ export class SyncEngine {
     this.store.setState({
       records:
         replica &&
-        overlayOutbox(replica, this.outbox.entries, this.scope.userId),
+        reuseEqualTables(
+          this.store.getState().records,
+          overlayOutbox(replica, this.outbox.entries, this.scope.userId),
+        ),
       outbox: this.outbox.entries,
       syncedAtMs: header?.syncedAtMs ?? null,
       historyProgress:

@@ -133,7 +133,9 @@ export class SyncManager {
         apiUrl,
         token: credentials.token,
         clubId,
-        onChange: () => engine.sync(),
+        onVersion: version => engine.syncToVersion(version),
+        // Only an HTTP response may end the session or erase the club.
+        onRefusal: () => engine.sync(),
       }),
     };
     const unsubscribe = engine.store.subscribe(({isAccessLost}) => {

@@ -8,18 +8,21 @@ export interface ClockSample {
 }
 
 /**
- * Returns server time minus device time. The current offset is kept while it is consistent with
- * the sample, so that network latency does not make the corrected clock jump.
+ * Returns server time minus device time. A sample only bounds the offset, and loosely if the request
+ * was slow or the app was suspended, so the current offset moves no further than those bounds.
  */
 export function estimateClockOffset(
   currentOffsetMs: number,
   {sentAtMs, receivedAtMs, serverTimeMs}: ClockSample,
 ): number {
-  const measuredOffsetMs = Math.round(
-    serverTimeMs - (sentAtMs + receivedAtMs) / 2,
+  const minOffsetMs = serverTimeMs - receivedAtMs;
+  const maxOffsetMs = serverTimeMs - sentAtMs;
+  // If the device's clock was set back during the request, `minOffsetMs` fits the new setting.
+  const offsetMs = Math.max(
+    minOffsetMs,
+    Math.min(currentOffsetMs, maxOffsetMs),
   );
-  const uncertaintyMs = (receivedAtMs - sentAtMs) / 2 + TOLERANCE_MS;
-  return Math.abs(measuredOffsetMs - currentOffsetMs) <= uncertaintyMs
+  return Math.abs(offsetMs - currentOffsetMs) <= TOLERANCE_MS
     ? currentOffsetMs
-    : measuredOffsetMs;
+    : offsetMs;
 }

@@ -1,4 +1,3 @@
-import type {HuntLog} from '../domain/records';
 import {serializeInstant} from '../domain/slots';
 import type {Operation} from '../services/sync';
 
@@ -15,36 +14,4 @@ export function buildUpdatedAt(
   return serializeInstant(
     editedUpdatedAt ? Math.max(nowMs, Date.parse(editedUpdatedAt) + 1) : nowMs,
   );
-}
-
-export function buildLogRecoveryOperation(log: HuntLog): OperationInput {
-  const {
-    id,
-    standId,
-    date,
-    slot,
-    startTime,
-    endTime,
-    sightings,
-    harvests,
-    notes,
-    weather,
-    updatedAt,
-  } = log;
-  return {
-    type: 'log.save',
-    payload: {
-      id,
-      standId,
-      date,
-      slot,
-      startTime,
-      endTime,
-      sightings,
-      harvests,
-      notes,
-      weather,
-      updatedAt,
-    },
-  };
 }

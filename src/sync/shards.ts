@@ -1,21 +1,44 @@
 /** Splits a club's tables into shards, so that every stored value stays below 500 KB. */
 
-import {groupBy} from '../domain/collections';
+import {groupBy, splitIntoChunks} from '../domain/collections';
 import type {ClubRecords} from '../domain/records';
-import {getSlotKey} from '../domain/slots';
 
 type ShardedTables = Omit<ClubRecords, 'club' | 'role' | 'logs'>;
 
-/** Rows by shard name, which has the form `table/partition`. */
+/** Rows by shard name, which has the form `table/index` or `table/date/index`. */
 export type Shards = Map<string, unknown[]>;
 
+// At the input limits, a stand's JSON takes up to 25 KB, and any other row's up to 1.3 KB.
+const STANDS_PER_SHARD = 16;
+const ROWS_PER_SHARD = 300;
+
+function splitRows(
+  namePrefix: string,
+  rows: unknown[],
+  maxRowCount = ROWS_PER_SHARD,
+): [string, unknown[]][] {
+  return splitIntoChunks(rows, maxRowCount).map((chunk, index) => [
+    `${namePrefix}/${index}`,
+    chunk,
+  ]);
+}
+
+function splitRowsByDate(
+  table: keyof ShardedTables,
+  rows: {date: string}[],
+): [string, unknown[]][] {
+  return [...groupBy(rows, row => row.date)].flatMap(([date, dateRows]) =>
+    splitRows(`${table}/${date}`, dateRows),
+  );
+}
+
 export function splitIntoShards(tables: ShardedTables): Shards {
-  return new Map<string, unknown[]>([
-    ['boundary/all', [tables.boundary]],
-    ...groupBy(tables.members, member => `members/${member.id.slice(0, 1)}`),
-    ...groupBy(tables.stands, stand => `stands/${stand.id.slice(0, 2)}`),
-    ...groupBy(tables.bookings, booking => `bookings/${getSlotKey(booking)}`),
-    ...groupBy(tables.checkIns, checkIn => `checkIns/${checkIn.date}`),
+  return new Map([
+    ...splitRows('boundary', [tables.boundary]),
+    ...splitRows('members', tables.members),
+    ...splitRows('stands', tables.stands, STANDS_PER_SHARD),
+    ...splitRowsByDate('bookings', tables.bookings),
+    ...splitRowsByDate('checkIns', tables.checkIns),
   ]);
 }
 
