@@ -63,8 +63,8 @@ function SearchableOptionList<Value>(
   const paddingBottom = useBottomInset();
   const [query, setQuery] = useState('');
   const normalizedQuery = query.trim().toLowerCase();
-  const options = props.options.filter(option =>
-    option.label.toLowerCase().includes(normalizedQuery),
+  const options = props.options.filter(({label, description = ''}) =>
+    `${label} ${description}`.toLowerCase().includes(normalizedQuery),
   );
 
   return (

@@ -1,15 +1,20 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {
   useMutation,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {useCallback} from 'react';
 import type {Club, ClubSummary, Schemas} from '../domain/records';
 import {createClub, listClubs} from '../services/clubs';
 import {useApiClient, useSyncManager} from './contexts';
 import {useCachedQuery} from './useCachedQuery';
 
+/** Also the key prefix of the user's join requests and invite statuses, which change with the clubs. */
 export const CLUBS_QUERY_KEY = ['clubs'];
+
+const POLL_INTERVAL_MS = 10_000;
 
 export function useClubs(): UseQueryResult<ClubSummary[]> {
   const client = useApiClient();
@@ -17,6 +22,24 @@ export function useClubs(): UseQueryResult<ClubSummary[]> {
     queryKey: CLUBS_QUERY_KEY,
     queryFn: () => listClubs(client),
   });
+}
+
+/** Polls while the screen is focused, because a user outside a club has no live connection to it. */
+export function useClubsPolling(): void {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      function refetchClubs(): void {
+        queryClient.invalidateQueries(
+          {queryKey: CLUBS_QUERY_KEY},
+          {cancelRefetch: false},
+        );
+      }
+      refetchClubs();
+      const timer = setInterval(refetchClubs, POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [queryClient]),
+  );
 }
 
 export function useCreateClub(): UseMutationResult<

@@ -18,6 +18,23 @@ export async function createClub(
   return (await client.post('/clubs', request)).data;
 }
 
+export async function updateClub(
+  client: ApiClient,
+  clubId: string,
+  request: Schemas['ClubUpdateRequest'],
+): Promise<Club> {
+  return (await client.patch(`/clubs/${clubId}`, request)).data;
+}
+
+/** The server compares `name` with the club's name, as confirmation. */
+export async function deleteClub(
+  client: ApiClient,
+  clubId: string,
+  name: string,
+): Promise<void> {
+  await client.delete(`/clubs/${clubId}`, {params: {name}});
+}
+
 export async function saveBoundary(
   client: ApiClient,
   clubId: string,

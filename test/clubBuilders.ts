@@ -1,0 +1,62 @@
+import type {ClubSummary} from '../src/domain/records';
+import {ApiError} from '../src/services/errors';
+import type {Invite} from '../src/services/invites';
+import type {JoinRequest} from '../src/services/joinRequests';
+import {startSession} from '../src/store/sessionStore';
+import {buildUser, CLUB_ID} from './builders';
+import {createDevice} from './renderApp';
+
+export const INVITE_TOKEN = 'Zk3_a9-QwErTy012345abc';
+export const INVITE_URL = `https://club.example.com/join/${INVITE_TOKEN}`;
+
+export function buildClubSummary(
+  fields: Partial<ClubSummary> = {},
+): ClubSummary {
+  return {
+    id: CLUB_ID,
+    name: 'Creek Lease',
+    role: 'owner',
+    memberCount: 2,
+    ...fields,
+  };
+}
+
+export function buildInvite(): Invite {
+  return {
+    id: 'invite-1',
+    token: INVITE_TOKEN,
+    url: INVITE_URL,
+    expiresAt: '2026-11-28T12:00:00.000Z',
+  };
+}
+
+export function buildJoinRequest(
+  fields: Partial<JoinRequest> = {},
+): JoinRequest {
+  return {
+    id: 'request-1',
+    clubId: CLUB_ID,
+    clubName: 'Creek Lease',
+    userId: 'user-9',
+    displayName: 'Casey Brooks',
+    status: 'pending',
+    createdAt: '2026-11-14T11:40:00.000Z',
+    decidedAt: null,
+    ...fields,
+  };
+}
+
+export function buildErrorHandler(status: number, code: string) {
+  return () => {
+    throw new ApiError(status, code, `code=${code}`);
+  };
+}
+
+/** Returns a device on which Sam Hollis is signed in and has no club. */
+export async function createDeviceWithoutClub() {
+  const device = createDevice();
+  await startSession(device.adapters, {token: 'token-1', user: buildUser()});
+  device.api.routes['GET /clubs'] = () => [];
+  device.api.routes['GET /me/join-requests'] = () => [];
+  return device;
+}
