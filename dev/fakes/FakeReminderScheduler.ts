@@ -1,10 +1,12 @@
 import type {
   Reminder,
+  ReminderPermission,
   ReminderScheduler,
 } from '../../src/platform/notifications';
 
 export class FakeReminderScheduler implements ReminderScheduler {
   isPermissionGranted = true;
+  areExactAlarmsAllowed = true;
 
   private readonly remindersById = new Map<string, Reminder>();
 
@@ -21,6 +23,18 @@ export class FakeReminderScheduler implements ReminderScheduler {
 
   async cancelAllReminders(): Promise<void> {
     this.remindersById.clear();
+  }
+
+  async getPermission(): Promise<ReminderPermission> {
+    if (!this.isPermissionGranted) {
+      return 'denied';
+    }
+    return this.areExactAlarmsAllowed ? 'granted' : 'inexact';
+  }
+
+  /** Simulates a user who allows exact alarms. */
+  async openAlarmSettings(): Promise<void> {
+    this.areExactAlarmsAllowed = true;
   }
 
   listReminders(): Reminder[] {

@@ -26,10 +26,17 @@ export interface Reminder {
   data: PushData;
 }
 
+/** With `inexact`, the OS may show a reminder late. */
+export type ReminderPermission = 'granted' | 'inexact' | 'denied';
+
 /** Local notifications, which the OS shows without a network connection. */
 export interface ReminderScheduler {
   /** Replaces any reminder with the same id. Resolves to false if permission is denied. */
   scheduleReminder(reminder: Reminder): Promise<boolean>;
   cancelReminder(id: string): Promise<void>;
   cancelAllReminders(): Promise<void>;
+  /** Never prompts. */
+  getPermission(): Promise<ReminderPermission>;
+  /** Opens the system setting that resolves `inexact`. */
+  openAlarmSettings(): Promise<void>;
 }

@@ -1,5 +1,8 @@
 import {Platform} from 'react-native';
-import notifee, {AuthorizationStatus} from 'react-native-notify-kit';
+import notifee, {
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+} from 'react-native-notify-kit';
 import '../../i18n';
 import {reminderScheduler} from './reminderScheduler';
 
@@ -60,3 +63,28 @@ test('schedules nothing after a denial', async () => {
   expect(await reminderScheduler.scheduleReminder(REMINDER)).toBe(false);
   expect(createTrigger).not.toHaveBeenCalled();
 });
+
+test.each([
+  [
+    'granted',
+    AuthorizationStatus.AUTHORIZED,
+    AndroidNotificationSetting.ENABLED,
+  ],
+  [
+    'inexact',
+    AuthorizationStatus.AUTHORIZED,
+    AndroidNotificationSetting.DISABLED,
+  ],
+  ['denied', AuthorizationStatus.DENIED, AndroidNotificationSetting.DISABLED],
+])(
+  'reports permission=%s without a prompt',
+  async (expected, authorizationStatus, alarm) => {
+    (notifee.getNotificationSettings as jest.Mock).mockResolvedValue({
+      authorizationStatus,
+      android: {alarm},
+    });
+
+    expect(await reminderScheduler.getPermission()).toBe(expected);
+    expect(requestPermission).not.toHaveBeenCalled();
+  },
+);

@@ -3,6 +3,8 @@ import {Platform} from 'react-native';
 import notifee, {
   AndroidCategory,
   AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
   TriggerType,
 } from 'react-native-notify-kit';
 import type {ReminderScheduler} from '../notifications';
@@ -56,4 +58,17 @@ export const reminderScheduler: ReminderScheduler = {
 
   cancelReminder: id => notifee.cancelNotification(id),
   cancelAllReminders: () => notifee.cancelAllNotifications(),
+
+  async getPermission() {
+    const {authorizationStatus, android} =
+      await notifee.getNotificationSettings();
+    if (authorizationStatus === AuthorizationStatus.DENIED) {
+      return 'denied';
+    }
+    return android.alarm === AndroidNotificationSetting.DISABLED
+      ? 'inexact'
+      : 'granted';
+  },
+
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 };
