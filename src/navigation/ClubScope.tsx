@@ -9,7 +9,8 @@ interface ClubScopeProps {
   fallback?: ReactNode;
 }
 
-function EngineScope({
+/** Provides `engine`, and renders `children` once it has records. */
+export function EngineScope({
   engine,
   fallback,
   children,

@@ -42,7 +42,7 @@ export function mergeChanges(
     checkIns: mergeRows(
       tables?.checkIns ?? [],
       changes.checkIns,
-      checkIn => checkIn.date >= minDate,
+      checkIn => checkIn.checkedOutAt === null || checkIn.date >= minDate,
     ),
   };
 }

@@ -19,7 +19,7 @@ const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
 
 interface FreeStandOffersProps extends Pick<BookingRequest, 'date' | 'slot'> {
-  onBooked(): void;
+  onBooked(standId: string): void;
 }
 
 /** Lists the stands that can be booked in place of a rejected booking. */
@@ -73,7 +73,7 @@ export function FreeStandOffers({
                 onPress={() =>
                   bookStand(
                     {standId: id, date, slot, movedBooking},
-                    {onSuccess: onBooked},
+                    {onSuccess: () => onBooked(id)},
                   )
                 }
               />

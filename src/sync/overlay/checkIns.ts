@@ -1,57 +1,122 @@
+import {
+  predictCheckOutMs,
+  projectCheckIn,
+} from '../../domain/checkInProjection';
 import type {CheckIn, ClubRecords, Schemas} from '../../domain/records';
-import {getSlotEndMs, serializeInstant} from '../../domain/slots';
+import {getSlotEndMs, isSameSlot, serializeInstant} from '../../domain/slots';
+import {overlayBookingMove} from './bookings';
 import type {OverlayContext} from './context';
 
-function updateCheckIn(
+type StartPayload = Schemas['CheckInStartPayload'];
+
+/** The server never changes a resolved check-in. */
+function updateUnresolvedCheckIns(
   records: ClubRecords,
-  id: string,
-  fields: Partial<CheckIn>,
+  isTarget: (checkIn: CheckIn) => boolean,
+  update: (checkIn: CheckIn) => CheckIn,
 ): ClubRecords {
   return {
     ...records,
     checkIns: records.checkIns.map(checkIn =>
-      checkIn.id === id ? {...checkIn, ...fields} : checkIn,
+      checkIn.checkedOutAt === null && isTarget(checkIn)
+        ? update(checkIn)
+        : checkIn,
     ),
+  };
+}
+
+function resolveCheckIn(
+  checkIn: CheckIn,
+  records: ClubRecords,
+  resolvedAt: string,
+): CheckIn {
+  const projected = projectCheckIn(checkIn, records, Date.parse(resolvedAt));
+  return {
+    ...projected,
+    endedAt: projected.endedAt ?? resolvedAt,
+    checkedOutAt: resolvedAt,
+  };
+}
+
+/** A check-in books its stand, and replaces the member's booking of another stand. */
+function overlayWalkUpBooking(
+  records: ClubRecords,
+  {bookingId, standId, date, slot}: StartPayload,
+  context: OverlayContext,
+): ClubRecords {
+  const ownBooking = records.bookings.find(
+    booking =>
+      booking.userId === context.userId && isSameSlot(booking, {date, slot}),
+  );
+  if (!bookingId || ownBooking?.standId === standId) {
+    return records;
+  }
+  return overlayBookingMove(
+    records,
+    {id: bookingId, standId, date, slot, companions: ownBooking?.companions},
+    context,
+  );
+}
+
+function buildCheckIn(
+  records: ClubRecords,
+  payload: StartPayload,
+  {userId, isPending}: OverlayContext,
+): CheckIn {
+  const {id, standId, date, slot, startedAt, expectedCheckOutAt} = payload;
+  const start = {standId, userId, date, slot, startedAt};
+  return {
+    ...start,
+    id,
+    isPending,
+    closesAt: serializeInstant(getSlotEndMs(start, records.club.timezone)),
+    endedAt: null,
+    checkedOutAt: null,
+    expectedCheckOutAt:
+      expectedCheckOutAt ?? serializeInstant(predictCheckOutMs(start, records)),
+    isCheckOutTimeChosen: Boolean(expectedCheckOutAt),
+    lastContactAt: startedAt,
+    lat: payload.lat ?? null,
+    lng: payload.lng ?? null,
   };
 }
 
 export function overlayCheckInStart(
   records: ClubRecords,
-  payload: Schemas['CheckInStartPayload'],
-  {userId, isPending}: OverlayContext,
+  payload: StartPayload,
+  context: OverlayContext,
 ): ClubRecords {
   if (records.checkIns.some(checkIn => checkIn.id === payload.id)) {
     return records;
   }
-  const closesAt = serializeInstant(
-    getSlotEndMs(payload, records.club.timezone),
+  const {checkIns} = updateUnresolvedCheckIns(
+    records,
+    checkIn =>
+      checkIn.userId === context.userId &&
+      Date.parse(checkIn.startedAt) < Date.parse(payload.startedAt),
+    checkIn => resolveCheckIn(checkIn, records, payload.startedAt),
   );
-  const checkIn: CheckIn = {
-    ...payload,
-    userId,
-    isPending,
-    closesAt,
-    endedAt: null,
-    checkedOutAt: null,
-    expectedCheckOutAt: payload.expectedCheckOutAt ?? closesAt,
-    isCheckOutTimeChosen: Boolean(payload.expectedCheckOutAt),
-    lastContactAt: payload.startedAt,
-    lat: payload.lat ?? null,
-    lng: payload.lng ?? null,
+  return {
+    ...overlayWalkUpBooking(records, payload, context),
+    checkIns: [...checkIns, buildCheckIn(records, payload, context)],
   };
-  return {...records, checkIns: [...records.checkIns, checkIn]};
 }
 
 export function overlayCheckInEnd(
   records: ClubRecords,
   {id, endedAt}: Schemas['CheckInEndPayload'],
-  {isPending}: OverlayContext,
+  {userId, isPending}: OverlayContext,
 ): ClubRecords {
-  return updateCheckIn(records, id, {
-    endedAt,
-    checkedOutAt: endedAt,
-    isPending,
-  });
+  return updateUnresolvedCheckIns(
+    records,
+    checkIn => checkIn.id === id,
+    checkIn => ({
+      ...resolveCheckIn(checkIn, records, endedAt),
+      // The hunter's own time replaces an automatic end time; an admin's does not.
+      ...(checkIn.userId === userId && {endedAt}),
+      isPending,
+    }),
+  );
 }
 
 export function overlayCheckInExtend(
@@ -59,9 +124,14 @@ export function overlayCheckInExtend(
   {id, expectedCheckOutAt}: Schemas['CheckInExtendPayload'],
   {isPending}: OverlayContext,
 ): ClubRecords {
-  return updateCheckIn(records, id, {
-    expectedCheckOutAt,
-    isCheckOutTimeChosen: true,
-    isPending,
-  });
+  return updateUnresolvedCheckIns(
+    records,
+    checkIn => checkIn.id === id,
+    checkIn => ({
+      ...checkIn,
+      expectedCheckOutAt,
+      isCheckOutTimeChosen: true,
+      isPending,
+    }),
+  );
 }
