@@ -6,6 +6,7 @@ const STATE: MapState = {
   fontScale: 1,
   insets: {top: 10, bottom: 20},
   tilesets: [],
+  coverageLabel: 'Imagery',
   boundary: null,
   pins: [],
   userPosition: null,

@@ -70,6 +70,7 @@ export function MapView({
     fontScale: useWindowDimensions().fontScale,
     insets,
     tilesets: useTilesets() ?? [],
+    coverageLabel: t('mapView.coverage'),
     boundary,
     pins,
     userPosition: userPosition ?? fallbackPosition,

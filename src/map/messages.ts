@@ -32,8 +32,10 @@ export interface MapPin extends Coordinates {
   isPulsing?: boolean;
   mayBeOccupied?: boolean;
   isSelected?: boolean;
-  /** Draws the pin in grey and without a button, as context for the pins that are being edited. */
+  /** Draws the pin in grey, as context for the pins that are being edited. */
   isMuted?: boolean;
+  /** Lets touches pass through to the map. Like `isDraggable`, it is fixed for a pin's `id`. */
+  isInert?: boolean;
   isDraggable?: boolean;
 }
 
@@ -63,6 +65,8 @@ export interface MapState {
   fontScale: number;
   insets: MapInsets;
   tilesets: Tileset[];
+  /** The label of the button that zooms to a distant tileset. */
+  coverageLabel: string;
   boundary: Coordinates[] | null;
   pins: MapPin[];
   userPosition: Coordinates | null;

@@ -17,6 +17,7 @@ export function useMutedPins(excludedStandId?: string): MapPin[] {
           accessibilityLabel: name,
           status: 'free',
           isMuted: true,
+          isInert: true,
         })),
     [stands, excludedStandId],
   );

@@ -16,7 +16,7 @@ export class PinMarker {
 
   constructor(public pin: MapPin) {
     const onPress = (): void => sendEvent({type: 'pinPress', id: pin.id});
-    this.marker = pin.isMuted
+    this.marker = pin.isInert
       ? createImageMarker(pin, this.element)
       : createButtonMarker(pin, this.element, onPress, {
           draggable: pin.isDraggable,

@@ -2,6 +2,7 @@ import * as L from 'leaflet';
 import type {MapCommand, MapState} from '../messages';
 import {convertToCoordinates, sendEvent, subscribeToCommands} from './bridge';
 import {Camera} from './Camera';
+import {CoverageLayer} from './CoverageLayer';
 import {ImageryLayer} from './ImageryLayer';
 import {createElement} from './markers';
 import {
@@ -37,6 +38,7 @@ const map = L.map(createElement('map', document.body), {
 const attribution = createElement('attribution', document.body);
 const camera = new Camera(map, isAnimated ? {} : {animate: false});
 const imageryLayer = new ImageryLayer().addTo(map);
+const coverageLayer = new CoverageLayer(map);
 const pinLayer = new PinLayer(map);
 const ringEditor = new RingEditor(map);
 const setBoundary = createOverlay(map, createOutline);
@@ -59,8 +61,10 @@ const RENDERERS: Record<keyof MapState, () => void> = {
     attribution.style.setProperty('bottom', `${state.insets.bottom}px`),
   tilesets: () => {
     imageryLayer.setTilesets(state.tilesets);
+    coverageLayer.setTilesets(state);
     updateAttribution();
   },
+  coverageLabel: () => coverageLayer.setTilesets(state),
   boundary: () => setBoundary(state.boundary),
   pins: () => pinLayer.setPins(state.pins),
   userPosition: () => setUserPosition(state.userPosition),

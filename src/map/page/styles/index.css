@@ -105,6 +105,15 @@ body:not([data-theme]) {
   clip-path: polygon(50% 50%, 71% 100%, 29% 100%);
 }
 
+.coverage::before {
+  content: '';
+  position: absolute;
+  inset: 8px;
+  border: 2px dashed var(--outline);
+  border-radius: 8px;
+  background: rgb(var(--halo) / 20%);
+}
+
 .attribution {
   position: fixed;
   right: 20px;
@@ -115,7 +124,7 @@ body:not([data-theme]) {
   background: var(--label-ground);
   color: var(--label);
   font:
-    12px/16px system-ui,
+    12px/16px Poppins,
     sans-serif;
   pointer-events: none;
 }
