@@ -1,4 +1,7 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {CommonActions} from '@react-navigation/native';
+import {act, screen, userEvent} from '@testing-library/react-native';
+import {navigationRef} from '../src/navigation/clubNavigation';
+import type {StackParams} from '../src/navigation/stack';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(
@@ -8,4 +11,10 @@ export async function pressButton(name: string | RegExp) {
 
 export async function openTab(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('tab', {name}));
+}
+
+/** Waits for the selected club to load, then opens a stack screen directly. */
+export async function openScreen(name: keyof StackParams) {
+  await screen.findByRole('tab', {name: 'Map'});
+  await act(async () => navigationRef.dispatch(CommonActions.navigate(name)));
 }

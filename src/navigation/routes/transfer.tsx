@@ -1,6 +1,15 @@
+import {ExportScreen} from '../../screens/exports/ExportScreen';
+import {ImportScreen} from '../../screens/imports/ImportScreen';
+import {Stack} from '../stack';
+
 export type TransferParams = {
   Import: undefined;
   Export: undefined;
 };
 
-export const TRANSFER_SCREENS = <></>;
+export const TRANSFER_SCREENS = (
+  <>
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="Export" component={ExportScreen} />
+  </>
+);

@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {OfflineNotice} from '../../components/OfflineNotice';
+import {Screen} from '../../components/Screen';
+import {Skeleton} from '../../components/Skeleton';
+import {usePickDocument, usePreviewImport} from '../../hooks/useImports';
+import {FileErrorNotice} from './components/FileErrorNotice';
+import {ImportGuide} from './components/ImportGuide';
+import {ImportReview} from './components/ImportReview';
+
+export function ImportScreen(): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'imports'});
+  const preview = usePreviewImport();
+  const pickDocument = usePickDocument(preview.mutate);
+
+  if (preview.isSuccess) {
+    return (
+      <ImportReview
+        fileName={preview.variables.name}
+        preview={preview.data}
+        onChooseFile={pickDocument.mutate}
+      />
+    );
+  }
+  if (preview.isPending) {
+    return (
+      <Screen title={t('title')}>
+        <AppText aria-live="polite" color="muted" numberOfLines={2}>
+          {t('reading', {fileName: preview.variables.name})}
+        </AppText>
+        <Skeleton rowCount={6} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <>
+          {preview.isError ? (
+            <FileErrorNotice
+              fileName={preview.variables.name}
+              error={preview.error}
+              onRetry={() => preview.mutate(preview.variables)}
+            />
+          ) : (
+            <OfflineNotice message={t('offline')} />
+          )}
+          <Button
+            label={t(preview.isError ? 'chooseAnother' : 'chooseFile')}
+            variant="accent"
+            isLoading={pickDocument.isPending}
+            onPress={pickDocument.mutate}
+          />
+        </>
+      }>
+      <ImportGuide />
+    </Screen>
+  );
+}
