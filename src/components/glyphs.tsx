@@ -31,4 +31,7 @@ export const MoreGlyph = createLineGlyph(
   3.4,
 );
 export const PlusGlyph = createLineGlyph('M6 12h12M12 6v12');
+export const RefreshGlyph = createLineGlyph(
+  'M4.5 12a7.5 7.5 0 1 0 2.2-5.3L4.5 9M4.5 4.5V9H9',
+);
 export const StandGlyph = createLineGlyph(STAND_GLYPH_PATH);

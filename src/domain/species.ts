@@ -32,3 +32,12 @@ export function groupBySpecies<Entry extends {species: string}>(
     }))
     .sort((first, second) => second.entries.length - first.entries.length);
 }
+
+/** Returns the distinct `names` that contain `text`, or all of them once `text` is one of them. */
+export function suggestSpecies(names: string[], text: string): string[] {
+  const typedKey = getSpeciesKey(text);
+  const namesByKey = groupBy(names, getSpeciesKey);
+  return [...namesByKey]
+    .filter(([key]) => namesByKey.has(typedKey) || key.includes(typedKey))
+    .map(([, [name]]) => name);
+}

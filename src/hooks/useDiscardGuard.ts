@@ -1,27 +1,27 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {t} from 'i18next';
 import {useCallback, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {requestConfirmation} from '../components/Confirmation';
+
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+  });
+}
 
 /**
  * Asks before the screen is removed with unsaved input. Returns a function to call after a save,
  * which lets the next navigation through.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
-  const {t} = useTranslation('translation', {keyPrefix: 'common.discard'});
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({data}) => {
-    const canLeave =
-      isSavedRef.current ||
-      (await requestConfirmation({
-        title: t('title'),
-        message: t('message'),
-        confirmLabel: t('confirm'),
-        cancelLabel: t('cancel'),
-      }));
-    if (canLeave) {
+    if (isSavedRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

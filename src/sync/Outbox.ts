@@ -1,9 +1,10 @@
-import pLimit from 'p-limit';
-import {indexById, upsertRows} from '../domain/collections';
+import {indexById} from '../domain/collections';
 import type {Operation, OperationResult} from '../services/sync';
 import type {ScopedStorage} from './ScopedStorage';
+import {StoredList} from './StoredList';
 
-export const OUTBOX_INDEX_NAME = 'outbox/index';
+const LIST_NAME = 'outbox';
+export const OUTBOX_INDEX_NAME = `${LIST_NAME}/index`;
 
 export interface OutboxEntry {
   id: string;
@@ -25,28 +26,24 @@ export function isRejected(entry: OutboxEntry): boolean {
   return entry.result?.status === 'rejected';
 }
 
-function getEntryName(id: string): string {
-  return `outbox/${id}`;
-}
-
-/**
- * The persistent queue of a member's writes: one key per entry, and an index that orders them.
- * `entries` changes only after the change is stored.
- */
+/** The persistent queue of a member's writes. */
 export class Outbox {
-  entries: OutboxEntry[] = [];
-  private readonly runExclusively = pLimit(1);
+  private readonly list: StoredList<OutboxEntry>;
 
-  constructor(private readonly storage: ScopedStorage) {}
+  constructor(storage: ScopedStorage) {
+    this.list = new StoredList(storage, LIST_NAME);
+  }
+
+  get entries(): OutboxEntry[] {
+    return this.list.store.getState().rows ?? [];
+  }
 
   async load(): Promise<void> {
-    const ids =
-      (await this.storage.readValue<string[]>(OUTBOX_INDEX_NAME)) ?? [];
-    this.entries = await this.storage.readValues(ids.map(getEntryName));
+    await this.list.loadRows();
   }
 
   addOperations(operations: Operation[], createdAtMs: number): Promise<void> {
-    return this.saveEntries(
+    return this.list.saveRows(
       operations.map(operation => ({
         id: operation.id,
         operation,
@@ -58,7 +55,7 @@ export class Outbox {
 
   saveResults(results: OperationResult[]): Promise<void> {
     const resultsById = indexById(results);
-    return this.saveEntries(
+    return this.list.saveRows(
       this.entries.flatMap(entry => {
         const result = resultsById.get(entry.id);
         return result ? {...entry, result} : [];
@@ -68,33 +65,12 @@ export class Outbox {
 
   /** Marks applied entries as unsent, because a restored server may have lost their effects. */
   resetAppliedEntries(): Promise<void> {
-    return this.saveEntries(
+    return this.list.saveRows(
       this.entries.filter(isApplied).map(entry => ({...entry, result: null})),
     );
   }
 
   removeEntries(ids: string[]): Promise<void> {
-    return this.runExclusively(async () => {
-      const removedIds = new Set(ids);
-      const entries = this.entries.filter(entry => !removedIds.has(entry.id));
-      await this.storage.writeValues({
-        [OUTBOX_INDEX_NAME]: entries.map(entry => entry.id),
-      });
-      this.entries = entries;
-      await this.storage.removeValues(ids.map(getEntryName));
-    });
-  }
-
-  private saveEntries(changedEntries: OutboxEntry[]): Promise<void> {
-    return this.runExclusively(async () => {
-      const entries = upsertRows(this.entries, changedEntries);
-      await this.storage.writeValues({
-        [OUTBOX_INDEX_NAME]: entries.map(entry => entry.id),
-        ...Object.fromEntries(
-          changedEntries.map(entry => [getEntryName(entry.id), entry]),
-        ),
-      });
-      this.entries = entries;
-    });
+    return this.list.removeRows(ids);
   }
 }

@@ -10,8 +10,8 @@ export class StorageWriteError extends Error {}
 
 /** JSON values under one key prefix. Writes are applied in call order. */
 export class ScopedStorage {
+  isClosed = false;
   private readonly runExclusively = pLimit(1);
-  private isClosed = false;
 
   constructor(
     private readonly storage: KeyValueStorage,

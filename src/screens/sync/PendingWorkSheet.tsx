@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
@@ -9,6 +8,7 @@ import {Sheet} from '../../components/Sheet';
 import {useSyncEngine} from '../../hooks/contexts';
 import {useSyncState} from '../../hooks/useClubRecords';
 import {useLastSyncText, useUnsentEntries} from '../../hooks/useOutbox';
+import {useUnsentUploads} from '../../hooks/usePhotoUploads';
 import {StorageWriteError} from '../../sync/ScopedStorage';
 import {PendingPhotosCard} from '../logs/PendingPhotosCard';
 import {OperationRow} from './OperationRow';
@@ -19,6 +19,7 @@ export function PendingWorkSheet({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'sync.pendingWork'});
   const engine = useSyncEngine();
   const entries = useUnsentEntries();
+  const unsentCount = entries.length + useUnsentUploads().length;
   const error = useSyncState(state => state.error);
   const isSyncing = useSyncState(state => state.isSyncing);
   const time = useLastSyncText();
@@ -28,7 +29,7 @@ export function PendingWorkSheet({onClose}: {onClose(): void}): ReactNode {
 
   return (
     <Sheet
-      title={t(entries.length > 0 ? 'title' : 'emptyTitle')}
+      title={t(unsentCount > 0 ? 'title' : 'emptyTitle')}
       onClose={onClose}>
       <Notice
         tone={error ? 'warning' : 'free'}

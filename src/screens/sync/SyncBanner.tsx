@@ -9,6 +9,7 @@ import {
   useDelayedFlag,
 } from '../../hooks/useDelayedFlag';
 import {useLastSyncText, useUnsentEntries} from '../../hooks/useOutbox';
+import {useUnsentUploads} from '../../hooks/usePhotoUploads';
 import {StorageWriteError} from '../../sync/ScopedStorage';
 import {PendingWorkSheet} from './PendingWorkSheet';
 
@@ -18,7 +19,7 @@ export function SyncBanner(): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const error = useSyncState(state => state.error);
   const time = useLastSyncText();
-  const count = useUnsentEntries().length;
+  const count = useUnsentEntries().length + useUnsentUploads().length;
   const isWaiting = useDelayedFlag(count > 0, PENDING_DISPLAY_DELAY_MS);
   const failureLabel = t(
     error instanceof StorageWriteError ? 'storageFull' : 'offline',

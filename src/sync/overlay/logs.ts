@@ -1,4 +1,5 @@
 import type {ClubRecords, HuntLog, Schemas} from '../../domain/records';
+import {hasSameWeatherKey, resolveWeather} from '../../domain/weather';
 import type {OverlayContext} from './context';
 
 export function overlayLogSave(
@@ -14,7 +15,11 @@ export function overlayLogSave(
     ...stored,
     ...payload,
     notes: payload.notes ?? null,
-    weather: payload.weather ?? stored?.weather ?? null,
+    weather: resolveWeather(
+      payload.weather ?? null,
+      stored?.weather ?? null,
+      stored !== undefined && !hasSameWeatherKey(stored, payload),
+    ),
     isPending,
   } as HuntLog;
   return {

@@ -1,0 +1,82 @@
+import {groupBy} from './collections';
+import type {HuntLog} from './records';
+import {filterBySeason} from './seasons';
+import {getSpeciesKey} from './species';
+
+export const MAX_SIGHTING_ROW_COUNT = 100;
+export const MAX_ANIMAL_COUNT = 9999;
+export const MAX_HARVEST_COUNT = 20;
+export const MAX_PHOTO_COUNT = 10;
+export const MAX_PHOTO_BYTE_COUNT = 12 * 1024 * 1024;
+
+export interface LogFilters {
+  userId?: string;
+  standId?: string;
+  species?: string;
+  season?: number;
+}
+
+export type FeedItem =
+  | {type: 'month'; key: string; firstDate: string; logCount: number}
+  | {type: 'log'; key: string; log: HuntLog; isFirst: boolean; isLast: boolean};
+
+export function sortLogsNewestFirst(logs: readonly HuntLog[]): HuntLog[] {
+  return [...logs].sort((first, second) => {
+    if (first.date !== second.date) {
+      return first.date < second.date ? 1 : -1;
+    }
+    return first.startTime + first.id < second.startTime + second.id ? 1 : -1;
+  });
+}
+
+export function createSpeciesMatcher(
+  species: string,
+): (entry: {species: string}) => boolean {
+  const expectedKey = getSpeciesKey(species);
+  const matchesBySpelling = new Map<string, boolean>();
+  return ({species: spelling}) => {
+    const isMatch =
+      matchesBySpelling.get(spelling) ??
+      getSpeciesKey(spelling) === expectedKey;
+    matchesBySpelling.set(spelling, isMatch);
+    return isMatch;
+  };
+}
+
+/** The species filter matches a log's sightings and its harvests. */
+export function filterLogs(
+  logs: HuntLog[],
+  {userId, standId, species, season}: LogFilters,
+  seasonStart: string,
+): HuntLog[] {
+  const hasSpecies = species ? createSpeciesMatcher(species) : null;
+  return (season ? filterBySeason(logs, season, seasonStart) : logs).filter(
+    log =>
+      (!userId || log.userId === userId) &&
+      (!standId || log.standId === standId) &&
+      (!hasSpecies ||
+        log.sightings.some(hasSpecies) ||
+        log.harvests.some(hasSpecies)),
+  );
+}
+
+/** Puts a header before each month of `sortedLogs`. */
+export function buildFeedItems(sortedLogs: HuntLog[]): FeedItem[] {
+  return [...groupBy(sortedLogs, log => log.date.slice(0, 7))].flatMap(
+    ([month, logs]): FeedItem[] => [
+      {
+        type: 'month',
+        key: month,
+        firstDate: `${month}-01`,
+        logCount: logs.length,
+      },
+      ...logs.map((log, index) => ({
+        type: 'log' as const,
+        key: log.id,
+        log,
+        isFirst: index === 0,
+        isLast: index === logs.length - 1,
+      })),
+    ],
+  );
+}

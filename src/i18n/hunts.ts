@@ -1,0 +1,35 @@
+import {t} from 'i18next';
+import type {HuntTimes} from '../domain/huntTimes';
+import {formatDate, formatTimeOfDay} from './dates';
+
+/** Joins the parts that are present: "Nov 11 · AM". */
+export function joinDetails(
+  parts: (string | false | null | undefined)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "Today", "Nov 11", or "Nov 11, 2025" in another year. */
+export function formatHuntDate(date: string, today: string): string {
+  if (date === today) {
+    return t('dates.today');
+  }
+  const monthDay = formatDate(date, 'monthDay');
+  const year = date.slice(0, 4);
+  return today.startsWith(year)
+    ? monthDay
+    : t('logs.dateWithYear', {date: monthDay, year});
+}
+
+/** "5:40 AM – 10:15 AM", or "9:00 PM – 1:00 AM next day". */
+export function formatTimeRange({startTime, endTime}: HuntTimes): string {
+  return t(endTime < startTime ? 'logs.overnightRange' : 'logs.timeRange', {
+    start: formatTimeOfDay(startTime),
+    end: formatTimeOfDay(endTime),
+  });
+}
+
+/** "Nov 11 · AM". */
+export function formatHuntSlot({date, slot}: HuntTimes, today: string): string {
+  return joinDetails([formatHuntDate(date, today), t(`slots.short.${slot}`)]);
+}

@@ -1,0 +1,67 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {LinkButton} from '../../../components/LinkButton';
+import {Sheet, SheetTitle} from '../../../components/Sheet';
+import {confirmDiscard} from '../../../hooks/useDiscardGuard';
+
+interface FormSheetProps {
+  title: string;
+  isDirty: boolean;
+  onSubmit(): void;
+  onRemove?(): void;
+  onClose(): void;
+}
+
+/** A sheet that edits one part of a draft, and asks before it discards typed input. */
+export function FormSheet({
+  title,
+  isDirty,
+  onSubmit,
+  onRemove,
+  onClose,
+  children,
+}: PropsWithChildren<FormSheetProps>): ReactNode {
+  const {t} = useTranslation();
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={title}
+      header={
+        <View className="min-h-touch flex-row items-center justify-between">
+          <SheetTitle title={title} />
+          {onRemove && (
+            <LinkButton
+              label={t('logEditor.remove')}
+              color="danger"
+              onPress={onRemove}
+            />
+          )}
+        </View>
+      }
+      isDismissible={!isDirty}
+      onClose={requestClose}>
+      {children}
+      <View className="flex-row gap-3">
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          className="flex-1"
+          onPress={requestClose}
+        />
+        <Button
+          label={t('common.done')}
+          className="flex-1"
+          onPress={onSubmit}
+        />
+      </View>
+    </Sheet>
+  );
+}

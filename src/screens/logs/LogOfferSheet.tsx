@@ -1,0 +1,112 @@
+import {useNavigation} from '@react-navigation/native';
+import Eye from 'iconsax-react-nativejs/dist/cjs/Eye';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as generateUuid} from 'uuid';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {ListCard} from '../../components/Card';
+import {StandGlyph} from '../../components/glyphs';
+import {LinkButton} from '../../components/LinkButton';
+import {ListRow} from '../../components/ListRow';
+import {Sheet} from '../../components/Sheet';
+import {notifySuccess} from '../../components/Toast';
+import {buildCheckInDraft, findCheckInDraft} from '../../domain/logDrafts';
+import type {CheckIn} from '../../domain/records';
+import {applyWeatherEdits} from '../../domain/weather';
+import {useClub, useStandNames} from '../../hooks/useClubRecords';
+import {useCurrentTimeMs, useToday} from '../../hooks/useClubTime';
+import {useLogDrafts, useUpdateTally} from '../../hooks/useLogDrafts';
+import {useSaveLog} from '../../hooks/useLogMutations';
+import {useLogs} from '../../hooks/useLogs';
+import {summarizeSightings} from '../../i18n/animals';
+import {formatHuntSlot, formatTimeRange, joinDetails} from '../../i18n/hunts';
+
+interface LogOfferSheetProps {
+  checkIn: CheckIn;
+  onClose(): void;
+}
+
+/** Offers to log the hunt that has just ended. A tally that is not saved stays a draft. */
+export function LogOfferSheet({
+  checkIn,
+  onClose,
+}: LogOfferSheetProps): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'logs'});
+  const navigation = useNavigation();
+  const getStandName = useStandNames();
+  const today = useToday();
+  const clubTime = {nowMs: useCurrentTimeMs(), timezone: useClub().timezone};
+  const [newLogId] = useState(() => generateUuid());
+  const drafts = useLogDrafts();
+  const logs = useLogs();
+  const saveMutation = useSaveLog();
+  const {mutate: updateTally} = useUpdateTally(checkIn);
+
+  const recordedDraft = findCheckInDraft(checkIn, drafts ?? [], logs ?? []);
+  const newDraft = buildCheckInDraft(newLogId, checkIn, clubTime);
+  const draft = {...(recordedDraft ?? newDraft), endTime: newDraft.endTime};
+  const hasAnimals = draft.sightings.length + draft.harvests.length > 0;
+
+  function saveDraft(): void {
+    saveMutation.mutate(
+      {draft, weather: applyWeatherEdits(null, draft.weatherEdits)},
+      {
+        onSuccess: () => {
+          notifySuccess(t('saved'));
+          onClose();
+        },
+      },
+    );
+  }
+
+  /** Stores the check-out time in an existing draft before `onStored` runs. */
+  function storeEndTime(onStored: () => void): void {
+    if (drafts?.some(({id}) => id === draft.id)) {
+      updateTally(sightings => sightings, {onSettled: onStored});
+    } else {
+      onStored();
+    }
+  }
+
+  function openEditor(): void {
+    onClose();
+    navigation.navigate('LogEditor', {checkInId: checkIn.id});
+  }
+
+  return (
+    <Sheet title={t('offer.title')} onClose={() => storeEndTime(onClose)}>
+      <ListCard>
+        <ListRow
+          title={getStandName(draft.standId)}
+          subtitle={joinDetails([
+            formatHuntSlot(draft, today),
+            formatTimeRange(draft),
+          ])}
+          leading={<Avatar glyph={StandGlyph} />}
+        />
+        {hasAnimals && (
+          <ListRow
+            title={summarizeSightings(draft)}
+            leading={<Avatar glyph={Eye} tone="accent" />}
+          />
+        )}
+      </ListCard>
+      <Button
+        label={t(hasAnimals ? 'offer.save' : 'offer.sawNothing')}
+        isLoading={!drafts || !logs || saveMutation.isPending}
+        onPress={saveDraft}
+      />
+      <Button
+        label={t(hasAnimals ? 'offer.addDetails' : 'offer.addSightings')}
+        variant="secondary"
+        onPress={() => storeEndTime(openEditor)}
+      />
+      <LinkButton
+        label={t(hasAnimals ? 'offer.finishLater' : 'offer.notNow')}
+        color="muted"
+        onPress={() => storeEndTime(onClose)}
+      />
+    </Sheet>
+  );
+}

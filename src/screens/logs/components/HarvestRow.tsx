@@ -1,0 +1,25 @@
+import Award from 'iconsax-react-nativejs/dist/cjs/Award';
+import type {ReactNode} from 'react';
+import {Avatar} from '../../../components/Avatar';
+import {ListRow} from '../../../components/ListRow';
+import type {Harvest} from '../../../domain/records';
+import {useClub} from '../../../hooks/useClubRecords';
+import {formatHarvest, formatHarvestDetails} from '../../../i18n/animals';
+
+export function HarvestRow({
+  harvest,
+  onPress,
+}: {
+  harvest: Harvest;
+  onPress?(): void;
+}): ReactNode {
+  const {units} = useClub();
+  return (
+    <ListRow
+      title={formatHarvest(harvest)}
+      subtitle={formatHarvestDetails(harvest, units)}
+      leading={<Avatar glyph={Award} tone="accent" />}
+      onPress={onPress}
+    />
+  );
+}
