@@ -1,11 +1,13 @@
-import type {ClubSummary} from '../src/domain/records';
+import type {ClubRecords, ClubSummary} from '../src/domain/records';
 import {ApiError} from '../src/services/errors';
 import type {Invite} from '../src/services/invites';
 import type {JoinRequest} from '../src/services/joinRequests';
 import {startSession} from '../src/store/sessionStore';
 import {buildUser, CLUB_ID} from './builders';
-import {createDevice} from './renderApp';
+import type {InMemoryApi} from './InMemoryApi';
+import {createDevice, createSignedInDevice} from './renderApp';
 
+export const CLUB_PATH = `/clubs/${CLUB_ID}`;
 export const INVITE_TOKEN = 'Zk3_a9-QwErTy012345abc';
 export const INVITE_URL = `https://club.example.com/join/${INVITE_TOKEN}`;
 
@@ -59,4 +61,19 @@ export async function createDeviceWithoutClub() {
   device.api.routes['GET /clubs'] = () => [];
   device.api.routes['GET /me/join-requests'] = () => [];
   return device;
+}
+
+/** Returns a signed-in device whose club has the returned, initially empty, admin lists. */
+export async function createClubDevice(records: Partial<ClubRecords> = {}) {
+  const device = await createSignedInDevice(records);
+  const joinRequests: JoinRequest[] = [];
+  const invites: Invite[] = [];
+  device.api.routes['GET /clubs'] = () => [];
+  device.api.routes[`GET ${CLUB_PATH}/join-requests`] = () => [...joinRequests];
+  device.api.routes[`GET ${CLUB_PATH}/invites`] = () => [...invites];
+  return {...device, joinRequests, invites};
+}
+
+export function revokeClubAccess(api: InMemoryApi) {
+  api.routes['GET /changes'] = buildErrorHandler(404, 'not_found');
 }

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {create} from 'zustand';
 import {AppText} from './AppText';
@@ -40,6 +40,8 @@ export function requestConfirmation(
 export function ConfirmationHost(): ReactNode {
   const {t} = useTranslation();
   const request = useConfirmationStore(state => state.request);
+  // The host unmounts with the session, and the next session must not inherit its request.
+  useEffect(() => () => settleRequest(false), []);
   if (!request) {
     return null;
   }

@@ -6,9 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useCallback} from 'react';
+import {notifySuccess} from '../components/Toast';
 import type {Club, ClubSummary, Schemas} from '../domain/records';
+import type {ApiClient} from '../services/client';
 import {createClub, listClubs} from '../services/clubs';
-import {useApiClient, useSyncManager} from './contexts';
+import {useApiClient, useSyncEngine, useSyncManager} from './contexts';
 import {useCachedQuery} from './useCachedQuery';
 
 /** Also the key prefix of the user's join requests and invite statuses, which change with the clubs. */
@@ -52,5 +54,30 @@ export function useCreateClub(): UseMutationResult<
   return useMutation({
     mutationFn: request => createClub(client, request),
     onSuccess: () => queryClient.invalidateQueries({queryKey: CLUBS_QUERY_KEY}),
+  });
+}
+
+/** Leaves or deletes the selected club, which unmounts the calling screen. */
+export function useExitClub<Input = void>(
+  sendRequest: (
+    client: ApiClient,
+    clubId: string,
+    input: Input,
+  ) => Promise<void>,
+  successMessage: string,
+): UseMutationResult<void, Error, Input> {
+  const client = useApiClient();
+  const manager = useSyncManager();
+  const engine = useSyncEngine();
+  const {clubId} = engine.scope;
+  return useMutation({
+    mutationFn: input =>
+      manager.exitClub(clubId, async () => {
+        // The outbox is erased with the club, so it is sent first.
+        await engine.sync();
+        await sendRequest(client, clubId, input);
+      }),
+    onSuccess: () => notifySuccess(successMessage),
+    meta: {hasInlineError: true},
   });
 }

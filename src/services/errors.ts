@@ -23,3 +23,11 @@ export class ConnectionError extends Error {
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Whether the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return (
+    error instanceof ConnectionError ||
+    (error instanceof ApiError && error.status >= 500)
+  );
+}

@@ -32,6 +32,7 @@ interface OpenClub {
   engine: SyncEngine;
   scheduler: SyncScheduler;
   liveConnection: LiveConnection;
+  isExitRequested?: boolean;
 }
 
 interface SyncManagerOptions {
@@ -90,6 +91,22 @@ export class SyncManager {
         adapters.files.removePath(getUserDirectory(area, credentials.user.id)),
       ),
     );
+  }
+
+  /** Erases a club, without a removal notice, once `sendRequest` has left or deleted it. */
+  async exitClub(
+    clubId: string,
+    sendRequest: () => Promise<void>,
+  ): Promise<void> {
+    const club = this.openClubs.get(clubId) ?? this.openClub(clubId);
+    // Set first, because a pull can report the lost access before the response arrives.
+    club.isExitRequested = true;
+    try {
+      await sendRequest();
+      club.engine.store.setState({isAccessLost: true});
+    } finally {
+      club.isExitRequested = false;
+    }
   }
 
   dismissRemovalNotice(): Promise<void> {
@@ -159,7 +176,7 @@ export class SyncManager {
     const {records, outbox} = store.getState();
     stopClub(club);
     this.options.onClubRemoved(scope.clubId);
-    if (records) {
+    if (records && !club.isExitRequested) {
       const notice: RemovalNotice = {
         clubName: records.club.name,
         unsentOperationTypes: outbox

@@ -1,6 +1,10 @@
 import {ClubPickerScreen} from '../../screens/clubPicker/ClubPickerScreen';
 import {CreateClubScreen} from '../../screens/clubPicker/CreateClubScreen';
+import {ClubSettingsScreen} from '../../screens/clubSettings/ClubSettingsScreen';
+import {DeleteClubScreen} from '../../screens/clubSettings/DeleteClubScreen';
 import {InviteScreen} from '../../screens/invites/InviteScreen';
+import {MembersScreen} from '../../screens/members/MembersScreen';
+import {UnlockScreen} from '../../screens/unlock/UnlockScreen';
 import {Stack} from '../stack';
 
 export type ClubParams = {
@@ -9,6 +13,8 @@ export type ClubParams = {
   Invite: {token: string};
   Members: undefined;
   ClubSettings: undefined;
+  Unlock: undefined;
+  DeleteClub: undefined;
 };
 
 export const CLUB_PICKER_SCREENS = (
@@ -19,4 +25,11 @@ export const CLUB_PICKER_SCREENS = (
   </>
 );
 
-export const CLUB_SCREENS = <></>;
+export const CLUB_SCREENS = (
+  <>
+    <Stack.Screen name="Members" component={MembersScreen} />
+    <Stack.Screen name="ClubSettings" component={ClubSettingsScreen} />
+    <Stack.Screen name="Unlock" component={UnlockScreen} />
+    <Stack.Screen name="DeleteClub" component={DeleteClubScreen} />
+  </>
+);

@@ -1,5 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {useTabBarInset} from '../../components/insets';
+import {TabScreen} from '../../components/Screen';
+import {useClub} from '../../hooks/useClubRecords';
+import {NotificationsButton} from '../notifications/NotificationsButton';
+import {SyncBanner} from '../sync/SyncBanner';
+import {ClubMenu} from './components/ClubMenu';
+import {MembershipCard} from './components/MembershipCard';
+import {RosterList} from './components/RosterList';
 
 export function ClubScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const {name} = useClub();
+  const paddingBottom = useTabBarInset();
+  return (
+    <TabScreen
+      title={name}
+      action={<NotificationsButton />}
+      isScrollable={false}>
+      <RosterList
+        paddingBottom={paddingBottom}
+        header={
+          <>
+            <SyncBanner />
+            <ClubMenu />
+          </>
+        }
+        footer={<MembershipCard />}
+        onSelect={({userId}) => navigation.navigate('SeasonSummary', {userId})}
+      />
+    </TabScreen>
+  );
 }

@@ -8,6 +8,7 @@ import {useClubsPolling} from '../../hooks/useClubs';
 import type {ScreenProps} from '../../navigation/stack';
 import {AccountRow} from '../club/components/AccountRow';
 import {PasteInviteSheet} from '../invites/PasteInviteSheet';
+import {NotificationsButton} from '../notifications/NotificationsButton';
 import {ClubList} from './components/ClubList';
 
 export function ClubPickerScreen({
@@ -20,6 +21,7 @@ export function ClubPickerScreen({
   return (
     <Screen
       title={t('title')}
+      action={<NotificationsButton />}
       footer={
         <View className="flex-row gap-2.5">
           <Button
