@@ -1,0 +1,8 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/test/simulation'],
+  testEnvironment: 'node',
+  transformIgnorePatterns: ['node_modules/(?!(p-limit|uuid|yocto-queue))'],
+  testTimeout: 120_000,
+  verbose: true,
+};
