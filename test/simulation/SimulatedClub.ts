@@ -6,7 +6,7 @@ import {
 } from '../../e2e/support/TestApi';
 import {HOUR_MS, MINUTE_MS, serializeInstant} from '../../src/domain/slots';
 import {FakeClock} from '../fakes/FakeClock';
-import {generateStand} from './operationGenerators';
+import {generateLog, generateStand} from './operationGenerators';
 import type {Random} from './Random';
 
 const STAND_COUNT = 3;
@@ -34,10 +34,13 @@ export class SimulatedClub {
     const stands = Array.from({length: STAND_COUNT}, () =>
       generateStand(random, START_TIME),
     );
-    await api.applyOperations(
-      owner,
-      stands.map(payload => ({type: 'stand.save', payload})),
-    );
+    await api.applyOperations(owner, [
+      ...stands.map(payload => ({type: 'stand.save' as const, payload})),
+      {
+        type: 'log.save',
+        payload: generateLog(random, stands[0].id, START_TIME),
+      },
+    ]);
     const otherMembers = [
       await api.addMember(owner.clubId, 'Ruth Alden', 'admin'),
       await api.addMember(owner.clubId, 'Dale Walker'),

@@ -1,4 +1,4 @@
-import type {ClubRecords, Stand} from '../../src/domain/records';
+import type {ClubRecords, Schemas, Stand} from '../../src/domain/records';
 import {
   addDays,
   getSlotAt,
@@ -73,6 +73,25 @@ export function generateStand(random: Random, updatedAt: string) {
   };
 }
 
+export function generateLog(
+  random: Random,
+  standId: string,
+  updatedAt: string,
+): Schemas['HuntLogSavePayload'] {
+  return {
+    id: random.generateId(),
+    standId,
+    date: '2026-11-01',
+    slot: 'am',
+    startTime: '06:00',
+    endTime: '09:00',
+    sightings: [{species: 'Deer', count: 2, sex: 'female'}],
+    harvests: [],
+    notes: random.generateText(),
+    updatedAt,
+  };
+}
+
 const PAYLOAD_GENERATORS: PayloadGenerators = {
   'stand.save': ({random, stand, nowMs}) => ({
     ...generateStand(random, buildUpdatedAt(nowMs, stand.updatedAt)),
@@ -119,23 +138,13 @@ const PAYLOAD_GENERATORS: PayloadGenerators = {
     return checkIn && {id: checkIn.id, endedAt: serializeInstant(view.nowMs)};
   },
   'log.save': view => {
-    const {random, records, stand, currentSlot, nowMs} = view;
-    const log = random.generateBoolean(60)
+    const {random, records, stand, nowMs} = view;
+    const log = random.generateBoolean(70)
       ? pickEditedRow(view, records.logs)
       : undefined;
     return {
-      id: log?.id ?? random.generateId(),
-      standId: stand.id,
-      date: addDays(currentSlot.date, -1),
-      slot: 'am',
-      startTime: '06:00',
-      endTime: '09:00',
-      sightings: [
-        {id: random.generateId(), species: 'Deer', count: 2, sex: 'female'},
-      ],
-      harvests: [],
-      notes: random.generateText(),
-      updatedAt: buildUpdatedAt(nowMs, log?.updatedAt),
+      ...generateLog(random, stand.id, buildUpdatedAt(nowMs, log?.updatedAt)),
+      ...(log && {id: log.id}),
     };
   },
   'log.delete': view => {
