@@ -18,6 +18,7 @@ import {SyncScheduler} from './SyncScheduler';
 const REGISTRY_NAME = 'registry';
 
 export interface RemovalNotice {
+  clubId: string;
   clubName: string;
   unsentOperationTypes: Operation['type'][];
 }
@@ -158,7 +159,8 @@ export class SyncManager {
     const unsubscribe = engine.store.subscribe(({isAccessLost}) => {
       if (isAccessLost) {
         unsubscribe();
-        this.removeClub(club);
+        // After a failure the club stays in the registry, so the next launch removes it.
+        this.removeClub(club).catch(() => {});
       }
     });
     this.openClubs.set(clubId, club);
@@ -178,13 +180,18 @@ export class SyncManager {
     this.options.onClubRemoved(scope.clubId);
     if (records && !club.isExitRequested) {
       const notice: RemovalNotice = {
+        clubId: scope.clubId,
         clubName: records.club.name,
         unsentOperationTypes: outbox
           .filter(isUnsent)
           .map(entry => entry.operation.type),
       };
+      // A force-quit before the erase leaves an earlier notice for this club.
       await this.updateRegistry(({removalNotices}) => ({
-        removalNotices: [...removalNotices, notice],
+        removalNotices: [
+          ...removalNotices.filter(({clubId}) => clubId !== scope.clubId),
+          notice,
+        ],
       }));
     }
     await club.engine.erase();
@@ -200,9 +207,11 @@ export class SyncManager {
   }
 }
 
-function startClub({scheduler, liveConnection}: OpenClub): void {
-  scheduler.start();
-  liveConnection.connect();
+function startClub({engine, scheduler, liveConnection}: OpenClub): void {
+  if (!engine.store.getState().isAccessLost) {
+    scheduler.start();
+    liveConnection.connect();
+  }
 }
 
 function stopClub({scheduler, liveConnection}: OpenClub): void {
