@@ -11,6 +11,7 @@ import {ApiError} from '../src/services/errors';
 import type {Changes, Operation, OperationResult} from '../src/services/sync';
 import {overlayOutbox} from '../src/sync/overlay';
 import {USER_ID} from './builders';
+import {settleRequest} from './networkFaults';
 
 /** Returns the response body, or throws an `ApiError`. */
 type RouteHandler = (request: InternalAxiosRequestConfig) => unknown;
@@ -41,33 +42,17 @@ export class InMemoryApi {
   ) {}
 
   readonly adapter: AxiosAdapter = async config => {
-    const buildResponse = (status: number, data: unknown) => ({
-      status,
-      statusText: '',
-      headers: {},
-      config,
-      data,
-    });
     const route = `${config.method?.toUpperCase()} ${config.url}`;
     this.requests.push({route, data: config.data});
     try {
       const body = await this.findHandler(route)(config);
-      return buildResponse(body === undefined ? 204 : 200, body);
+      return settleRequest(config, body === undefined ? 204 : 200, body);
     } catch (error) {
-      const response =
-        error instanceof ApiError
-          ? buildResponse(error.status, {
-              code: error.code,
-              detail: error.message,
-            })
-          : undefined;
-      throw new AxiosError(
-        String(error),
-        undefined,
-        config,
-        undefined,
-        response,
-      );
+      if (error instanceof ApiError) {
+        const {status, code, message} = error;
+        return settleRequest(config, status, {code, detail: message});
+      }
+      throw new AxiosError(String(error), undefined, config);
     }
   };
 

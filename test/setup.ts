@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import {configure} from '@testing-library/react-native';
+import {FakeWebSocket} from './fakes/FakeWebSocket';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -11,12 +12,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-/** A socket that never opens. */
-class IdleWebSocket {
-  close() {}
-}
-
-Object.assign(globalThis, {WebSocket: IdleWebSocket});
+Object.assign(globalThis, {WebSocket: FakeWebSocket});
 
 // The first render of a test file also loads and transforms React Native's lazy modules.
 configure({asyncUtilTimeout: 20_000});

@@ -1,0 +1,33 @@
+import type {Schemas} from '../src/domain/records';
+import {NOW, STAND_ID, TODAY} from './builders';
+
+export function buildBookingCreate(
+  fields: Partial<Schemas['BookingPayload']> = {},
+) {
+  const payload: Schemas['BookingPayload'] = {
+    id: 'new-booking',
+    standId: STAND_ID,
+    date: TODAY,
+    slot: 'am',
+    ...fields,
+  };
+  return {type: 'booking.create' as const, payload};
+}
+
+export function buildLogSave(
+  fields: Partial<Schemas['HuntLogSavePayload']> = {},
+) {
+  const payload: Schemas['HuntLogSavePayload'] = {
+    id: 'new-log',
+    standId: STAND_ID,
+    date: TODAY,
+    slot: 'am',
+    startTime: '05:30',
+    endTime: '06:45',
+    sightings: [],
+    harvests: [],
+    updatedAt: NOW,
+    ...fields,
+  };
+  return {type: 'log.save' as const, payload};
+}
