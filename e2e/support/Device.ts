@@ -67,13 +67,16 @@ export class Device {
     return this.page.getByRole('dialog', {name: title});
   }
 
-  /** A pin has the attributes `data-status`, `data-pending` and `data-pulsing`. */
-  getPin(standName: string) {
+  getMap() {
     return this.page
       .getByTitle('Property map')
       .filter({visible: true})
-      .contentFrame()
-      .getByRole('button', {name: `${standName},`});
+      .contentFrame();
+  }
+
+  /** A pin has the attributes `data-status`, `data-pending` and `data-pulsing`. */
+  getPin(standName: string) {
+    return this.getMap().getByRole('button', {name: `${standName},`});
   }
 
   async openTab(name: string) {

@@ -13,7 +13,11 @@ export function MapPreview({
   const ring = useClubRecords('boundary')?.ring ?? null;
   return (
     <View className="h-44 overflow-hidden rounded-card bg-surface-raised">
-      <View pointerEvents="none" className="absolute inset-0">
+      <View
+        accessibilityElementsHidden
+        importantForAccessibility="no-hide-descendants"
+        pointerEvents="none"
+        className="absolute inset-0">
         <MapView {...mapProps} boundary={ring} insets={INSETS} />
       </View>
       {children}

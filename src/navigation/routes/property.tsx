@@ -14,8 +14,11 @@ export type PropertyParams = {
 
 export const PROPERTY_SCREENS = (
   <>
-    <Stack.Screen name="StandEditor" component={StandEditorScreen} />
-    <Stack.Screen name="BoundaryEditor" component={BoundaryEditorScreen} />
+    {/* The back swipe on iOS would compete with panning the map. */}
+    <Stack.Group screenOptions={{gestureEnabled: false}}>
+      <Stack.Screen name="StandEditor" component={StandEditorScreen} />
+      <Stack.Screen name="BoundaryEditor" component={BoundaryEditorScreen} />
+    </Stack.Group>
     <Stack.Screen name="Stands" component={StandsScreen} />
     <Stack.Screen name="OfflineMap" component={OfflineMapScreen} />
   </>
