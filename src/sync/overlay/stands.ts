@@ -1,4 +1,3 @@
-import {upsertRows} from '../../domain/collections';
 import type {ClubRecords, Schemas, Stand} from '../../domain/records';
 import type {OverlayContext} from './context';
 
@@ -7,14 +6,17 @@ export function overlayStandSave(
   payload: Schemas['StandSavePayload'],
   {isPending}: OverlayContext,
 ): ClubRecords {
+  const stored = records.stands.find(({id}) => id === payload.id);
   const stand: Stand = {
     ...payload,
     notes: payload.notes ?? null,
     preferredWindSectors: payload.preferredWindSectors ?? [],
-    archived: records.stands.some(
-      ({id, archived}) => id === payload.id && archived,
-    ),
+    archived: stored?.archived ?? false,
     isPending,
   };
-  return {...records, stands: upsertRows(records.stands, [stand])};
+  // An import queues up to 1,000 saves, so this builds no index of the stands.
+  const stands = stored
+    ? records.stands.map(other => (other === stored ? stand : other))
+    : [...records.stands, stand];
+  return {...records, stands};
 }
