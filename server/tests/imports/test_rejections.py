@@ -44,6 +44,7 @@ def capture_error(content):
         (b'{"name": "Oak"}', "import_unsupported_format"),
         (build_zip({"stands.shp": b"1"}), "import_unsupported_format"),
         (build_zip({"doc.kml": KML}, ZIP_BZIP2), "import_unsupported_format"),
+        (b"\x00<", "import_malformed"),
         (b'{"type": "Feature",}', "import_malformed"),
         (b'{"a":' + b"[" * 100_000, "import_malformed"),
         (GPX.replace(b"Oak", b"Ren\xe9"), "import_invalid_encoding"),

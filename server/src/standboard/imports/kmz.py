@@ -5,7 +5,7 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo, is_z
 from standboard.imports.errors import MalformedFileError, TruncatedFileError, UnsupportedFormatError
 from standboard.imports.limits import enforce_unpacked_size
 
-ZIP_SIGNATURE = b"PK"
+ZIP_SIGNATURE = b"PK\x03\x04"
 ENCRYPTION_FLAG = 0x1
 
 

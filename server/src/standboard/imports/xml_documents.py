@@ -45,7 +45,10 @@ def parse_xml(content: bytes) -> Element:
     parser = etree.XMLParser(
         recover=True, resolve_entities=False, remove_comments=True, remove_pis=True
     )
-    root = etree.fromstring(content.lstrip(), parser)
+    try:
+        root = etree.fromstring(content.lstrip(), parser)
+    except etree.XMLSyntaxError as syntax_error:
+        raise MalformedFileError(f"invalid XML: {syntax_error.msg}") from syntax_error
     if root is not None:
         validate_root(root)
     error = next((entry for entry in parser.error_log if entry.level_name == "FATAL"), None)
