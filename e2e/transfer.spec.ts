@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import type {Device} from './support/Device';
 import {expect, test} from './support/fixtures';
 
@@ -82,4 +83,24 @@ test('a self-crossing area opens in the Boundary editor and does not block the s
   await expect
     .poll(async () => (await api.fetchChanges(owner)).stands)
     .toHaveLength(48);
+});
+
+test("importing the club's own export adds nothing", async ({
+  api,
+  launchDevice,
+}) => {
+  const {owner} = await api.createClub();
+  const device = await launchDevice({user: owner});
+  await device.openTab('Club');
+  await device.getButton(/^Club settings/).click();
+  await device.getButton(/^Export/).click();
+  const download = device.page.waitForEvent('download');
+  await device.getButton(/^GPX file/).click();
+  const exportedFile = await readFile(await (await download).path());
+  await device.getButton('Back').click();
+
+  await chooseImportFile(device, exportedFile);
+
+  await expect(device.getText('Already on your map')).toHaveCount(2);
+  await expect(device.getButton('Nothing to add')).toBeDisabled();
 });
