@@ -18,7 +18,7 @@ interface CachedQueryOptions<Data> {
   refetchInterval?: number;
 }
 
-const getPersister = memoizeByIdentity((storage: ScopedStorage) =>
+export const getPersister = memoizeByIdentity((storage: ScopedStorage) =>
   createQueryPersister<PersistedQuery>({
     prefix: 'query',
     maxAge: Infinity,

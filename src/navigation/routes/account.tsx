@@ -1,6 +1,12 @@
+import {AccountDeletionScreen} from '../../screens/account/AccountDeletionScreen';
+import {AccountScreen} from '../../screens/account/AccountScreen';
+import {DisplayNameEditorScreen} from '../../screens/account/DisplayNameEditorScreen';
+import {ClubSwitchScreen} from '../../screens/notifications/ClubSwitchScreen';
+import {NotificationsScreen} from '../../screens/notifications/NotificationsScreen';
 import {DisplayNameScreen} from '../../screens/signIn/DisplayNameScreen';
 import {SignInCodeScreen} from '../../screens/signIn/SignInCodeScreen';
 import {SignInScreen} from '../../screens/signIn/SignInScreen';
+import type {NotificationTarget} from '../../services/notifications';
 import {Stack} from '../stack';
 
 export type AccountParams = {
@@ -8,7 +14,10 @@ export type AccountParams = {
   SignInCode: {email: string};
   DisplayName: undefined;
   Account: undefined;
+  DisplayNameEditor: undefined;
+  AccountDeletion: undefined;
   Notifications: undefined;
+  ClubSwitch: {target: NotificationTarget};
 };
 
 export const SIGN_IN_SCREENS = (
@@ -24,4 +33,10 @@ export const DISPLAY_NAME_SCREENS = (
   </>
 );
 
-export const ACCOUNT_SCREENS = <></>;
+export const ACCOUNT_SCREENS = (<>
+<Stack.Screen name="Account" component={AccountScreen} />
+<Stack.Screen name="DisplayNameEditor" component={DisplayNameEditorScreen} />
+<Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
+<Stack.Screen name="Notifications" component={NotificationsScreen} />
+<Stack.Screen name="ClubSwitch" component={ClubSwitchScreen} options={{animation: 'none'}} />
+</>);
