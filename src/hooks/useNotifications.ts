@@ -3,6 +3,7 @@ import {
   useMutation,
   useQueryClient,
   type InfiniteData,
+  type QueryPersister,
   type UseInfiniteQueryResult,
   type UseMutationOptions,
   type UseMutationResult,
@@ -21,18 +22,25 @@ const NOTIFICATIONS_QUERY_KEY = ['notifications'];
 // A phone without pushes learns of a notification only by polling.
 const POLL_INTERVAL_MS = 30_000;
 
+type Cursor = NotificationPage['nextCursor'];
 type NotificationPages = InfiniteData<NotificationPage>;
 export type NotificationsQuery = UseInfiniteQueryResult<NotificationPages>;
 
 function useNotificationPages(): NotificationsQuery {
   const client = useApiClient();
+  const {persisterFn} = getPersister(useSyncManager().storage);
   return useInfiniteQuery({
     queryKey: NOTIFICATIONS_QUERY_KEY,
     queryFn: ({pageParam}) => fetchNotificationPage(client, pageParam),
-    initialPageParam: null as number | null,
+    initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     refetchInterval: POLL_INTERVAL_MS,
-    persister: getPersister(useSyncManager().storage).persisterFn,
+    // The persister supports infinite queries, but its type omits `pageParam`.
+    persister: persisterFn as QueryPersister<
+      NotificationPage,
+      string[],
+      Cursor
+    >,
   });
 }
 

@@ -28,9 +28,10 @@ function openScreenInSelectedClub(target: NotificationTarget): void {
 }
 
 function isClubOpen(clubId: string): boolean {
+  const routes = navigationRef.getRootState()?.routes ?? [];
   return (
     useClubStore.getState().clubId === clubId &&
-    navigationRef.getRootState().routes.some(route => route.name === 'Tabs')
+    routes.some(route => route.name === 'Tabs')
   );
 }
 

@@ -7,8 +7,7 @@ export type NotificationPage = Schemas['NotificationPageResponse'];
 export type NotificationPreferences =
   Schemas['NotificationPreferencesResponse'];
 export type MarkReadRequest =
-  | Schemas['MarkReadByIdRequest']
-  | Schemas['MarkReadThroughRequest'];
+  Schemas['MarkReadByIdRequest'] | Schemas['MarkReadThroughRequest'];
 
 export interface PreferenceUpdate {
   name:
@@ -47,8 +46,9 @@ export async function updateNotificationPreferences(
   {name, value, clubId}: PreferenceUpdate,
 ): Promise<NotificationPreferences> {
   const ownerPath = clubId ? `/clubs/${clubId}` : '/me';
-  return (await client.patch(`${ownerPath}/notification-preferences`, {[name]: value}))
-    .data;
+  return (
+    await client.patch(`${ownerPath}/notification-preferences`, {[name]: value})
+  ).data;
 }
 
 export async function saveDeviceToken(

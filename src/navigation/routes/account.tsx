@@ -33,10 +33,19 @@ export const DISPLAY_NAME_SCREENS = (
   </>
 );
 
-export const ACCOUNT_SCREENS = (<>
-<Stack.Screen name="Account" component={AccountScreen} />
-<Stack.Screen name="DisplayNameEditor" component={DisplayNameEditorScreen} />
-<Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
-<Stack.Screen name="Notifications" component={NotificationsScreen} />
-<Stack.Screen name="ClubSwitch" component={ClubSwitchScreen} options={{animation: 'none'}} />
-</>);
+export const ACCOUNT_SCREENS = (
+  <>
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen
+      name="DisplayNameEditor"
+      component={DisplayNameEditorScreen}
+    />
+    <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen
+      name="ClubSwitch"
+      component={ClubSwitchScreen}
+      options={{animation: 'none'}}
+    />
+  </>
+);

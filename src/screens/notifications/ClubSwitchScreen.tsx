@@ -8,7 +8,9 @@ import type {ScreenProps} from '../../navigation/stack';
  * Redirects to a target in another club. Selecting a club remounts its screens, so the stack is
  * reset to this route first, which lets an editor with unsaved input ask before it closes.
  */
-export function ClubSwitchScreen({route}: ScreenProps<'ClubSwitch'>): ReactNode {
+export function ClubSwitchScreen({
+  route,
+}: ScreenProps<'ClubSwitch'>): ReactNode {
   const {target} = route.params;
   useEffect(() => {
     openClub(target.clubId);

@@ -3,14 +3,17 @@ import {useEffect, useEffectEvent, type ReactNode} from 'react';
 import {useStore} from 'zustand';
 import {useAdapters, useSyncManager} from '../../hooks/contexts';
 import {useMarkOpenedNotificationRead} from '../../hooks/useNotifications';
+import {useOwnJoinRequests} from '../../hooks/useOwnJoinRequests';
 import {usePushRegistration} from '../../hooks/usePushRegistration';
 import {openNotificationTarget} from '../../navigation/notificationTargets';
 import type {PushData} from '../../platform/notifications';
 import {pushDataSchema} from '../../validation/pushData';
 
-/** The permission prompt waits until the user has a reason to accept it. */
+/** The permission prompt waits until the user has opened a club or asked to join one. */
 function useExpectsNotifications(): boolean {
-  return useStore(useSyncManager().store, state => state.clubIds.length > 0);
+  const clubIds = useStore(useSyncManager().store, state => state.clubIds);
+  const {data: joinRequests = []} = useOwnJoinRequests();
+  return clubIds.length > 0 || joinRequests.length > 0;
 }
 
 export function PushHandler(): ReactNode {

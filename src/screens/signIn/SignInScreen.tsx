@@ -11,6 +11,7 @@ import {
   useSignInWithApple,
   useTokenRevocation,
 } from '../../hooks/useSignIn';
+import {useInviteStore} from '../../store/inviteStore';
 import {useSessionStore} from '../../store/sessionStore';
 import {DawnScene} from './components/DawnScene';
 import {EmailForm} from './components/EmailForm';
@@ -18,6 +19,7 @@ import {EmailForm} from './components/EmailForm';
 export function SignInScreen(): ReactNode {
   const {t} = useTranslation();
   const expiredUser = useSessionStore(state => state.expiredUser);
+  const hasInvite = useInviteStore(state => state.pendingToken !== null);
   const isAppleOffered = useIsAppleSignInOffered();
   const appleSignIn = useSignInWithApple();
   useTokenRevocation();
@@ -46,7 +48,9 @@ export function SignInScreen(): ReactNode {
                 message={t('signIn.expired.message')}
               />
             ) : (
-              <AppText color="muted">{t('signIn.tagline')}</AppText>
+              <AppText color="muted">
+                {t(hasInvite ? 'signIn.invited' : 'signIn.tagline')}
+              </AppText>
             )}
           </View>
           <EmailForm

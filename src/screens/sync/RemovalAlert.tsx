@@ -5,8 +5,8 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
-import {groupBy} from '../../domain/collections';
 import {useSyncManager} from '../../hooks/contexts';
+import {formatOperationCounts} from '../../i18n/operations';
 
 /** Tells the user that a club was erased from the phone, and what was never sent. */
 export function RemovalAlert(): ReactNode {
@@ -17,11 +17,7 @@ export function RemovalAlert(): ReactNode {
     return null;
   }
 
-  const unsentSummary = [...groupBy(notice.unsentOperationTypes, type => type)]
-    .map(([type, {length: count}]) =>
-      t('sync.removal.unsentItem', {label: t(`operations.${type}`), count}),
-    )
-    .join(', ');
+  const unsentSummary = formatOperationCounts(notice.unsentOperationTypes);
   const dismissNotice = (): Promise<void> => manager.dismissRemovalNotice();
 
   return (

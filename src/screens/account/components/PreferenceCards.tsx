@@ -7,7 +7,10 @@ import {ListRow} from '../../../components/ListRow';
 import {SwitchRow} from '../../../components/SwitchRow';
 import type {Schemas} from '../../../domain/records';
 import {useUpdateNotificationPreferences} from '../../../hooks/useNotificationPreferences';
-import type {NotificationPreferences, PreferenceUpdate} from '../../../services/notifications';
+import type {
+  NotificationPreferences,
+  PreferenceUpdate,
+} from '../../../services/notifications';
 
 const GROUP_NAMES = ['bookings', 'membership', 'checkIns'] as const;
 
