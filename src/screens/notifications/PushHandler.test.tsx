@@ -22,7 +22,7 @@ const UPLOAD_ROUTE = 'PUT /me/device-tokens';
 async function renderMap() {
   const device = await createSignedInDevice();
   renderApp(device);
-  await screen.findByRole('tab', {name: 'Map'});
+  await openTab('Map');
   return device;
 }
 

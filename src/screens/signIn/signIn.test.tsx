@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildUser} from '../../../test/builders';
 import {
   createDevice,
@@ -23,6 +23,7 @@ function addSignInRoutes({api}: TestDevice, user = buildUser()) {
   };
   api.routes['POST /auth/apple/nonces'] = () => ({nonce: 'nonce-1'});
   api.routes['POST /auth/apple/tokens'] = () => ({token: 'token-2', user});
+  api.routes['GET /clubs'] = api.routes['GET /me/join-requests'] = () => [];
   api.routes['PATCH /me'] = ({data}) => ({...user, ...JSON.parse(data)});
 }
 
@@ -43,7 +44,7 @@ async function enterCode(text: string) {
 }
 
 async function expectSignedIn({adapters}: TestDevice) {
-  await screen.findByRole('heading', {name: 'Your clubs'});
+  await screen.findByText('No clubs yet');
   expect(await adapters.tokenStore.readToken()).toBe('token-2');
 }
 
@@ -222,7 +223,6 @@ test('work that was unsent at a 401 is sent after a restart and a new sign-in', 
   await pressButton('Send me a code');
   await enterCode(CORRECT_CODE);
 
-  await waitFor(() =>
-    expect(api.appliedOperations).toMatchObject([{type: 'booking.create'}]),
-  );
+  await openTab('Bookings');
+  expect(api.appliedOperations).toMatchObject([{type: 'booking.create'}]);
 });
