@@ -1,0 +1,81 @@
+import {groupBy} from './collections';
+import type {HuntLog, Sighting, Slot} from './records';
+import {SLOTS} from './slots';
+
+/** A rate over fewer hunts is shown, but never outranks a rate over this many. */
+export const MIN_SAMPLE_SIZE = 3;
+
+export interface HuntCounts {
+  huntCount: number;
+  /** The number of animals, not of sighting rows. */
+  sightingCount: number;
+  harvestCount: number;
+}
+
+export interface HuntGroup<Key> extends HuntCounts {
+  key: Key;
+}
+
+export function sumSightings(sightings: readonly Sighting[]): number {
+  return sightings.reduce((total, sighting) => total + sighting.count, 0);
+}
+
+export function countHunts(logs: readonly HuntLog[]): HuntCounts {
+  let sightingCount = 0;
+  let harvestCount = 0;
+  for (const log of logs) {
+    sightingCount += sumSightings(log.sightings);
+    harvestCount += log.harvests.length;
+  }
+  return {huntCount: logs.length, sightingCount, harvestCount};
+}
+
+/** Omits the logs for which `getKey` returns null. */
+export function countHuntsBy<Key>(
+  logs: readonly HuntLog[],
+  getKey: (log: HuntLog) => Key | null,
+): HuntGroup<Key>[] {
+  return [...groupBy(logs, getKey)].flatMap(([key, groupLogs]) =>
+    key === null ? [] : [{key, ...countHunts(groupLogs)}],
+  );
+}
+
+/** Returns both slots, including one without a hunt. */
+export function countHuntsBySlot(logs: readonly HuntLog[]): HuntGroup<Slot>[] {
+  return SLOTS.map(slot => ({
+    key: slot,
+    ...countHunts(logs.filter(log => log.slot === slot)),
+  }));
+}
+
+/** Returns sightings per hunt, or 0 without a hunt. */
+export function getSightingRate({
+  sightingCount,
+  huntCount,
+}: HuntCounts): number {
+  return huntCount === 0 ? 0 : sightingCount / huntCount;
+}
+
+export function getMaxSightingRate(groups: readonly HuntCounts[]): number {
+  return Math.max(0, ...groups.map(getSightingRate));
+}
+
+export function hasMinSampleSize({huntCount}: HuntCounts): boolean {
+  return huntCount >= MIN_SAMPLE_SIZE;
+}
+
+/** Orders by descending rate, with the groups below `MIN_SAMPLE_SIZE` last. */
+export function compareByRate(first: HuntCounts, second: HuntCounts): number {
+  return (
+    Number(hasMinSampleSize(second)) - Number(hasMinSampleSize(first)) ||
+    getSightingRate(second) - getSightingRate(first) ||
+    second.huntCount - first.huntCount
+  );
+}
+
+/** Returns undefined if no group has a sighting. */
+export function findBestGroup<Group extends HuntCounts>(
+  groups: readonly Group[],
+): Group | undefined {
+  return groups.filter(group => group.sightingCount > 0).sort(compareByRate)[0];
+}
