@@ -79,3 +79,16 @@ export function findBestGroup<Group extends HuntCounts>(
 ): Group | undefined {
   return groups.filter(group => group.sightingCount > 0).sort(compareByRate)[0];
 }
+
+/** Returns the groups that have a harvest: most harvests first, then fewest hunts. */
+export function rankByHarvests<Group extends HuntCounts>(
+  groups: readonly Group[],
+): Group[] {
+  return groups
+    .filter(group => group.harvestCount > 0)
+    .sort(
+      (first, second) =>
+        second.harvestCount - first.harvestCount ||
+        first.huntCount - second.huntCount,
+    );
+}

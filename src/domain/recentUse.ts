@@ -10,19 +10,22 @@ export interface RecentUse {
   recentHuntCount: number;
 }
 
+export function findLastHuntDate(logs: readonly HuntLog[]): string | null {
+  return logs.reduce<string | null>(
+    (lastDate, {date}) => (lastDate && lastDate > date ? lastDate : date),
+    null,
+  );
+}
+
 export function getRecentUse(
   standLogs: readonly HuntLog[],
   today: string,
 ): RecentUse {
-  if (standLogs.length === 0) {
-    return {daysSinceLastHunt: null, recentHuntCount: 0};
-  }
-  const dates = standLogs.map(log => log.date);
-  const lastDate = dates.reduce((max, date) => (date > max ? date : max));
+  const lastDate = findLastHuntDate(standLogs);
   const cutoffDate = addDays(today, -RECENT_DAY_COUNT);
   return {
     // A change of the club's timezone can leave `lastDate` after `today`.
-    daysSinceLastHunt: Math.max(countDaysBetween(lastDate, today), 0),
-    recentHuntCount: dates.filter(date => date > cutoffDate).length,
+    daysSinceLastHunt: lastDate ? Math.max(countDaysBetween(lastDate, today), 0) : null,
+    recentHuntCount: standLogs.filter(log => log.date > cutoffDate).length,
   };
 }

@@ -1,10 +1,20 @@
+import {useMemo} from 'react';
+import {getWindFromDeg} from '../domain/forecast';
 import type {Stand} from '../domain/records';
 import type {DateSlot} from '../domain/slots';
 import type {ScentCone} from '../map/messages';
+import {useSlotForecast} from './useForecast';
 
 export function useScentCone(
-  _stand: Stand | undefined,
-  _dateSlot: DateSlot,
+  stand: Stand | undefined,
+  dateSlot: DateSlot,
 ): ScentCone | null {
-  return null;
+  const windFromDeg = getWindFromDeg(useSlotForecast(dateSlot));
+  return useMemo(
+    () =>
+      stand && windFromDeg !== null
+        ? {origin: {lat: stand.lat, lng: stand.lng}, windFromDeg}
+        : null,
+    [stand, windFromDeg],
+  );
 }

@@ -1,0 +1,89 @@
+import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Avatar} from '../../../components/Avatar';
+import {ListCard} from '../../../components/Card';
+import {LinkButton} from '../../../components/LinkButton';
+import {ListRow} from '../../../components/ListRow';
+import {Skeleton} from '../../../components/Skeleton';
+import {getWeatherGlyph} from '../../../components/weatherGlyphs';
+import {getWindFromDeg, type ForecastStep} from '../../../domain/forecast';
+import type {DateSlot} from '../../../domain/slots';
+import {getWindSector} from '../../../domain/wind';
+import {useClub} from '../../../hooks/useClubRecords';
+import {useCurrentTimeMs} from '../../../hooks/useClubTime';
+import {useForecast, useSlotForecast} from '../../../hooks/useForecast';
+import {formatAge} from '../../../i18n/dates';
+import {getErrorMessage} from '../../../i18n/errorMessages';
+import {formatWeatherSymbol, formatWind} from '../../../i18n/weather';
+import {HourlyForecast} from './HourlyForecast';
+
+function StepSummary({step}: {step: ForecastStep}): ReactNode {
+  const {t} = useTranslation();
+  const {units} = useClub();
+  const windFromDeg = getWindFromDeg(step);
+  const downwindSector =
+    windFromDeg === null ? undefined : getWindSector((windFromDeg + 180) % 360);
+  return (
+    <ListRow
+      leading={<Avatar glyph={getWeatherGlyph(step.symbol)} tone="accent" />}
+      title={[formatWind(step, units), formatWeatherSymbol(step.symbol)]
+        .filter(Boolean)
+        .join(' · ')}
+      subtitle={
+        downwindSector &&
+        t('conditions.scent', {direction: t(`directions.${downwindSector}`)})
+      }
+    />
+  );
+}
+
+export function ForecastCard({dateSlot}: {dateSlot: DateSlot}): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'conditions'});
+  const {data: forecast, error, isFetching, refetch} = useForecast();
+  const step = useSlotForecast(dateSlot);
+  const nowMs = useCurrentTimeMs();
+  if (!forecast && !error) {
+    return <Skeleton rowCount={2} />;
+  }
+
+  return (
+    <ListCard>
+      {forecast && step ? (
+        <>
+          <StepSummary step={step} />
+          <HourlyForecast steps={forecast.steps} selectedStep={step} />
+        </>
+      ) : (
+        <ListRow
+          leading={<Avatar glyph={CloudCross} />}
+          title={t(forecast ? 'beyondForecast' : 'noForecast')}
+        />
+      )}
+      <View className="flex-row items-center gap-3 py-1">
+        <View className="flex-1">
+          {forecast && (
+            <AppText variant="caption" color="muted">
+              {t('source', {
+                age: formatAge(nowMs - Date.parse(forecast.fetchedAt)),
+                attribution: forecast.attribution,
+              })}
+            </AppText>
+          )}
+          {error && (
+            <AppText variant="caption" color="warning">
+              {getErrorMessage(error)}
+            </AppText>
+          )}
+        </View>
+        <LinkButton
+          label={t('refresh')}
+          isDisabled={isFetching}
+          onPress={refetch}
+        />
+      </View>
+    </ListCard>
+  );
+}
