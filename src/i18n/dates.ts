@@ -33,6 +33,12 @@ export function formatTimeOfDay(time: string): string {
   return formatWallClock(time, t('dates.patterns.time'));
 }
 
+/** 17 becomes "5 PM". `hour` is from 0 to 24. */
+export function formatHour(hour: number): string {
+  const time = `${String(hour).padStart(2, '0')}:00`;
+  return formatWallClock(time, t('insights.hourPattern'));
+}
+
 function getRelativeDayName(date: string, today: string): string | null {
   switch (countDaysBetween(today, date)) {
     case -1:

@@ -1,5 +1,12 @@
+import type {SummarySubject} from '../../domain/seasonSummary';
+import {SeasonSummaryScreen} from '../../screens/seasonSummary/SeasonSummaryScreen';
+import {Stack} from '../stack';
+
 export type InsightParams = {
-  SeasonSummary: {standId: string} | {userId: string};
+  /** `season` defaults to the current one. */
+  SeasonSummary: SummarySubject & {season?: number};
 };
 
-export const INSIGHT_SCREENS = <></>;
+export const INSIGHT_SCREENS = (
+  <Stack.Screen name="SeasonSummary" component={SeasonSummaryScreen} />
+);

@@ -7,6 +7,8 @@ import {EmptyState} from '../../../components/EmptyState';
 import {findLastHuntDate} from '../../../domain/recentUse';
 import type {HuntLog} from '../../../domain/records';
 import {formatSeason, getSeason} from '../../../domain/seasons';
+import type {SummarySubject} from '../../../domain/seasonSummary';
+import {useCurrentUser} from '../../../hooks/contexts';
 import {useClub} from '../../../hooks/useClubRecords';
 import {formatSeasonRange} from '../../../i18n/seasons';
 
@@ -14,20 +16,21 @@ interface EmptySeasonProps {
   season: number;
   /** The logs of the other seasons. The latest of those seasons is offered. */
   logs: HuntLog[];
-  /** Preselected in a new log. */
-  standId?: string;
+  subject?: SummarySubject;
   onChangeSeason(season: number): void;
 }
 
 export function EmptySeason({
   season,
   logs,
-  standId,
+  subject,
   onChangeSeason,
 }: EmptySeasonProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'insights'});
   const navigation = useNavigation();
   const {seasonStart} = useClub();
+  const userId = useCurrentUser().id;
+  const isOtherMember = (subject?.userId ?? userId) !== userId;
   const lastDate = findLastHuntDate(logs);
   const lastSeason = lastDate ? getSeason(lastDate, seasonStart) : null;
   return (
@@ -45,10 +48,10 @@ export function EmptySeason({
           onPress={() => onChangeSeason(lastSeason)}
         />
       )}
-      {lastSeason === null && standId && (
+      {lastSeason === null && !isOtherMember && (
         <Button
           label={t('logHunt')}
-          onPress={() => navigation.navigate('LogEditor', {standId})}
+          onPress={() => navigation.navigate('LogEditor', {standId: subject?.standId})}
         />
       )}
     </EmptyState>
