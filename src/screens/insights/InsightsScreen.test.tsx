@@ -1,0 +1,126 @@
+import {screen, userEvent} from '@testing-library/react-native';
+import {
+  buildClub,
+  buildHarvest,
+  buildHuntLog,
+  buildSighting,
+  buildStand,
+  OTHER_STAND_ID,
+} from '../../../test/builders';
+import {buildHunts} from '../../../test/insightBuilders';
+import {createSignedInDevice, renderApp} from '../../../test/renderApp';
+import {openTab, pressButton} from '../../../test/userActions';
+import type {ClubRecords} from '../../domain/records';
+
+async function renderInsights(records: Partial<ClubRecords>) {
+  const device = await createSignedInDevice(records);
+  renderApp(device);
+  await openTab('Insights');
+  return device;
+}
+
+test('a deleted log does not count toward the 3 that Insights needs', async () => {
+  await renderInsights({
+    logs: [...buildHunts([1, 2]), buildHuntLog({deleted: true})],
+  });
+
+  expect(await screen.findByText(/^Log 1 more hunt /)).toBeOnTheScreen();
+});
+
+test('an empty season has its own message and offers the last one with logs', async () => {
+  await renderInsights({logs: buildHunts([1, 2, 3], {date: '2026-06-30'})});
+  await screen.findByText('No hunts in 2026–27');
+
+  await pressButton('See 2025–26');
+
+  expect(screen.getByLabelText('Seen: 6')).toBeOnTheScreen();
+});
+
+test("the season selector shows another season's logs", async () => {
+  await renderInsights({
+    logs: [...buildHunts([1, 2]), ...buildHunts([7], {date: '2025-11-01'})],
+  });
+
+  await pressButton('Season 2026–27');
+  await pressButton(/Jul 1, 2025 – Jun 30, 2026/);
+
+  expect(screen.getByLabelText('Seen: 7')).toBeOnTheScreen();
+});
+
+test('the species filter divides by every hunt', async () => {
+  const sightings = [buildSighting({species: 'Coyote', count: 2})];
+  await renderInsights({logs: [...buildHunts([5, 5]), buildHuntLog({sightings})]});
+
+  await userEvent.press(await screen.findByRole('radio', {name: 'Coyote'}));
+
+  expect(screen.getByText('0.7 seen per hunt, over 3 hunts')).toBeOnTheScreen();
+});
+
+test('weather charts give the total, the rate and the hunts without weather', async () => {
+  await renderInsights({
+    club: buildClub({units: 'metric'}),
+    logs: [
+      ...buildHunts([4, 1], {weather: {windFromDeg: 315, tempC: -6}}),
+      ...buildHunts([9]),
+    ],
+  });
+
+  const figures = '5 seen in all, 2.5 seen per hunt, over 2 hunts';
+  expect(await screen.findByLabelText(`From NW: ${figures}`)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`-10 to -5°C: ${figures}`)).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/1 more hunt has no reading/)).toHaveLength(2);
+});
+
+test('the hour and harvest charts lead with their findings', async () => {
+  const log = buildHuntLog({
+    standId: OTHER_STAND_ID,
+    sightings: [buildSighting({time: '23:30'})],
+    harvests: [buildHarvest()],
+  });
+  await renderInsights({logs: [log, ...buildHunts([0, 0])]});
+
+  expect(await screen.findByText('Sightings peak from 11 PM to 12 AM')).toBeOnTheScreen();
+  expect(screen.getByText('Oak Flat has the most harvests')).toBeOnTheScreen();
+});
+
+test('logs of archived stands and of deleted accounts still count', async () => {
+  await renderInsights({
+    stands: [buildStand({archived: true})],
+    logs: buildHunts([1, 2, 3], {userId: null}),
+  });
+
+  expect(
+    await screen.findByRole('button', {
+      name: /^Pine Ridge \(archived\). Morning: 2.0 seen per hunt, over 3 hunts/,
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('a chart of 150 stands starts with the best 5 and shows more on request', async () => {
+  const stands = Array.from({length: 150}, (_, index) =>
+    buildStand({id: `stand-${index}`, name: `Stand ${index}`}),
+  );
+  await renderInsights({
+    stands,
+    logs: stands.flatMap(({id}, index) => buildHunts([index], {standId: id})),
+  });
+  const initialRows = await screen.findAllByLabelText(/^Stand \d+\. Morning/);
+
+  await userEvent.press(screen.getByText('Show more'));
+
+  expect(initialRows).toHaveLength(5);
+  expect(initialRows[0]).toHaveAccessibleName(/^Stand 149\./);
+  expect(screen.getAllByLabelText(/^Stand \d+\. Morning/)).toHaveLength(30);
+});
+
+test('Insights works after an offline start', async () => {
+  const device = await renderInsights({logs: buildHunts([1, 2, 3])});
+  await screen.findByLabelText('Seen: 6');
+  screen.unmount();
+  device.api.isUnavailable = true;
+
+  renderApp(device);
+  await openTab('Insights');
+
+  expect(await screen.findByLabelText('Seen: 6')).toBeOnTheScreen();
+});
