@@ -30,6 +30,16 @@ export function countHunts(logs: readonly HuntLog[]): HuntCounts {
   return {huntCount: logs.length, sightingCount, harvestCount};
 }
 
+export function sumCounts(groups: readonly HuntCounts[]): HuntCounts {
+  const totals = {huntCount: 0, sightingCount: 0, harvestCount: 0};
+  for (const group of groups) {
+    totals.huntCount += group.huntCount;
+    totals.sightingCount += group.sightingCount;
+    totals.harvestCount += group.harvestCount;
+  }
+  return totals;
+}
+
 /** Omits the logs for which `getKey` returns null. */
 export function countHuntsBy<Key>(
   logs: readonly HuntLog[],

@@ -1,14 +1,15 @@
 import {groupBy} from './collections';
 import {
   compareByRate,
-  countHunts,
   countHuntsBy,
   countHuntsBySlot,
+  sumCounts,
   type HuntCounts,
   type HuntGroup,
 } from './huntCounts';
+import {createSpeciesMatcher} from './logs';
 import type {HuntLog, Slot, Units, WindSector} from './records';
-import {getSpeciesKey, groupBySpecies} from './species';
+import {groupBySpecies} from './species';
 import {convertToClubUnits} from './units';
 import {getSectorDegrees, getWindSector} from './wind';
 
@@ -56,11 +57,10 @@ export function getTemperatureBand(tempC: number, units: Units): number {
 
 function countByStand(logs: readonly HuntLog[]): StandCounts[] {
   return [...groupBy(logs, log => log.standId)]
-    .map(([standId, standLogs]) => ({
-      standId,
-      ...countHunts(standLogs),
-      slots: countHuntsBySlot(standLogs),
-    }))
+    .map(([standId, standLogs]) => {
+      const slots = countHuntsBySlot(standLogs);
+      return {standId, ...sumCounts(slots), slots};
+    })
     .sort(
       (first, second) =>
         compareByRate(first, second) ||
@@ -109,9 +109,10 @@ export function computeInsights(
   logs: readonly HuntLog[],
   units: Units,
 ): Insights {
+  const stands = countByStand(logs);
   return {
-    totals: countHunts(logs),
-    stands: countByStand(logs),
+    totals: sumCounts(stands),
+    stands,
     windSectors: countByWindSector(logs),
     temperatureBands: countByTemperatureBand(logs, units),
     hours: countByHour(logs),
@@ -132,13 +133,7 @@ export function restrictToSpecies(
   logs: readonly HuntLog[],
   speciesKey: string,
 ): HuntLog[] {
-  const keysBySpelling = new Map<string, string>();
-  function hasSpeciesKey({species}: {species: string}): boolean {
-    if (!keysBySpelling.has(species)) {
-      keysBySpelling.set(species, getSpeciesKey(species));
-    }
-    return keysBySpelling.get(species) === speciesKey;
-  }
+  const hasSpeciesKey = createSpeciesMatcher(speciesKey);
   return logs.map(log => ({
     ...log,
     sightings: log.sightings.filter(hasSpeciesKey),

@@ -9,6 +9,7 @@ import {useSelectedSlot, useToday} from '../../hooks/useClubTime';
 import {useSlotForecast} from '../../hooks/useForecast';
 import {useSlotIndex} from '../../hooks/useSlotIndex';
 import {formatSlot} from '../../i18n/dates';
+import {joinDetails} from '../../i18n/hunts';
 import {formatWind} from '../../i18n/weather';
 import {RankedStandList} from './components/RankedStandList';
 
@@ -32,7 +33,7 @@ export function BestBetsSheet({onClose}: {onClose(): void}): ReactNode {
     <View>
       <SheetTitle title={t('title')} />
       <AppText variant="caption" color="muted">
-        {wind ? `${slotLabel} · ${wind}` : slotLabel}
+        {joinDetails([slotLabel, wind])}
       </AppText>
     </View>
   );

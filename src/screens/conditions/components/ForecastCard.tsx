@@ -17,6 +17,7 @@ import {useCurrentTimeMs} from '../../../hooks/useClubTime';
 import {useForecast, useSlotForecast} from '../../../hooks/useForecast';
 import {formatAge} from '../../../i18n/dates';
 import {getErrorMessage} from '../../../i18n/errorMessages';
+import {joinDetails} from '../../../i18n/hunts';
 import {formatWeatherSymbol, formatWind} from '../../../i18n/weather';
 import {HourlyForecast} from './HourlyForecast';
 
@@ -29,9 +30,7 @@ function StepSummary({step}: {step: ForecastStep}): ReactNode {
   return (
     <ListRow
       leading={<Avatar glyph={getWeatherGlyph(step.symbol)} tone="accent" />}
-      title={[formatWind(step, units), formatWeatherSymbol(step.symbol)]
-        .filter(Boolean)
-        .join(' · ')}
+      title={joinDetails([formatWind(step, units), formatWeatherSymbol(step.symbol)])}
       subtitle={
         downwindSector &&
         t('conditions.scent', {direction: t(`directions.${downwindSector}`)})

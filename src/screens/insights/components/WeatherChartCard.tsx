@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import type {HuntGroup} from '../../../domain/huntCounts';
+import {sumCounts, type HuntGroup} from '../../../domain/huntCounts';
 import {
   describeRate,
   describeSmallSamples,
@@ -49,7 +49,7 @@ export function WeatherChartCard<Key extends string | number>({
   children,
 }: PropsWithChildren<WeatherChartCardProps<Key>>): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'insights'});
-  const huntCount = groups.reduce((total, group) => total + group.huntCount, 0);
+  const {huntCount} = sumCounts(groups);
   const omittedCount = totalHuntCount - huntCount;
   if (huntCount === 0) {
     return (
