@@ -5,7 +5,11 @@ import {expect, test} from './support/fixtures';
 import {START_TIME, TODAY} from './support/TestApi';
 
 /** Returns a 3-hour hunt with one sighting row for each of `counts`. */
-function buildLogSave(standId: string, slot: Slot, counts: number[]): OperationInput {
+function buildLogSave(
+  standId: string,
+  slot: Slot,
+  counts: number[],
+): OperationInput {
   return {
     type: 'log.save',
     payload: {
@@ -41,17 +45,23 @@ test('acceptance 10: insights appear', async ({api, launchDevice}) => {
 
   // Stand 1 has (3 + 2 + 2) / 2 = 3.5, and Stand 2 has 1 / 1 = 1.0.
   await expect(
-    device.getButton('Stand 1. Morning: 3.5 seen per hunt, over 2 hunts. Afternoon: no hunts'),
+    device.getButton(
+      'Stand 1. Morning: 3.5 seen per hunt, over 2 hunts. Afternoon: no hunts',
+    ),
   ).toContainText('3.5 · 2 hunts');
   await expect(
-    device.getButton('Stand 2. Morning: no hunts. Afternoon: 1.0 seen per hunt, over 1 hunt'),
+    device.getButton(
+      'Stand 2. Morning: no hunts. Afternoon: 1.0 seen per hunt, over 1 hunt',
+    ),
   ).toContainText('1.0 · 1 hunt');
   await expect(device.getText('Mornings at Stand 1 are best')).toBeVisible();
 });
 
 test.describe('with a fixed forecast', () => {
   test.beforeEach(({api}) =>
-    api.dev.put('/weather', {fixedValues: {windFromDeg: 315, windSpeedMs: 3.1}}),
+    api.dev.put('/weather', {
+      fixedValues: {windFromDeg: 315, windSpeedMs: 3.1},
+    }),
   );
   test.afterEach(({api}) => api.dev.put('/weather', {}));
 

@@ -3,8 +3,11 @@ import type {
   CheckIn,
   Club,
   ClubRecords,
+  Harvest,
   HuntLog,
   Member,
+  Photo,
+  Sighting,
   Stand,
   User,
 } from '../src/domain/records';
@@ -112,6 +115,29 @@ export function buildCheckIn(fields: Partial<CheckIn> = {}): CheckIn {
     lng: null,
     ...fields,
   };
+}
+
+export function buildSighting(fields: Partial<Sighting> = {}): Sighting {
+  return {
+    id: generateId('sighting'),
+    species: 'Whitetail',
+    sex: 'female',
+    count: 1,
+    ...fields,
+  };
+}
+
+export function buildHarvest(fields: Partial<Harvest> = {}): Harvest {
+  return {
+    id: generateId('harvest'),
+    species: 'Whitetail',
+    sex: 'male',
+    ...fields,
+  };
+}
+
+export function buildPhoto(fields: Partial<Photo> = {}): Photo {
+  return {id: generateId('photo'), width: 2048, height: 1536, ...fields};
 }
 
 export function buildHuntLog(fields: Partial<HuntLog> = {}): HuntLog {

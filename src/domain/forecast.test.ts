@@ -18,16 +18,21 @@ test.each([
   [67.5, 'poor'],
   [180, 'poor'],
   [null, null],
-])('a wind from %s degrees at a north-wind stand is %s', (windFromDeg, expected) => {
-  expect(rateWind(['N'], windFromDeg)).toBe(expected);
-});
+])(
+  'a wind from %s degrees at a north-wind stand is %s',
+  (windFromDeg, expected) => {
+    expect(rateWind(['N'], windFromDeg)).toBe(expected);
+  },
+);
 
 test('a stand without preferred sectors has no rating', () => {
   expect(rateWind([], 90)).toBeNull();
 });
 
 test('calm air has no direction', () => {
-  expect(getWindFromDeg({time: NOW, windFromDeg: 90, windSpeedMs: 0})).toBeNull();
+  expect(
+    getWindFromDeg({time: NOW, windFromDeg: 90, windSpeedMs: 0}),
+  ).toBeNull();
 });
 
 test.each([

@@ -1,6 +1,10 @@
 import {findBestGroup, rankByHarvests} from './huntCounts';
 
-function buildCounts(huntCount: number, sightingCount: number, harvestCount = 0) {
+function buildCounts(
+  huntCount: number,
+  sightingCount: number,
+  harvestCount = 0,
+) {
   return {huntCount, sightingCount, harvestCount};
 }
 

@@ -81,9 +81,12 @@ test.each([
   [-17.7, 'imperial', 0],
   [-17.8, 'imperial', -10],
   [-40, 'imperial', -40],
-] as const)('%d °C in %s units is in the band from %d', (tempC, units, expected) => {
-  expect(getTemperatureBand(tempC, units)).toBe(expected);
-});
+] as const)(
+  '%d °C in %s units is in the band from %d',
+  (tempC, units, expected) => {
+    expect(getTemperatureBand(tempC, units)).toBe(expected);
+  },
+);
 
 test.each([-20, -10, 0, 10, 20, 30, 40, 60, 70])(
   'a typed %d °F starts its own band',

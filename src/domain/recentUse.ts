@@ -25,7 +25,9 @@ export function getRecentUse(
   const cutoffDate = addDays(today, -RECENT_DAY_COUNT);
   return {
     // A change of the club's timezone can leave `lastDate` after `today`.
-    daysSinceLastHunt: lastDate ? Math.max(countDaysBetween(lastDate, today), 0) : null,
+    daysSinceLastHunt: lastDate
+      ? Math.max(countDaysBetween(lastDate, today), 0)
+      : null,
     recentHuntCount: standLogs.filter(log => log.date > cutoffDate).length,
   };
 }

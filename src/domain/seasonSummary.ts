@@ -7,8 +7,7 @@ import {HOUR_MS} from './slots';
 import {groupBySpecies} from './species';
 
 export type SummarySubject =
-  | {standId: string; userId?: undefined}
-  | {userId: string; standId?: undefined};
+  {standId: string; userId?: undefined} | {userId: string; standId?: undefined};
 
 export interface SpeciesCount {
   key: string;

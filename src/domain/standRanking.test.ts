@@ -40,7 +40,12 @@ test('the wind rating outranks the sighting rate', () => {
   ];
   const logs = buildHunts([9, 9, 9], {standId: 'poor'});
 
-  expect(rankStandIds(stands, logs)).toEqual(['good', 'marginal', 'unrated', 'poor']);
+  expect(rankStandIds(stands, logs)).toEqual([
+    'good',
+    'marginal',
+    'unrated',
+    'poor',
+  ]);
 });
 
 test('a rate counts only over at least 3 hunts in the slot', () => {
@@ -51,7 +56,11 @@ test('a rate counts only over at least 3 hunts in the slot', () => {
     ...buildHunts([2, 2, 2], {standId: 'high'}),
   ];
 
-  expect(rankStandIds(buildStands('unrated', 'low', 'high'), logs)).toEqual(['high', 'low', 'unrated']);
+  expect(rankStandIds(buildStands('unrated', 'low', 'high'), logs)).toEqual([
+    'high',
+    'low',
+    'unrated',
+  ]);
 });
 
 test('more days since the last hunt break a tie', () => {
@@ -60,7 +69,11 @@ test('more days since the last hunt break a tie', () => {
     ...buildHunts([1], {standId: 'older', date: '2026-11-02'}),
   ];
 
-  expect(rankStandIds(buildStands('recent', 'older', 'unused'), logs)).toEqual(['unused', 'older', 'recent']);
+  expect(rankStandIds(buildStands('recent', 'older', 'unused'), logs)).toEqual([
+    'unused',
+    'older',
+    'recent',
+  ]);
 });
 
 test('booked, occupied and archived stands are omitted', () => {

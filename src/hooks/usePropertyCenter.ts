@@ -8,7 +8,10 @@ import {useActiveStands, useClub, useClubRecords} from './useClubRecords';
 export function usePropertyCenter(): Coordinates | null {
   const stands = useActiveStands();
   const points = useClubRecords('boundary')?.ring ?? stands;
-  return useMemo(() => (points.length > 0 ? getCenter(points) : null), [points]);
+  return useMemo(
+    () => (points.length > 0 ? getCenter(points) : null),
+    [points],
+  );
 }
 
 /** Both instants are null for a club without a position. */

@@ -1,5 +1,11 @@
 import {t} from 'i18next';
-import {getMaxSightingRate, getSightingRate, MIN_SAMPLE_SIZE, type HuntCounts, type HuntGroup} from '../domain/huntCounts';
+import {
+  getMaxSightingRate,
+  getSightingRate,
+  MIN_SAMPLE_SIZE,
+  type HuntCounts,
+  type HuntGroup,
+} from '../domain/huntCounts';
 import {RECENT_DAY_COUNT, type RecentUse} from '../domain/recentUse';
 import type {Slot} from '../domain/records';
 

@@ -17,7 +17,11 @@ export function BestBetsCard(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const dateSlot = useSelectedSlot();
   const when = formatSlotPhrase(dateSlot, useToday());
-  const freeStands = listFreeStands(useActiveStands(), useSlotIndex(), dateSlot);
+  const freeStands = listFreeStands(
+    useActiveStands(),
+    useSlotIndex(),
+    dateSlot,
+  );
   return (
     <>
       <FloatingCard>

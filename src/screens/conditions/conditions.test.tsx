@@ -41,7 +41,9 @@ describe('forecast', () => {
     renderApp(device);
     await pressButton('Wind NW 7 mph');
 
-    expect(await screen.findByText('Updated 3 hours ago · Test weather')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Updated 3 hours ago · Test weather'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Your scent drifts southeast')).toBeOnTheScreen();
   });
 
@@ -75,9 +77,13 @@ describe('stand sheet', () => {
 
     await pressButton('Pine Ridge, Morning, free');
 
-    expect(await screen.findByText('Ladder · 3.5 seen per hunt')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Ladder · 3.5 seen per hunt'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Good wind')).toBeOnTheScreen();
-    expect(screen.getByText('Last hunted 2 days ago, 2 sits in 14 days')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Last hunted 2 days ago, 2 sits in 14 days'),
+    ).toBeOnTheScreen();
   });
 
   test('has no wind badge beyond the forecast', async () => {
@@ -96,13 +102,20 @@ describe('stand sheet', () => {
 describe('best bets', () => {
   test('gives the reasons for each stand', async () => {
     await renderMap({
-      logs: [...buildHunts([3, 2, 0]), ...buildHunts([9], {standId: OTHER_STAND_ID})],
+      logs: [
+        ...buildHunts([3, 2, 0]),
+        ...buildHunts([9], {standId: OTHER_STAND_ID}),
+      ],
     });
 
     await pressButton(/2 stands free this morning/);
 
-    expect(await screen.findByText('1.7 seen per hunt, over 3 morning hunts')).toBeOnTheScreen();
-    expect(screen.getByText('Only 1 morning hunt, too few to rate')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('1.7 seen per hunt, over 3 morning hunts'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText('Only 1 morning hunt, too few to rate'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Poor wind')).toBeOnTheScreen();
   });
 

@@ -49,7 +49,9 @@ test("the season selector shows another season's logs", async () => {
 
 test('the species filter divides by every hunt', async () => {
   const sightings = [buildSighting({species: 'Coyote', count: 2})];
-  await renderInsights({logs: [...buildHunts([5, 5]), buildHuntLog({sightings})]});
+  await renderInsights({
+    logs: [...buildHunts([5, 5]), buildHuntLog({sightings})],
+  });
 
   await userEvent.press(await screen.findByRole('radio', {name: 'Coyote'}));
 
@@ -68,7 +70,9 @@ test('weather charts give the total, the rate and the hunts without weather', as
   const figures = '5 seen in all, 2.5 seen per hunt, over 2 hunts';
   expect(await screen.findByLabelText(`From NW: ${figures}`)).toBeOnTheScreen();
   expect(screen.getByLabelText(`-10 to -5°C: ${figures}`)).toBeOnTheScreen();
-  expect(screen.getAllByLabelText(/1 more hunt has no reading/)).toHaveLength(2);
+  expect(screen.getAllByLabelText(/1 more hunt has no reading/)).toHaveLength(
+    2,
+  );
 });
 
 test('the hour and harvest charts lead with their findings', async () => {
@@ -79,7 +83,9 @@ test('the hour and harvest charts lead with their findings', async () => {
   });
   await renderInsights({logs: [log, ...buildHunts([0, 0])]});
 
-  expect(await screen.findByText('Sightings peak from 11 PM to 12 AM')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Sightings peak from 11 PM to 12 AM'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Oak Flat has the most harvests')).toBeOnTheScreen();
 });
 

@@ -21,7 +21,9 @@ function TooFewLogsState({logCount}: {logCount: number}): ReactNode {
     <EmptyState
       glyph={Chart}
       title={t('tooFewLogs.title', {min: MIN_INSIGHT_LOG_COUNT})}
-      message={t('tooFewLogs.message', {count: MIN_INSIGHT_LOG_COUNT - logCount})}>
+      message={t('tooFewLogs.message', {
+        count: MIN_INSIGHT_LOG_COUNT - logCount,
+      })}>
       <Button
         label={t('logHunt')}
         onPress={() => navigation.navigate('LogEditor')}
@@ -51,7 +53,11 @@ export function InsightsScreen(): ReactNode {
       {seasonLogs.length > 0 ? (
         <SeasonInsights season={season} seasonLogs={seasonLogs} />
       ) : (
-        <EmptySeason season={season} logs={logs} onChangeSeason={selectSeason} />
+        <EmptySeason
+          season={season}
+          logs={logs}
+          onChangeSeason={selectSeason}
+        />
       )}
     </TabScreen>
   );

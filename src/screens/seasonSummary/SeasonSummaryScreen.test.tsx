@@ -27,7 +27,10 @@ const LOGS = [
   ...buildHunts([2], {standId: OTHER_STAND_ID}),
 ];
 
-async function renderSummary(subject: SummarySubject, records: Partial<ClubRecords>) {
+async function renderSummary(
+  subject: SummarySubject,
+  records: Partial<ClubRecords>,
+) {
   renderApp(await createSignedInDevice(records));
   await screen.findByRole('tab', {name: 'Insights'});
   await act(async () => navigationRef.navigate('SeasonSummary', subject));
@@ -76,7 +79,9 @@ test("the photo strip holds only the stand's photos", async () => {
 
   await renderSummary({standId: STAND_ID}, {logs});
 
-  expect(await screen.findAllByRole('button', {name: /photo/i})).toHaveLength(2);
+  expect(await screen.findAllByRole('button', {name: /photo/i})).toHaveLength(
+    2,
+  );
 });
 
 test('a stand without logs offers to log a hunt', async () => {

@@ -23,7 +23,10 @@ export function SeasonSummaryScreen({
       clubLogs.filter(log => log.standId === standId || log.userId === userId),
     [clubLogs, standId, userId],
   );
-  const {season, seasonLogs, selectSeason} = useSeasonFilter(logs, params.season);
+  const {season, seasonLogs, selectSeason} = useSeasonFilter(
+    logs,
+    params.season,
+  );
 
   return (
     <Screen title={t('title')}>
@@ -41,7 +44,11 @@ export function SeasonSummaryScreen({
         />
       )}
       {seasonLogs.length > 0 && (
-        <SummaryCards subject={params} season={season} seasonLogs={seasonLogs} />
+        <SummaryCards
+          subject={params}
+          season={season}
+          seasonLogs={seasonLogs}
+        />
       )}
     </Screen>
   );

@@ -30,7 +30,10 @@ function StepSummary({step}: {step: ForecastStep}): ReactNode {
   return (
     <ListRow
       leading={<Avatar glyph={getWeatherGlyph(step.symbol)} tone="accent" />}
-      title={joinDetails([formatWind(step, units), formatWeatherSymbol(step.symbol)])}
+      title={joinDetails([
+        formatWind(step, units),
+        formatWeatherSymbol(step.symbol),
+      ])}
       subtitle={
         downwindSector &&
         t('conditions.scent', {direction: t(`directions.${downwindSector}`)})

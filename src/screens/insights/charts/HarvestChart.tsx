@@ -18,7 +18,10 @@ export function HarvestChart({insights, season}: StandChartProps): ReactNode {
   const isTied = stands.at(1)?.harvestCount === best?.harvestCount;
 
   function describeHarvests({harvestCount, huntCount}: HuntCounts): string {
-    return t('detail', {count: harvestCount, hunts: formatHuntCount(huntCount)});
+    return t('detail', {
+      count: harvestCount,
+      hunts: formatHuntCount(huntCount),
+    });
   }
 
   return (

@@ -28,7 +28,9 @@ function listEdges(bands: HuntGroup<number>[], bandWidth: number): number[] {
 }
 
 export function TemperatureChart({insights}: {insights: Insights}): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'insights.temperature'});
+  const {t} = useTranslation('translation', {
+    keyPrefix: 'insights.temperature',
+  });
   const {units} = useClub();
   const bands = insights.temperatureBands;
   const best = findBestGroup(bands);

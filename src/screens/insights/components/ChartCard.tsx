@@ -35,7 +35,9 @@ export function ChartCard({
       <View
         accessible
         role="heading"
-        aria-label={[title, heading, detail, footer].filter(Boolean).join('. ')}>
+        aria-label={[title, heading, detail, footer]
+          .filter(Boolean)
+          .join('. ')}>
         <View className="mb-0.5 flex-row items-center gap-3">
           <AppText variant="label" color="link" className="flex-1">
             {title}

@@ -36,7 +36,9 @@ export function EmptySeason({
   return (
     <EmptyState
       glyph={Calendar}
-      title={t('emptySeason.title', {season: formatSeason(season, seasonStart)})}
+      title={t('emptySeason.title', {
+        season: formatSeason(season, seasonStart),
+      })}
       message={t('emptySeason.message', {
         range: formatSeasonRange(season, seasonStart),
       })}>
@@ -51,7 +53,9 @@ export function EmptySeason({
       {lastSeason === null && !isOtherMember && (
         <Button
           label={t('logHunt')}
-          onPress={() => navigation.navigate('LogEditor', {standId: subject?.standId})}
+          onPress={() =>
+            navigation.navigate('LogEditor', {standId: subject?.standId})
+          }
         />
       )}
     </EmptyState>

@@ -50,7 +50,8 @@ export function Histogram({
             (MAX_COLUMN_HEIGHT * value) / maxValue,
             MIN_COLUMN_HEIGHT,
           );
-          const isLabelled = isHighlighted || binWidth >= MIN_LABELLED_BIN_WIDTH;
+          const isLabelled =
+            isHighlighted || binWidth >= MIN_LABELLED_BIN_WIDTH;
           return (
             <Fragment key={index}>
               <Rect

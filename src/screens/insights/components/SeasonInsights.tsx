@@ -48,7 +48,11 @@ export function SeasonInsights({
           onChange={setSelectedKey}
         />
       )}
-      <TotalTiles hunts={huntCount} seen={sightingCount} harvests={harvestCount} />
+      <TotalTiles
+        hunts={huntCount}
+        seen={sightingCount}
+        harvests={harvestCount}
+      />
       <StandRateChart insights={insights} season={season} />
       <WindChart insights={insights} />
       <TemperatureChart insights={insights} />

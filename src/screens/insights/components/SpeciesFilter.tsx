@@ -36,7 +36,10 @@ export function SpeciesFilter({
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-gutter">
-        <View role="radiogroup" aria-label={t('title')} className="flex-row gap-2">
+        <View
+          role="radiogroup"
+          aria-label={t('title')}
+          className="flex-row gap-2">
           {chipOptions.map(({value, label}) => (
             <Chip
               key={value ?? ''}

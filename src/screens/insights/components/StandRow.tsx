@@ -30,7 +30,11 @@ export function StandRow({
     <Pressable
       role="button"
       aria-label={`${label}. ${description}`}
-      onPress={() => navigation.dispatch(StackActions.push('SeasonSummary', {standId, season}))}
+      onPress={() =>
+        navigation.dispatch(
+          StackActions.push('SeasonSummary', {standId, season}),
+        )
+      }
       className="min-h-touch active:opacity-70">
       <View className="flex-row items-center gap-2">
         <AppText numberOfLines={1} className="flex-1">

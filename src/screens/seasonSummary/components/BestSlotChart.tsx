@@ -12,7 +12,9 @@ import {ChartCard} from '../../insights/components/ChartCard';
 import {SlotBars, SlotLegend} from '../../insights/components/SlotBars';
 
 export function BestSlotChart({summary}: {summary: SeasonSummary}): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'seasonSummary.bestSlot'});
+  const {t} = useTranslation('translation', {
+    keyPrefix: 'seasonSummary.bestSlot',
+  });
   const {slots, totals} = summary;
   const best = findBestGroup(slots);
   return (

@@ -4,7 +4,10 @@ import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {PagedRows} from '../../../components/PagedRows';
-import type {SeasonSummary, SummarySubject} from '../../../domain/seasonSummary';
+import type {
+  SeasonSummary,
+  SummarySubject,
+} from '../../../domain/seasonSummary';
 import {
   useClub,
   useMemberNames,

@@ -10,7 +10,9 @@ import {ChartCard} from '../../insights/components/ChartCard';
 
 /** `summary` must have a sighting. */
 export function SpeciesChart({summary}: {summary: SeasonSummary}): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'seasonSummary.species'});
+  const {t} = useTranslation('translation', {
+    keyPrefix: 'seasonSummary.species',
+  });
   const {species, totals} = summary;
   const maxCount = species[0].sightingCount;
   return (

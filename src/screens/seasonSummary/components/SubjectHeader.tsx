@@ -30,7 +30,11 @@ export function SubjectHeader({
         </AppText>
         {stand && (
           <AppText variant="caption" color="muted">
-            {t(stand.archived ? 'seasonSummary.archived' : `standTypes.${stand.type}`)}
+            {t(
+              stand.archived
+                ? 'seasonSummary.archived'
+                : `standTypes.${stand.type}`,
+            )}
           </AppText>
         )}
       </View>
