@@ -36,6 +36,15 @@ export function getCheckInStatus(
   return isOverdue(checkIn, nowMs) ? 'overdue' : 'due';
 }
 
+/** Returns the elapsed part of the planned time on stand, from 0 to 1. */
+export function getElapsedFraction(checkIn: CheckIn, nowMs: number): number {
+  const startedAtMs = Date.parse(checkIn.startedAt);
+  const plannedMs = Date.parse(checkIn.expectedCheckOutAt) - startedAtMs;
+  return isDue(checkIn, nowMs)
+    ? 1
+    : Math.max(0, nowMs - startedAtMs) / plannedMs;
+}
+
 /** Returns today's slots that accept a check-in, the current slot first. */
 export function listCheckInSlots(nowMs: number, timezone: string): Slot[] {
   const {slot} = getSlotAt(nowMs, timezone);
@@ -64,6 +73,10 @@ export function findCompanionBooking(
   return (
     candidates.find(booking => booking?.companions.length) ?? candidates[0]
   );
+}
+
+export function countHunters(checkIns: CheckIn[]): number {
+  return new Set(checkIns.map(checkIn => checkIn.userId)).size;
 }
 
 /** Counts each hunter once, with the companions of the hunter's last entry in `checkIns`. */

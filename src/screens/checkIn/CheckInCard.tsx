@@ -1,5 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import type {Booking, CheckIn} from '../../domain/records';
+import {
+  useCheckInSlots,
+  useIsUndelivered,
+  useOwnCheckIns,
+} from '../../hooks/useCheckIns';
+import {useCheckOutTimeText} from '../../hooks/useCheckInText';
+import {useSelectedSlot, useToday} from '../../hooks/useClubTime';
+import {useSlotIndex} from '../../hooks/useSlotIndex';
+import {formatSlotPhrase} from '../../i18n/dates';
+import {CheckOutButton} from './components/CheckOutButton';
+import {StandCard} from './components/StandCard';
+import {UndeliveredCheckOutChip} from './components/UndeliveredCheckOutChip';
+
+function OnStandCard({checkIn}: {checkIn: CheckIn}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isUndelivered = useIsUndelivered(checkIn);
+  return (
+    <StandCard
+      standId={checkIn.standId}
+      subtitle={useCheckOutTimeText(checkIn)}
+      warning={isUndelivered ? t('checkIn.undelivered.title') : undefined}
+      onPress={() => navigation.navigate('CheckIn')}>
+      <CheckOutButton checkIn={checkIn} />
+    </StandCard>
+  );
+}
+
+function BookingCard({booking}: {booking: Booking}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const {standId, date, slot, isPending} = booking;
+  const canCheckIn = useCheckInSlots().includes(slot) && date === today;
+  return (
+    <StandCard
+      standId={standId}
+      subtitle={t('checkIn.stand.mine', {
+        when: formatSlotPhrase(booking, today),
+      })}
+      warning={isPending ? t('common.waitingToSync') : undefined}
+      onPress={() =>
+        navigation.navigate('Tabs', {screen: 'Map', params: {standId}})
+      }>
+      {canCheckIn ? (
+        <Button
+          label={t('checkIn.title')}
+          variant="accent"
+          onPress={() => navigation.navigate('CheckIn', {standId, slot})}
+        />
+      ) : (
+        !isPending && <Badge label={t('bookings.booked')} tone="mine" />
+      )}
+    </StandCard>
+  );
+}
 
 export function CheckInCard({fallback}: {fallback: ReactNode}): ReactNode {
-  return fallback;
+  const checkIn = useOwnCheckIns().at(-1);
+  const booking = useSlotIndex().findOwnBooking(useSelectedSlot());
+  if (checkIn) {
+    return <OnStandCard checkIn={checkIn} />;
+  }
+  return (
+    <>
+      <UndeliveredCheckOutChip />
+      {booking ? <BookingCard booking={booking} /> : fallback}
+    </>
+  );
 }

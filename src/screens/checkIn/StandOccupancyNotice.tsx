@@ -1,10 +1,56 @@
+import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
+import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import type {ReactNode} from 'react';
-import type {Stand} from '../../domain/records';
-import type {DateSlot} from '../../domain/slots';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../components/Notice';
+import {getCheckInStatus} from '../../domain/checkIns';
+import type {CheckIn, Stand} from '../../domain/records';
+import {isSameSlot, type DateSlot} from '../../domain/slots';
+import {useCurrentUser} from '../../hooks/contexts';
+import {useUnresolvedCheckIns} from '../../hooks/useCheckIns';
+import {useInstantText} from '../../hooks/useCheckInText';
+import {useMemberNames} from '../../hooks/useClubRecords';
+import {useCurrentTimeMs} from '../../hooks/useClubTime';
 
-export function StandOccupancyNotice(_: {
+function OccupantNotice({
+  checkIn,
+  dateSlot,
+}: {
+  checkIn: CheckIn;
+  dateSlot: DateSlot;
+}): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'checkIn.occupancy'});
+  const subject = useCurrentUser().id === checkIn.userId ? 'own' : 'other';
+  const status = getCheckInStatus(checkIn, useCurrentTimeMs());
+  const message = t(`${subject}.${status}`, {
+    name: useMemberNames()(checkIn.userId),
+    time: useInstantText()(checkIn.expectedCheckOutAt),
+  });
+
+  if (checkIn.endedAt !== null) {
+    return <Notice glyph={Danger} title={t('title')} message={message} />;
+  }
+  // In the check-in's own slot, the stand already shows as taken.
+  const isExpected = isSameSlot(checkIn, dateSlot) && status === 'onStand';
+  return (
+    <Notice
+      glyph={Location}
+      tone={isExpected ? 'neutral' : 'warning'}
+      message={message}
+    />
+  );
+}
+
+export function StandOccupancyNotice({
+  stand,
+  dateSlot,
+}: {
   stand: Stand;
   dateSlot: DateSlot;
 }): ReactNode {
-  return null;
+  return useUnresolvedCheckIns()
+    .filter(checkIn => checkIn.standId === stand.id)
+    .map(checkIn => (
+      <OccupantNotice key={checkIn.id} checkIn={checkIn} dateSlot={dateSlot} />
+    ));
 }

@@ -1,0 +1,72 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {CardSegment} from '../../components/Card';
+import {useBottomInset} from '../../components/insets';
+import {Screen} from '../../components/Screen';
+import {SectionHeader} from '../../components/SectionHeader';
+import {useUnresolvedCheckIns} from '../../hooks/useCheckIns';
+import {BookingRow} from './components/BookingRow';
+import {CheckInRow} from './components/CheckInRow';
+import {CheckInSheet} from './components/CheckInSheet';
+import {HeadCountHeader} from './components/HeadCountHeader';
+import {OverdueRow} from './components/OverdueRow';
+import {useListItems} from './hooks/useListItems';
+
+export function ActiveCheckInsScreen(): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'activeCheckIns'});
+  const [openCheckInId, setOpenCheckInId] = useState<string | null>(null);
+  const openCheckIn = useUnresolvedCheckIns().find(
+    ({id}) => id === openCheckInId,
+  );
+  const items = useListItems();
+  const paddingBottom = useBottomInset();
+
+  return (
+    <Screen title={t('title')} isScrollable={false}>
+      <FlashList
+        data={items}
+        keyExtractor={item => item.row.id}
+        getItemType={item => item.section}
+        contentContainerStyle={{paddingBottom}}
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={<HeadCountHeader />}
+        renderItem={({item}) => (
+          <View className="px-gutter">
+            {item.isFirst && (
+              <View className="py-3">
+                <SectionHeader title={t(`sections.${item.section}`)} />
+              </View>
+            )}
+            <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+              {item.section === 'overdue' && <OverdueRow checkIn={item.row} />}
+              {item.section === 'out' && (
+                <CheckInRow
+                  checkIn={item.row}
+                  onPress={() => setOpenCheckInId(item.row.id)}
+                />
+              )}
+              {item.section === 'booked' && <BookingRow booking={item.row} />}
+            </CardSegment>
+          </View>
+        )}
+        ListFooterComponent={
+          <AppText
+            variant="caption"
+            color="muted"
+            className="px-8 pt-5 text-center">
+            {t('disclaimer')}
+          </AppText>
+        }
+      />
+      {openCheckIn && (
+        <CheckInSheet
+          checkIn={openCheckIn}
+          onClose={() => setOpenCheckInId(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {LinkButton} from '../../../components/LinkButton';
+import {ProgressBar} from '../../../components/ProgressBar';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {getElapsedFraction} from '../../../domain/checkIns';
+import type {CheckIn} from '../../../domain/records';
+import {
+  useCheckOutTimeText,
+  useInstantText,
+} from '../../../hooks/useCheckInText';
+import {useStandNames} from '../../../hooks/useClubRecords';
+import {useCurrentTimeMs} from '../../../hooks/useClubTime';
+import {CheckInStatusBadge} from './CheckInStatusBadge';
+import {CheckOutTimeSheet} from './CheckOutTimeSheet';
+import {ExtensionChips} from './ExtensionChips';
+
+export function OnStandSummary({checkIn}: {checkIn: CheckIn}): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'checkIn'});
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const standName = useStandNames()(checkIn.standId);
+  const startTime = useInstantText()(checkIn.startedAt);
+  const nowMs = useCurrentTimeMs();
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <AppText role="heading" variant="subtitle" numberOfLines={2}>
+            {standName}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {t('checkedInAt', {time: startTime})}
+          </AppText>
+        </View>
+        <CheckInStatusBadge checkIn={checkIn} />
+      </View>
+      <ProgressBar
+        label={t('elapsedTime')}
+        progress={getElapsedFraction(checkIn, nowMs)}
+      />
+      <SectionHeader title={useCheckOutTimeText(checkIn)}>
+        <LinkButton
+          label={t('time.change')}
+          accessibilityLabel={t('time.changeLabel')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </SectionHeader>
+      <ExtensionChips checkIn={checkIn} />
+      {isSheetOpen && (
+        <CheckOutTimeSheet
+          checkIn={checkIn}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
