@@ -1,8 +1,7 @@
-import {getBearingDeg, getDistanceMeters} from './geometry';
-import type {Stand, Units, WindSector} from './records';
+import {getBearingDeg, getDistanceMeters, METERS_PER_YARD} from './geometry';
+import type {Stand, WindSector} from './records';
 import {getWindSector} from './wind';
 
-const METERS_PER_YARD = 0.9144;
 const MAX_DISTANCE_METERS = 200 * METERS_PER_YARD;
 
 export interface Occupant {
@@ -37,11 +36,4 @@ export function listNearbyHunters(
     })
     .filter(hunter => hunter.distanceMeters <= MAX_DISTANCE_METERS)
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
-}
-
-/** Returns whole yards or whole meters. */
-export function convertDistance(distanceMeters: number, units: Units): number {
-  return Math.round(
-    units === 'imperial' ? distanceMeters / METERS_PER_YARD : distanceMeters,
-  );
 }

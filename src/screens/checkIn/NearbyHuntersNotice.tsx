@@ -2,11 +2,7 @@ import Radar from 'iconsax-react-nativejs/dist/cjs/Radar2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';
-import {
-  convertDistance,
-  listNearbyHunters,
-  type Occupant,
-} from '../../domain/nearbyHunters';
+import {listNearbyHunters, type Occupant} from '../../domain/nearbyHunters';
 import type {Stand} from '../../domain/records';
 import {isSameSlot, type DateSlot} from '../../domain/slots';
 import {useCurrentUser} from '../../hooks/contexts';
@@ -18,6 +14,7 @@ import {
 } from '../../hooks/useClubRecords';
 import {useCurrentSlot} from '../../hooks/useClubTime';
 import {useSlotIndex} from '../../hooks/useSlotIndex';
+import {formatDistance} from '../../i18n/measures';
 
 function useOccupants(
   dateSlot: DateSlot,
@@ -58,9 +55,7 @@ export function NearbyHuntersNotice({
         name: getMemberName(hunter.userId),
         stand: hunter.stand.name,
         direction: t(`directions.${hunter.direction}`),
-        distance: t(`nearby.distance.${units}`, {
-          count: convertDistance(hunter.distanceMeters, units),
-        }),
+        distance: formatDistance(hunter.distanceMeters, units),
       }),
   );
 

@@ -9,6 +9,7 @@ import {useCheckInSlots} from '../../../hooks/useCheckIns';
 import {useActiveStands} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs, useToday} from '../../../hooks/useClubTime';
 import {useSlotIndex} from '../../../hooks/useSlotIndex';
+import {useMoveConfirmation} from '../hooks/useMoveConfirmation';
 import {NearbyHuntersNotice} from '../NearbyHuntersNotice';
 import {StandOccupancyNotice} from '../StandOccupancyNotice';
 import {CheckOutTimeCard} from './CheckOutTimeCard';

@@ -1,0 +1,22 @@
+import {act, screen} from '@testing-library/react-native';
+import type {ClubRecords} from '../src/domain/records';
+import {getInstant} from './clubTime';
+import {createSignedInDevice, renderApp, type TestDevice} from './renderApp';
+
+/** Launches the app at `time` on the club's wall clock. */
+export async function renderAppAt(
+  time: string,
+  records: Partial<ClubRecords> = {},
+) {
+  const device = await createSignedInDevice(records);
+  device.adapters.clock.setTime(getInstant(time));
+  renderApp(device);
+  await screen.findByLabelText(/^Who's out/, {includeHiddenElements: true});
+  return device;
+}
+
+export async function disconnectDevice({adapters, api}: TestDevice) {
+  api.isUnavailable = true;
+  await act(async () => adapters.network.emitChange(false));
+  await screen.findAllByText(/^Offline/, {includeHiddenElements: true});
+}
