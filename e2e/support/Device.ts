@@ -13,8 +13,16 @@ export interface DeviceOptions extends BrowserContextOptions {
   hasPanel?: boolean;
 }
 
-const PHONE_VIEWPORT = {width: 390, height: 844};
 const DESKTOP_VIEWPORT = {width: 900, height: 900};
+const MIN_NOTCHED_HEIGHT = 800;
+const NOTCHED_INSETS = {top: 47, bottom: 34};
+const STATUS_BAR_INSETS = {top: 24};
+/** A sheet follows its content's height over a few frames. */
+const LAYOUT_FRAME_COUNT = 6;
+
+function getColorScheme(theme: ThemeName) {
+  return theme === 'light' ? 'light' : 'dark';
+}
 
 /** One phone: a browser context with its own storage and its own connection to the API. */
 export class Device {
@@ -30,8 +38,8 @@ export class Device {
   ) {
     const proxy = new NetworkProxy(urls.apiUrl);
     const context = await browser.newContext({
-      viewport: hasPanel ? DESKTOP_VIEWPORT : PHONE_VIEWPORT,
-      colorScheme: theme === 'light' ? 'light' : 'dark',
+      ...(hasPanel && {viewport: DESKTOP_VIEWPORT}),
+      colorScheme: getColorScheme(theme),
       reducedMotion: 'reduce',
       timezoneId: CLUB_TIMEZONE,
       ...contextOptions,
@@ -50,6 +58,11 @@ export class Device {
     );
 
     const page = await context.newPage();
+    const hasNotch = page.viewportSize()!.height >= MIN_NOTCHED_HEIGHT;
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: hasNotch ? NOTCHED_INSETS : STATUS_BAR_INSETS,
+    });
     await page.goto(url.href);
     return new Device(page, proxy);
   }
@@ -85,6 +98,8 @@ export class Device {
 
   /** Presses Android's back button, which closes the top sheet. */
   async closeSheet() {
+    // The map's frame keeps key events while it has the focus.
+    await this.page.evaluate(() => window.focus());
     await this.page.keyboard.press('Escape');
   }
 
@@ -96,6 +111,39 @@ export class Device {
   async goOnline() {
     this.proxy.setOnline(true);
     await this.page.evaluate(() => window.dispatchEvent(new Event('online')));
+  }
+
+  /** Runs `action` in each theme, and leaves the device in the light one. */
+  async forEachTheme(action: (theme: ThemeName) => Promise<void>) {
+    for (const theme of ['dark', 'night', 'light'] as const) {
+      await this.page.emulateMedia({colorScheme: getColorScheme(theme)});
+      await this.page.evaluate(
+        isNightMode => window.setNightMode(isNightMode),
+        theme === 'night',
+      );
+      await this.waitForLayout();
+      await action(theme);
+    }
+  }
+
+  async waitForLayout() {
+    await this.page.evaluate(async frameCount => {
+      for (let index = 0; index < frameCount; index++) {
+        await new Promise(requestAnimationFrame);
+      }
+    }, LAYOUT_FRAME_COUNT);
+  }
+
+  /** Waits until photos and map tiles have loaded or failed. */
+  async waitForImages() {
+    await this.waitForLayout();
+    for (const frame of this.page.frames()) {
+      await frame.waitForFunction(
+        () =>
+          !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)') &&
+          [...document.images].every(image => image.complete),
+      );
+    }
   }
 
   /** Force-quits and launches the app. */
