@@ -27,6 +27,16 @@ async def test_replay_returns_stored_rejection(owner, member, stand):
     assert response.json()["results"][0]["errorCode"] == "stand_taken"
 
 
+async def test_replay_leaves_club_version_unchanged(owner):
+    operation = build_operation("stand.save", build_stand())
+    await owner.post_operations([operation])
+    cursor = (await owner.pull_changes())["cursor"]
+
+    await owner.post_operations([operation])
+
+    assert (await owner.pull_changes())["cursor"] == cursor
+
+
 @pytest.mark.parametrize(
     ("operation_type", "overrides"),
     [("stand.save", {"lat": 91}), ("stand.save", {"notes": "\x00"}), ("unknown\x00", {})],

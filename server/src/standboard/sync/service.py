@@ -20,10 +20,15 @@ async def apply_operations(
         )
     )
     results_by_id = {result.operation_id: result for result in stored_results}
+    is_replay = all(operation.id in results_by_id for operation in operations)
     for operation in operations:
         if operation.id not in results_by_id:
             results_by_id[operation.id] = await apply_operation(write, operation)
-    return [build_result_response(results_by_id[operation.id]) for operation in operations]
+    responses = [build_result_response(results_by_id[operation.id]) for operation in operations]
+    if is_replay:
+        # A new version would make a device that cannot store the results replay again at once.
+        await write.session.rollback()
+    return responses
 
 
 async def apply_operation(write: MemberWrite, operation: BaseOperation) -> OperationResult:
