@@ -16,7 +16,7 @@ const LABEL_PADDING = 1.3;
 const LABEL_HEIGHT = 1.5;
 const MAX_LABEL_WIDTH = 13;
 // Pins stay in the DOM up to this fraction of the view's size beyond each edge.
-const VIEW_MARGIN_RATIO = 0.5;
+const VIEW_MARGIN_RATIO = 0.25;
 
 const textContext = document.createElement('canvas').getContext('2d')!;
 
