@@ -11,6 +11,7 @@ from standboard.context import AppContext
 from standboard.database import create_database_engine, create_session_factory
 from standboard.error_handlers import ERROR_RESPONSES, register_error_handlers
 from standboard.live.listener import run_version_relay
+from standboard.request_log import RequestLogMiddleware
 from standboard.routers import ROUTERS
 from standboard.scheduler import run_scheduler
 from standboard.settings import Settings
@@ -42,6 +43,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = context
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,19 +1,21 @@
-"""The `standboard` command for operators. It needs only DATABASE_URL."""
+"""The `standboard` command for operators. Only `serve` needs more than DATABASE_URL."""
 
 import asyncio
-from argparse import ArgumentParser, Namespace
-from collections.abc import Sequence
+from argparse import ArgumentParser, ArgumentTypeError, Namespace
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import Connection, func, inspect, select, update
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.clock import SystemClock
 from standboard.clubs.models import Club
 from standboard.clubs.writes import begin_club_write
-from standboard.database import create_database_engine, create_session_factory
-from standboard.settings import DatabaseSettings, load_settings
+from standboard.database import Base, create_database_engine, create_session_factory
+from standboard.main import run_server
+from standboard.settings import MAX_PORT, DatabaseSettings, Settings, load_settings
 from standboard.unlock.service import unlock_club
 from standboard.users.models import User
 
@@ -51,11 +53,30 @@ async def run_replace_epochs(session: AsyncSession, _: Namespace) -> str:
     return f"Replaced epochs: club_count={len(club_ids.all())}"
 
 
+def parse_port(text: str) -> int:
+    if not (text.isdecimal() and 1 <= int(text) <= MAX_PORT):
+        raise ArgumentTypeError(f"port={text} is not an integer from 1 to {MAX_PORT}")
+    return int(text)
+
+
+def parse_worker_count(text: str) -> int:
+    if not (text.isdecimal() and int(text) >= 1):
+        raise ArgumentTypeError(f"workers={text} is not a positive integer")
+    return int(text)
+
+
 def build_parser() -> ArgumentParser:
     parser = ArgumentParser(
-        prog="standboard", description="Operator commands for the database at DATABASE_URL."
+        prog="standboard", description="Runs and maintains a Standboard server."
     )
-    commands = parser.add_subparsers(title="commands", required=True)
+    commands = parser.add_subparsers(title="commands", dest="command", required=True)
+
+    serve_parser = commands.add_parser("serve", help="run the API and its periodic jobs")
+    serve_parser.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
+    serve_parser.add_argument("--port", type=parse_port, default=8000, help="default: %(default)s")
+    serve_parser.add_argument(
+        "--workers", type=parse_worker_count, default=2, help="default: %(default)s"
+    )
 
     list_parser = commands.add_parser("list-clubs", help="show the ids of one owner's clubs")
     list_parser.add_argument("owner_email")
@@ -72,19 +93,54 @@ def build_parser() -> ArgumentParser:
     return parser
 
 
-async def run_command(arguments: Namespace, database_url: str) -> None:
-    """Run the selected command in one transaction, and print its output after the commit."""
+@asynccontextmanager
+async def begin_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
     engine = create_database_engine(database_url)
     try:
         async with create_session_factory(engine).begin() as session:
-            output = await arguments.handler(session, arguments)
+            yield session
     except DBAPIError as error:
         raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from None
     finally:
         await engine.dispose()
+
+
+def list_outdated_tables(connection: Connection) -> list[str]:
+    """List the tables that are missing from the database or lack a column of their model."""
+    column_names_by_table = {
+        table_name: {column["name"] for column in columns}
+        for (_, table_name), columns in inspect(connection).get_multi_columns().items()
+    }
+    return [
+        name
+        for name, table in Base.metadata.tables.items()
+        if not column_names_by_table.get(name, set()).issuperset(table.columns.keys())
+    ]
+
+
+async def require_migrated_database(database_url: str) -> None:
+    async with begin_transaction(database_url) as session:
+        connection = await session.connection()
+        table_names = await connection.run_sync(list_outdated_tables)
+    if table_names:
+        raise SystemExit(
+            f"The database at DATABASE_URL has outdated_table_count={len(table_names)}: "
+            "run `alembic upgrade head`"
+        )
+
+
+async def run_command(arguments: Namespace, database_url: str) -> None:
+    """Run the selected command in one transaction, and print its output after the commit."""
+    async with begin_transaction(database_url) as session:
+        output = await arguments.handler(session, arguments)
     print(output)
 
 
 def main(argv: Sequence[str] | None = None) -> None:
     arguments = build_parser().parse_args(argv)
-    asyncio.run(run_command(arguments, load_settings(DatabaseSettings).database_url))
+    if arguments.command == "serve":
+        settings = load_settings(Settings)
+        asyncio.run(require_migrated_database(settings.database_url))
+        run_server(settings, arguments.host, arguments.port, arguments.workers)
+    else:
+        asyncio.run(run_command(arguments, load_settings(DatabaseSettings).database_url))

@@ -1,6 +1,5 @@
 """Converts every exception into an `ErrorResponse`."""
 
-import logging
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
@@ -11,8 +10,10 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from structlog.contextvars import bind_contextvars, get_contextvars
 
-from standboard.errors import ApiError, PayloadTooLargeError
+from standboard.errors import ApiError, PayloadTooLargeError, ServiceUnavailableError
+from standboard.request_log import REQUEST_ID_HEADER
 from standboard.schemas import ErrorResponse
 
 MAX_REPORTED_ERROR_COUNT = 5
@@ -29,10 +30,9 @@ ERROR_CODE_BY_STATUS = {
     413: PayloadTooLargeError.default_code,
 }
 
-logger = logging.getLogger(__name__)
-
 
 def build_error_response(status_code: int, code: str, detail: str) -> JSONResponse:
+    bind_contextvars(error_code=code)
     return JSONResponse({"code": code, "detail": detail}, status_code)
 
 
@@ -46,6 +46,9 @@ def format_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        # The detail of any other error can quote the request, so it stays out of the log.
+        if isinstance(error, ServiceUnavailableError):
+            bind_contextvars(error_detail=error.detail)
         return build_error_response(error.status_code, error.code, error.detail)
 
     @app.exception_handler(RequestValidationError)
@@ -64,5 +67,12 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-        logger.error("Database unavailable: error_type=%s", type(error).__name__)
+        bind_contextvars(error_detail=f"error_type={type(error.__cause__ or error).__name__}")
         return build_error_response(503, "database_unavailable", "the database is unavailable")
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
+        response = build_error_response(500, "internal_error", "the request failed unexpectedly")
+        # Starlette sends this response from outside every middleware.
+        response.headers[REQUEST_ID_HEADER] = get_contextvars()["request_id"]
+        return response

@@ -1,17 +1,21 @@
 """Runs the periodic jobs. Every worker runs all of them, so each job must be idempotent."""
 
 import asyncio
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from datetime import UTC, datetime
 
 from apscheduler.events import EVENT_JOB_ERROR, EVENT_JOB_EXECUTED, EVENT_JOB_SUBMITTED
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy.exc import OperationalError
+from structlog.contextvars import bind_contextvars
 
 from standboard.auth import jobs as auth_jobs
 from standboard.check_ins import jobs as check_ins_jobs
 from standboard.clubs import jobs as clubs_jobs
-from standboard.context import AppContext
+from standboard.context import AppContext, Job
+from standboard.errors import ServiceUnavailableError
 from standboard.notifications import jobs as notifications_jobs
 from standboard.photos import jobs as photos_jobs
 from standboard.users import jobs as users_jobs
@@ -29,15 +33,27 @@ INTERVAL_SECONDS_BY_JOB = {
     **notifications_jobs.INTERVAL_SECONDS_BY_JOB,
 }
 
+logger = logging.getLogger(__name__)
+
+
+async def run_job(job: Job, context: AppContext) -> None:
+    """Run `job`, and log an outage without the traceback that every run would repeat."""
+    bind_contextvars(job=job.__name__)
+    try:
+        await job(context)
+    except (OperationalError, ServiceUnavailableError) as error:
+        logger.warning("Job postponed: error_type=%s", type(error).__name__)
+
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
         scheduler.add_job(
-            job,
+            run_job,
             "interval",
             seconds=interval_seconds,
-            args=[context],
+            args=[job, context],
+            name=job.__name__,
             next_run_time=datetime.now(UTC),
         )
     return scheduler

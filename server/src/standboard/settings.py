@@ -1,25 +1,58 @@
 from typing import Annotated, Literal, TypeVar
 
+from fsspec import get_filesystem_class
 from pydantic import (
     AfterValidator,
     BeforeValidator,
     DirectoryPath,
     Field,
     FilePath,
+    HttpUrl,
     SecretStr,
     ValidationError,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+MAX_PORT = 65535
 
 
 def split_comma_separated(value: str | list[str]) -> list[str]:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
+def validate_web_url(url: str) -> str:
+    # The parsed URL is discarded, because it percent-encodes a template's placeholders.
+    HttpUrl(url)
+    return url
+
+
+def validate_database_url(url: str) -> str:
+    try:
+        make_url(url)
+    except ArgumentError:
+        # The original message can quote a part of the password.
+        raise ValueError("expected postgresql://user:password@host:port/database") from None
+    return url
+
+
+def validate_media_url(url: str) -> str:
+    try:
+        get_filesystem_class(url.partition(":")[0])
+    except ImportError:
+        raise ValueError("an s3:// address needs `poetry install --extras s3`") from None
+    return url
+
+
 CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
-WebUrl = Annotated[str, Field(pattern=r"^https?://\S+$")]
+WebUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(validate_web_url)]
 BaseUrl = Annotated[WebUrl, AfterValidator(lambda url: url.rstrip("/"))]
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://")]
+DatabaseUrl = Annotated[
+    str, Field(pattern=r"^postgres(ql)?://"), AfterValidator(validate_database_url)
+]
+MediaUrl = Annotated[str, Field(pattern=r"^(file:///|s3://)."), AfterValidator(validate_media_url)]
+LogLevel = Literal["info", "warning", "error"]
 
 
 class DatabaseSettings(BaseSettings):
@@ -33,11 +66,12 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     public_url: BaseUrl
     secret_key: Annotated[SecretStr, Field(min_length=16)]
-    media_url: Annotated[str, Field(pattern=r"^(file|s3)://")]
+    media_url: MediaUrl
+    log_level: LogLevel = "info"
 
     smtp_host: str
-    smtp_port: Annotated[int, Field(ge=1, le=65535)]
-    smtp_from: str
+    smtp_port: Annotated[int, Field(ge=1, le=MAX_PORT)]
+    smtp_from: Annotated[str, Field(pattern=r"^.+@.+$")]
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -1,37 +1,23 @@
 import re
 from dataclasses import replace
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Message
 
 from standboard.mail.sender import SmtpEmailSender
 from tests.support.builders import build_booking, build_stand
 from tests.support.notifications import deliver_notifications, set_club_preferences
-from tests.support.ports import find_free_port
-
-
-class RecordingHandler(Message):
-    def __init__(self):
-        super().__init__()
-        self.messages = []
-
-    def handle_message(self, message):
-        self.messages.append(message_from_bytes(message.as_bytes(), policy=policy.default))
+from tests.support.smtp_server import RecordingHandler, serve_smtp
 
 
 @pytest.fixture
-def smtp_server():
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=find_free_port())
-    controller.start()
-    yield controller
-    controller.stop()
+def smtp_handler():
+    return RecordingHandler()
 
 
 @pytest.fixture
-def settings(settings, smtp_server):
-    return settings.model_copy(update={"smtp_port": smtp_server.port})
+async def settings(settings, smtp_handler):
+    async with serve_smtp(smtp_handler) as port:
+        yield settings.model_copy(update={"smtp_port": port})
 
 
 @pytest.fixture
@@ -39,9 +25,9 @@ def adapters(adapters, settings):
     return replace(adapters, email_sender=SmtpEmailSender(settings))
 
 
-async def test_code_delivered_over_smtp_signs_in(anonymous, smtp_server):
+async def test_code_delivered_over_smtp_signs_in(anonymous, smtp_handler):
     await anonymous.post("/auth/codes", json={"email": "sam@example.com"})
-    [message] = smtp_server.handler.messages
+    [message] = smtp_handler.messages
     code = re.search(r"\d{6}", message["Subject"]).group()
 
     response = await anonymous.post("/auth/tokens", json={"email": message["To"], "code": code})
@@ -58,7 +44,7 @@ async def test_starttls_setting_refuses_plaintext_server(anonymous, settings):
 
 
 @pytest.fixture
-def send_booking_email(owner, member, context, smtp_server):
+def send_booking_email(owner, member, context, smtp_handler):
     async def send(name):
         """Give `name` to the club, a stand and a member, and return the e-mail that names them."""
         (await owner.patch(owner.club_path, json={"name": name})).raise_for_status()
@@ -67,7 +53,7 @@ def send_booking_email(owner, member, context, smtp_server):
         await set_club_preferences(owner, bookingAlerts=True)
         await member.apply_operation("booking.create", build_booking(stand))
         await deliver_notifications(context)
-        [message] = smtp_server.handler.messages
+        [message] = smtp_handler.messages
         return message
 
     return send

@@ -2,16 +2,21 @@ from uuid import uuid4
 
 import httpx
 
+TIMEOUT_SECONDS = 60
+
 
 class Actor(httpx.AsyncClient):
     """An HTTP client that is signed in as one user. Its sync methods target `club_id`."""
 
-    def __init__(self, app, credentials):
+    def __init__(self, app, credentials, base_url="http://localhost"):
         super().__init__(
-            transport=httpx.ASGITransport(app),
-            base_url="http://localhost",
+            transport=httpx.ASGITransport(app) if app else None,
+            base_url=base_url,
             headers={"Authorization": f"Bearer {credentials.token}"},
+            timeout=TIMEOUT_SECONDS,
+            trust_env=False,
         )
+        self._credentials = credentials
         self.token = credentials.token
         self.user_id = str(credentials.user.id)
         self.email = credentials.user.email
@@ -20,6 +25,12 @@ class Actor(httpx.AsyncClient):
     @property
     def club_path(self):
         return f"/clubs/{self.club_id}"
+
+    def connect_to_port(self, port):
+        """Return a client of the same user and club for the server on a loopback port."""
+        actor = Actor(None, self._credentials, f"http://127.0.0.1:{port}")
+        actor.club_id = self.club_id
+        return actor
 
     async def create_club(self, name, timezone="America/New_York"):
         response = await self.post("/clubs", json={"name": name, "timezone": timezone})

@@ -1,13 +1,10 @@
-import asyncio
 from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
 from sqlalchemy import event, text
 
 from standboard.clubs.writes import begin_club_write
-
-TIMEOUT_SECONDS = 30
-POLL_INTERVAL_SECONDS = 0.01
+from tests.support.polling import wait_until
 
 
 @contextmanager
@@ -38,13 +35,13 @@ async def wait_for_backends(engine, condition, min_count=1):
     query = text(
         f"SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND {condition}"
     )
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while True:
-            async with engine.connect() as connection:
-                pids = (await connection.scalars(query)).all()
-            if len(pids) >= min_count:
-                return pids
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+    async def find_enough_pids():
+        async with engine.connect() as connection:
+            pids = (await connection.scalars(query)).all()
+        return pids if len(pids) >= min_count else None
+
+    return await wait_until(find_enough_pids)
 
 
 async def wait_for_blocked_backends(engine, min_count):

@@ -21,6 +21,11 @@ def build_log(stand, **overrides):
     }
 
 
+def build_past_log(stand, **overrides):
+    """Build a hunt that is also in the past for a server on the system clock."""
+    return build_log(stand, date="2020-11-13", **overrides)
+
+
 def build_log_edit(log, **overrides):
     return {**log, "updatedAt": "2026-11-14T09:30:00Z", **overrides}
 

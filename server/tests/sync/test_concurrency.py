@@ -15,11 +15,11 @@ from tests.support.check_ins import (
     list_confirmed_bookings,
 )
 from tests.support.database import (
-    TIMEOUT_SECONDS,
     lock_club,
     wait_for_blocked_backends,
 )
 from tests.support.logs import build_log
+from tests.support.polling import TIMEOUT_SECONDS
 
 WRITER_COUNT = 6
 BATCH_COUNT = 8

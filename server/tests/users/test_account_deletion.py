@@ -5,7 +5,6 @@ from standboard.clubs.writes import begin_club_write
 from tests.support.builders import START_TIME, build_booking
 from tests.support.check_ins import get_end_times
 from tests.support.clubs import delete_club, get_membership, get_poll_status_code, remove_member
-from tests.support.database import TIMEOUT_SECONDS
 from tests.support.invites import (
     approve_join_request,
     create_invite,
@@ -13,6 +12,7 @@ from tests.support.invites import (
     list_pending_join_requests,
 )
 from tests.support.notifications import add_notifications, deliver_notifications, register_device
+from tests.support.polling import TIMEOUT_SECONDS
 from tests.support.responses import get_error
 
 
