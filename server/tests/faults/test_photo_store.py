@@ -1,0 +1,56 @@
+from contextlib import contextmanager
+
+import pytest
+
+from standboard.photos.jobs import delete_unreferenced_files
+from standboard.scheduler import run_job
+from tests.support.logs import build_log, post_photo, pull_only_log, upload_photo
+from tests.support.responses import get_error
+
+
+@pytest.fixture
+async def log(member, stand):
+    return await member.apply_operation("log.save", build_log(stand))
+
+
+@contextmanager
+def break_store(media_directory):
+    """Replace the directory with a file, because permissions do not restrict root."""
+    moved_directory = media_directory.rename(media_directory.with_name("moved"))
+    media_directory.touch()
+    yield
+    media_directory.unlink()
+    moved_directory.rename(media_directory)
+
+
+async def test_failed_upload_adds_no_photo_to_log(member, log, tmp_path):
+    photo = await upload_photo(member, log)
+
+    with break_store(tmp_path / "media"):
+        response = await post_photo(member, log)
+
+    assert get_error(response) == (503, "storage_unavailable")
+    assert (await pull_only_log(member))["photos"] == [photo]
+
+
+async def test_download_fails_during_outage_and_resumes(member, log, tmp_path):
+    path = f"/photos/{(await upload_photo(member, log))['id']}"
+
+    with break_store(tmp_path / "media"):
+        outage_response = await member.get(path)
+
+    assert get_error(outage_response) == (503, "storage_unavailable")
+    assert (await member.get(path)).status_code == 200
+
+
+async def test_photo_deleted_during_outage_loses_its_files_afterwards(
+    context, member, log, tmp_path
+):
+    photo = await upload_photo(member, log)
+    with break_store(tmp_path / "media"):
+        await member.apply_operation("photo.delete", photo)
+        await run_job(delete_unreferenced_files, context)
+
+    await run_job(delete_unreferenced_files, context)
+
+    assert list(tmp_path.rglob("*.jpg")) == []
