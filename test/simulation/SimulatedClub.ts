@@ -47,7 +47,9 @@ export class SimulatedClub {
       await api.addMember(owner.clubId, 'Lee Marsh'),
     ];
     const standIds = stands.map(stand => stand.id);
-    return new SimulatedClub(api, random, owner, otherMembers, standIds);
+    const club = new SimulatedClub(api, random, owner, otherMembers, standIds);
+    await club.uploadPhoto();
+    return club;
   }
 
   async advanceTime(

@@ -2,7 +2,7 @@ import {Outbox} from '../../src/sync/Outbox';
 import {Replica} from '../../src/sync/Replica';
 import type {InvariantName} from './invariants';
 
-const {saveResults} = Outbox.prototype;
+const {load, saveResults} = Outbox.prototype;
 const {savePage} = Replica.prototype;
 
 interface EngineDefect {
@@ -29,7 +29,12 @@ export const ENGINE_DEFECTS: EngineDefect[] = [
     invariantName:
       "every saved write reaches the server, in its device's order",
     injectDefect: () =>
-      jest.spyOn(Outbox.prototype, 'load').mockResolvedValue(),
+      jest.spyOn(Outbox.prototype, 'load').mockImplementation(async function (
+        this: Outbox,
+      ) {
+        await load.call(this);
+        await this.removeEntries(this.entries.map(({id}) => id));
+      }),
   },
   {
     description: 'discards rejections',
@@ -38,8 +43,7 @@ export const ENGINE_DEFECTS: EngineDefect[] = [
   },
   {
     description: 'removes an applied operation before the next pull',
-    invariantName:
-      'a shown stand or log that the server keeps never disappears',
+    invariantName: 'a shown stand or log disappears only after a deletion',
     injectDefect: () => removeEntriesOnResult('applied'),
   },
   {

@@ -25,7 +25,7 @@ function listConfirmedBookings({bookings}: Changes) {
 }
 
 /** Returns each operation with that result once, in the order of its first arrival. */
-export function listOperationsByStatus(
+function listOperationsByStatus(
   {deliveries}: Outcome,
   status: 'applied' | 'rejected',
 ): Operation[] {
@@ -138,9 +138,7 @@ export const INVARIANTS = {
     expect(entries.filter(entry => !isRejected(entry))).toEqual([]);
   },
 
-  'a shown stand or log that the server keeps never disappears': ({
-    devices,
-  }) => {
+  'a shown stand or log disappears only after a deletion': ({devices}) => {
     for (const {device, snapshot} of devices) {
       const shownIdLists = [...device.shownRecords].map(listStandAndLogIds);
       const disappearedIds = listStandAndLogIds(snapshot).filter(id =>
@@ -149,7 +147,11 @@ export const INVARIANTS = {
             !ids.includes(id) && shownIdLists[index - 1]?.includes(id),
         ),
       );
-      expect(disappearedIds).toEqual([]);
+      // The device's own deletion hides a log until the server rejects it.
+      const deletedIds = device.savedOperations.flatMap(({type, payload}) =>
+        type === 'log.delete' ? payload.id : [],
+      );
+      expect(disappearedIds.filter(id => !deletedIds.includes(id))).toEqual([]);
     }
   },
 
