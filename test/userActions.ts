@@ -13,8 +13,14 @@ export async function openTab(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('tab', {name}));
 }
 
+export async function navigateTo(name: keyof StackParams, params?: object) {
+  await act(async () =>
+    navigationRef.dispatch(CommonActions.navigate(name, params)),
+  );
+}
+
 /** Waits for the selected club to load, then opens a stack screen directly. */
-export async function openScreen(name: keyof StackParams) {
+export async function openScreen(name: keyof StackParams, params?: object) {
   await screen.findByRole('tab', {name: 'Map'});
-  await act(async () => navigationRef.dispatch(CommonActions.navigate(name)));
+  await navigateTo(name, params);
 }

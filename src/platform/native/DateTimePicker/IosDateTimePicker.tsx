@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
 import {usePalette, useThemeName} from '../../../theme/ThemeScope';
 import type {DateTimePickerProps} from '../../views';
 import {
@@ -57,14 +58,7 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactNode {
                 onValueChange={(_event, date) => setSelectedDate(date)}
               />
             </View>
-            <Pressable
-              role="button"
-              className="h-control items-center justify-center rounded-full bg-ink active:opacity-70"
-              onPress={confirmSelection}>
-              <AppText variant="strong" color="on-ink">
-                {t('common.done')}
-              </AppText>
-            </Pressable>
+            <Button label={t('common.done')} onPress={confirmSelection} />
           </View>
         </View>
       </View>
