@@ -1,0 +1,155 @@
+import sharp from 'sharp';
+import type {Device} from './support/Device';
+import {expect, test} from './support/fixtures';
+
+const FIXED_WEATHER = {
+  tempC: 3.3,
+  symbol: 'partly_cloudy',
+  windFromDeg: 315,
+  windSpeedMs: 3.1,
+};
+
+async function openEditor(device: Device) {
+  await device.getPin('Stand 1').click();
+  await device.getButton('Log hunt').click();
+}
+
+async function addPhoto(device: Device) {
+  const buffer = await sharp({
+    create: {width: 3000, height: 1500, channels: 3, background: 'olive'},
+  })
+    .jpeg()
+    .toBuffer();
+  await device.getButton('Add photos').click();
+  const fileChooser = device.page.waitForEvent('filechooser');
+  await device.getButton('Choose from library').click();
+  await (
+    await fileChooser
+  ).setFiles({name: 'buck.jpg', mimeType: 'image/jpeg', buffer});
+  await expect(device.getText('1 of 10')).toBeVisible();
+}
+
+async function saveLog(device: Device) {
+  await device.getButton('Save log').click();
+  await expect(device.getButton('Save log')).toBeHidden();
+}
+
+async function openLog(device: Device, summary: RegExp) {
+  await device.openTab('Logs');
+  await device.getButton(summary).click();
+}
+
+test.beforeEach(({api}) =>
+  api.dev.put('/weather', {fixedValues: FIXED_WEATHER}),
+);
+test.afterEach(({api}) => api.dev.put('/weather', {}));
+
+test('acceptance 4: an offline log syncs once, with its weather and its photo', async ({
+  api,
+  launchDevice,
+}) => {
+  const {member} = await api.createClub();
+  const device = await launchDevice({user: member});
+  await expect(device.getPin('Stand 1')).toBeVisible();
+  await device.goOffline();
+  await openEditor(device);
+  await device.getButton('+ Doe').click();
+  await device.getButton('+ Buck').click();
+  await addPhoto(device);
+  await saveLog(device);
+
+  await device.restart();
+  const syncRequest = device.page.waitForRequest('**/sync');
+  await device.goOnline();
+  await syncRequest;
+  await device.goOffline();
+  await device.restart();
+  await device.goOnline();
+
+  const fetchLogs = async () => (await api.fetchChanges(member)).logs;
+  await expect.poll(fetchLogs).toMatchObject([
+    {
+      sightings: [{sex: 'female'}, {sex: 'male'}],
+      photos: [{width: 2048, height: 1024}],
+    },
+  ]);
+  await api.runJobs();
+  await openLog(device, /1 doe, 1 buck/);
+  await expect(device.getText('38°F · Partly cloudy')).toBeVisible();
+  await expect(device.getButton('Photo 1 of 1')).toBeVisible();
+  await expect(device.getText(/^(Waiting|Sending|Failed)$/)).toBeHidden();
+  expect(await fetchLogs()).toMatchObject([{weather: FIXED_WEATHER}]);
+});
+
+test('acceptance 5: a log saves during a weather outage and is filled later', async ({
+  api,
+  launchDevice,
+}) => {
+  const {member} = await api.createClub();
+  await api.dev.put('/weather', {isUnavailable: true});
+  const device = await launchDevice({user: member});
+  await openEditor(device);
+  await expect(device.getText('Will fill when online')).toBeVisible();
+
+  await saveLog(device);
+
+  await expect
+    .poll(async () => (await api.fetchChanges(member)).logs)
+    .toMatchObject([{weather: null}]);
+  await openLog(device, /Nothing seen/);
+  await expect(device.getText('Will fill when online')).toBeVisible();
+
+  await api.dev.put('/weather', {fixedValues: FIXED_WEATHER});
+  await api.runJobs();
+
+  await expect(device.getText('38°F · Partly cloudy')).toBeVisible();
+});
+
+test('a temperature typed offline survives the fill', async ({
+  api,
+  launchDevice,
+}) => {
+  const {member} = await api.createClub();
+  const device = await launchDevice({user: member});
+  await expect(device.getPin('Stand 1')).toBeVisible();
+  await device.goOffline();
+  await openEditor(device);
+  await device.getButton('Enter it yourself').click();
+  await device.page.getByLabel('Temp (°F)').fill('-4');
+  await device.getButton('Done').click();
+  await saveLog(device);
+
+  await device.goOnline();
+  await expect
+    .poll(async () => (await api.fetchChanges(member)).logs)
+    .toHaveLength(1);
+  await api.runJobs();
+
+  await openLog(device, /Nothing seen/);
+  await expect(device.getText('-4°F · Partly cloudy')).toBeVisible();
+});
+
+test("another member's photo stays viewable offline once it was seen", async ({
+  api,
+  launchDevice,
+}) => {
+  const {owner, member} = await api.createClub();
+  const authorDevice = await launchDevice({user: owner});
+  await openEditor(authorDevice);
+  await addPhoto(authorDevice);
+  await saveLog(authorDevice);
+  const device = await launchDevice({user: member});
+  async function expectFullSizePhoto() {
+    await openLog(device, /Nothing seen/);
+    await device.getButton('Photo 1 of 1').click();
+    await expect(
+      device.page.getByRole('img', {name: 'Photo', exact: true}).locator('img'),
+    ).toHaveJSProperty('naturalWidth', 2048);
+  }
+  await expectFullSizePhoto();
+
+  await device.goOffline();
+  await device.restart();
+
+  await expectFullSizePhoto();
+});
