@@ -15,7 +15,7 @@ export interface LogDraft extends HuntTimes {
   addedPhotos: Photo[];
   removedPhotoIds: string[];
   checkInId?: string;
-  /** When the editor last stored the draft. */
+  /** When the user last changed the draft. */
   editedAt?: string;
 }
 

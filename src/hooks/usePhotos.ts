@@ -1,4 +1,5 @@
 import {
+  useIsMutating,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -12,6 +13,8 @@ import {PhotoCache, type PhotoSize} from '../sync/PhotoCache';
 import type {SyncEngine} from '../sync/SyncEngine';
 import {useAdapters, useApiClient, useSyncEngine} from './contexts';
 import {usePullListener} from './useTiles';
+
+const PICK_MUTATION_KEY = ['pickPhotos'];
 
 const cachesByEngine = new WeakMap<SyncEngine, PhotoCache>();
 
@@ -42,6 +45,10 @@ export function usePhotoUri(
   return query;
 }
 
+export function useIsPickingPhotos(): boolean {
+  return useIsMutating({mutationKey: PICK_MUTATION_KEY}) > 0;
+}
+
 interface PickResult {
   photos: Photo[];
   failure?: 'denied' | 'unavailable' | 'unreadable' | 'tooLarge';
@@ -56,6 +63,7 @@ export function usePickPhotos(): UseMutationResult<
   const {photoPicker} = useAdapters();
   const cache = usePhotoCache();
   return useMutation({
+    mutationKey: PICK_MUTATION_KEY,
     mutationFn: async ({source, maxCount}): Promise<PickResult> => {
       const result = await photoPicker
         .pickPhotos(source, maxCount)

@@ -7,6 +7,8 @@ import {formatTimeOfDay} from './dates';
 import {joinDetails} from './hunts';
 import {formatQuantity} from './units';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const COMMON_SPECIES = [
   'whitetail',
   'turkey',
@@ -148,6 +150,9 @@ export function summarizeSightings({
       count: group.reduce((total, {count}) => total + count, 0),
     }))
     .sort((first, second) => second.count - first.count)
-    .map(({animal, count}) => `${count} ${getAnimalNoun(animal, count)}`)
+    .map(
+      ({animal, count}) =>
+        `${count}${NO_BREAK_SPACE}${getAnimalNoun(animal, count)}`,
+    )
     .join(', ');
 }

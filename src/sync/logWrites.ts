@@ -9,6 +9,7 @@ import {
   type LogDraft,
 } from '../domain/logDrafts';
 import type {CheckIn, HuntLog, Weather} from '../domain/records';
+import {serializeInstant} from '../domain/slots';
 import type {Operation} from '../services/sync';
 import {
   buildQueuedUpload,
@@ -113,7 +114,9 @@ export async function updateCheckInDraft(
     const draft =
       findCheckInDraft(checkIn, drafts, logs) ??
       buildCheckInDraft(generateUuid(), checkIn, clubTime);
-    return upsertRows(drafts, [update(draft)]);
+    return upsertRows(drafts, [
+      {...update(draft), editedAt: serializeInstant(clubTime.nowMs)},
+    ]);
   });
 }
 
@@ -133,7 +136,7 @@ export async function keepRejectedSave(
   await getLogDrafts(engine).updateRows(drafts => {
     const storedDraft = drafts.find(draft => draft.id === id);
     const draft =
-      storedDraft?.editedAt && storedDraft.editedAt > payload.updatedAt
+      storedDraft?.editedAt && storedDraft.editedAt >= payload.updatedAt
         ? storedDraft
         : // The app gives every sighting and harvest an id.
           buildDraftFromLog({...payload, id} as HuntLog);

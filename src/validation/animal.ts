@@ -45,7 +45,11 @@ export function buildHarvestSchema(
   return animalSchema
     .extend({
       points: buildOptionalNumberField({min: 0, max: 99, isInteger: true}),
-      weight: buildOptionalNumberField({min: 0.01, max: MAX_WEIGHTS[units]}),
+      weight: buildOptionalNumberField({
+        min: 0.01,
+        max: MAX_WEIGHTS[units],
+        prefersThousands: units === 'imperial',
+      }),
     })
     .transform(({weight, ...fields}) => ({
       ...fields,

@@ -5,45 +5,44 @@ export interface NumberRange {
   min: number;
   max: number;
   isInteger?: boolean;
+  /** Reads "1,200" as 1200 when 1.2 is also in range. */
+  prefersThousands?: boolean;
 }
 
 const GROUPED_NUMBER_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const NUMBER_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)$/;
 
-/** Accepts a decimal comma ("72,5") and a thousands separator ("1,013"). Other text is NaN. */
-function parseNumber(text: string): number {
-  const normalizedText = GROUPED_NUMBER_PATTERN.test(text)
-    ? text.replace(/,/g, '')
-    : text.replace(',', '.').replace(/^[−–]/, '-');
-  return NUMBER_PATTERN.test(normalizedText) ? Number(normalizedText) : NaN;
+/** A comma is a decimal mark ("72,5") or a thousands separator ("1,013"), whichever fits the range. */
+function parseNumber(
+  text: string,
+  {min, max, isInteger, prefersThousands = isInteger}: NumberRange,
+): number | undefined {
+  const readings = [text.replace(',', '.').replace(/^[−–]/, '-')];
+  if (GROUPED_NUMBER_PATTERN.test(text)) {
+    readings.push(text.replace(/,/g, ''));
+  }
+  return (prefersThousands ? readings.reverse() : readings)
+    .filter(reading => NUMBER_PATTERN.test(reading))
+    .map(Number)
+    .find(
+      value =>
+        value >= min && value <= max && (!isInteger || Number.isInteger(value)),
+    );
 }
 
-export function buildNumberField({
-  min,
-  max,
-  isInteger = false,
-}: NumberRange): z.ZodType<number, string> {
+export function buildNumberField(
+  range: NumberRange,
+): z.ZodType<number, string> {
+  const {min, max, isInteger} = range;
   return z
     .string()
-    .trim()
-    .refine(
-      text => {
-        const value = parseNumber(text);
-        return (
-          value >= min &&
-          value <= max &&
-          (!isInteger || Number.isInteger(value))
-        );
-      },
-      {
+    .transform(text => parseNumber(text.trim(), range))
+    .pipe(
+      z.number({
         error: () =>
-          t(
-            isInteger ? 'logEditor.errors.integer' : 'logEditor.errors.number',
-            {min, max},
-          ),
-      },
-    )
-    .transform(parseNumber);
+          t(`logEditor.errors.${isInteger ? 'integer' : 'number'}`, {min, max}),
+      }),
+    );
 }
 
 /** An empty field is null. */

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {createPortal} from 'react-dom';
 import type {DateTimePickerProps} from '../../../src/platform/views';
 
 export function DateTimePicker({
@@ -10,7 +11,7 @@ export function DateTimePicker({
   onClose,
 }: DateTimePickerProps): ReactNode {
   const [draft, setDraft] = useState(value);
-  return (
+  return createPortal(
     <dialog open className="system-dialog" aria-label={title} onClose={onClose}>
       <form method="dialog" onSubmit={() => onConfirm(draft)}>
         <input
@@ -23,6 +24,7 @@ export function DateTimePicker({
         />
         <button>Done</button>
       </form>
-    </dialog>
+    </dialog>,
+    document.querySelector('#phone') ?? document.body,
   );
 }

@@ -19,6 +19,7 @@ import {useDiscardDraft, useLogDrafts} from '../../hooks/useLogDrafts';
 import {useLog} from '../../hooks/useLogIndexes';
 import {useSaveLog} from '../../hooks/useLogMutations';
 import {useLogs} from '../../hooks/useLogs';
+import {useIsPickingPhotos} from '../../hooks/usePhotos';
 import type {LogParams} from '../../navigation/routes/logs';
 import type {ScreenProps} from '../../navigation/stack';
 import {buildHuntLogSchema} from '../../validation/huntLog';
@@ -60,6 +61,7 @@ function LogForm({params, drafts, logs}: LogFormProps): ReactNode {
   const [isEdit] = useState(log !== undefined);
   const draftWeather = useDraftWeather(draft);
   const closeEditor = useDraftAutosave(draft);
+  const isPickingPhotos = useIsPickingPhotos();
   const saveMutation = useSaveLog();
   const {mutate: discardDraft} = useDiscardDraft();
   // The server removes free text from a log whose author deleted their account.
@@ -87,7 +89,7 @@ function LogForm({params, drafts, logs}: LogFormProps): ReactNode {
     errors => notifyFailure(String(Object.values(errors)[0].message)),
   );
 
-  async function confirmDiscard(): Promise<void> {
+  async function confirmDraftDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('logEditor.discard.title'),
       message: t(
@@ -110,7 +112,7 @@ function LogForm({params, drafts, logs}: LogFormProps): ReactNode {
             glyph={Trash}
             variant="outlined"
             label={t('logEditor.discard.action')}
-            onPress={confirmDiscard}
+            onPress={confirmDraftDiscard}
           />
         )
       }
@@ -118,6 +120,7 @@ function LogForm({params, drafts, logs}: LogFormProps): ReactNode {
         <Button
           label={t('logEditor.save')}
           isLoading={saveMutation.isPending || saveMutation.isSuccess}
+          isDisabled={isPickingPhotos}
           onPress={submitDraft}
         />
       }>
@@ -157,6 +160,8 @@ function LogForm({params, drafts, logs}: LogFormProps): ReactNode {
           label={t('logs.sections.notes')}
           placeholder={t('logEditor.notesPlaceholder')}
           multiline
+          // iOS keeps a multiline field above the keyboard only if it does not scroll itself.
+          scrollEnabled={false}
         />
       )}
     </Screen>

@@ -60,22 +60,27 @@ export function LogOfferSheet({
     );
   }
 
-  /** Stores the check-out time in an existing draft before `onStored` runs. */
   function storeEndTime(onStored: () => void): void {
+    updateTally(sightings => sightings, {onSettled: onStored});
+  }
+
+  function postponeLog(): void {
     if (drafts?.some(({id}) => id === draft.id)) {
-      updateTally(sightings => sightings, {onSettled: onStored});
+      storeEndTime(onClose);
     } else {
-      onStored();
+      onClose();
     }
   }
 
   function openEditor(): void {
-    onClose();
-    navigation.navigate('LogEditor', {checkInId: checkIn.id});
+    storeEndTime(() => {
+      onClose();
+      navigation.navigate('LogEditor', {checkInId: checkIn.id});
+    });
   }
 
   return (
-    <Sheet title={t('offer.title')} onClose={() => storeEndTime(onClose)}>
+    <Sheet title={t('offer.title')} onClose={postponeLog}>
       <ListCard>
         <ListRow
           title={getStandName(draft.standId)}
@@ -100,12 +105,12 @@ export function LogOfferSheet({
       <Button
         label={t(hasAnimals ? 'offer.addDetails' : 'offer.addSightings')}
         variant="secondary"
-        onPress={() => storeEndTime(openEditor)}
+        onPress={openEditor}
       />
       <LinkButton
         label={t(hasAnimals ? 'offer.finishLater' : 'offer.notNow')}
         color="muted"
-        onPress={() => storeEndTime(onClose)}
+        onPress={postponeLog}
       />
     </Sheet>
   );

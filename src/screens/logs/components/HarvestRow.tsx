@@ -1,4 +1,4 @@
-import Award from 'iconsax-react-nativejs/dist/cjs/Award';
+import Cup from 'iconsax-react-nativejs/dist/cjs/Cup';
 import type {ReactNode} from 'react';
 import {Avatar} from '../../../components/Avatar';
 import {ListRow} from '../../../components/ListRow';
@@ -18,7 +18,7 @@ export function HarvestRow({
     <ListRow
       title={formatHarvest(harvest)}
       subtitle={formatHarvestDetails(harvest, units)}
-      leading={<Avatar glyph={Award} tone="accent" />}
+      leading={<Avatar glyph={Cup} tone="accent" />}
       onPress={onPress}
     />
   );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {PendingBadge} from '../../../components/Badge';
+import {abbreviateName} from '../../../domain/members';
 import type {HuntLog} from '../../../domain/records';
 import {useMemberNames, useStandNames} from '../../../hooks/useClubRecords';
 import {useLogPhotos} from '../../../hooks/usePhotoUploads';
@@ -18,6 +19,10 @@ export function LogRow({log}: {log: HuntLog}): ReactNode {
   const navigation = useNavigation();
   const standName = useStandNames()(log.standId);
   const memberName = useMemberNames()(log.userId);
+  const author =
+    memberName === t('common.formerMember')
+      ? memberName
+      : abbreviateName(memberName);
   const [photo] = useLogPhotos(log);
   const hasHarvest = log.harvests.length > 0;
 
@@ -40,7 +45,7 @@ export function LogRow({log}: {log: HuntLog}): ReactNode {
           {summarizeSightings(log)}
         </AppText>
         <AppText variant="caption" color="muted" numberOfLines={2}>
-          {joinDetails([standName, t(`slots.short.${log.slot}`), memberName])}
+          {joinDetails([standName, t(`slots.short.${log.slot}`), author])}
         </AppText>
         {(hasHarvest || log.isPending) && (
           <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
@@ -49,7 +54,7 @@ export function LogRow({log}: {log: HuntLog}): ReactNode {
           </View>
         )}
       </View>
-      {photo && <PhotoThumbnail photoId={photo.id} className="w-16" />}
+      {photo && <PhotoThumbnail photoId={photo.id} className="w-14" />}
     </Pressable>
   );
 }

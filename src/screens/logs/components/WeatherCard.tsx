@@ -98,7 +98,7 @@ export function WeatherCard({
       <View className="flex-row items-center gap-3">
         <Icon
           glyph={symbol ? getWeatherGlyph(symbol) : CloudChange}
-          color={symbol ? 'warning' : 'muted'}
+          color={symbol ? 'chart-am' : 'muted'}
           size={34}
         />
         <View className="flex-1">
