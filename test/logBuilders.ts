@@ -1,0 +1,25 @@
+import {buildDraftFromLog, type LogDraft} from '../src/domain/logDrafts';
+import type {Weather} from '../src/domain/records';
+import {buildHuntLog} from './builders';
+
+/** 38°F, partly cloudy, wind NW 7 mph, at 06:00 club time today. */
+export function buildWeather(fields: Partial<Weather> = {}): Weather {
+  return {
+    tempC: 3.3,
+    windSpeedMs: 3.1,
+    windFromDeg: 315,
+    pressureHpa: 1022,
+    humidityPct: 72,
+    cloudPct: 40,
+    symbol: 'partly_cloudy',
+    sourceTime: '2026-11-14T11:00:00Z',
+    approximate: false,
+    attribution: null,
+    editedFields: [],
+    ...fields,
+  };
+}
+
+export function buildLogDraft(fields: Partial<LogDraft> = {}): LogDraft {
+  return {...buildDraftFromLog(buildHuntLog({id: 'log-id'})), ...fields};
+}
