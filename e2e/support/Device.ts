@@ -117,6 +117,8 @@ export class Device {
   async forEachTheme(action: (theme: ThemeName) => Promise<void>) {
     for (const theme of ['dark', 'night', 'light'] as const) {
       await this.page.emulateMedia({colorScheme: getColorScheme(theme)});
+      // react-native-web misses a change of colour scheme that coincides with a render.
+      await this.waitForLayout();
       await this.page.evaluate(
         isNightMode => window.setNightMode(isNightMode),
         theme === 'night',

@@ -3,7 +3,7 @@ import type {Device} from '../../support/Device';
 
 const LARGE_FONT_SCALE = 1.3;
 
-/** Imitates the phone's text size setting, which scales text and leaves other lengths alone. */
+/** Imitates the phone's text size setting, except that it ignores `maxFontSizeMultiplier`. */
 function buildFontScaleCss(scale: number): string {
   return [...document.styleSheets]
     .flatMap(sheet => [...sheet.cssRules])

@@ -47,16 +47,18 @@ export function StandSheet({
   const header = (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
-        <AppText role="heading" variant="subtitle" numberOfLines={2}>
-          {stand.name}
-        </AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText role="heading" variant="subtitle" numberOfLines={2}>
+            {stand.name}
+          </AppText>
+          {stand.isPending ? (
+            <PendingBadge />
+          ) : (
+            <WindBadge stand={stand} dateSlot={dateSlot} />
+          )}
+        </View>
         <StandSubtitle stand={stand} />
       </View>
-      {stand.isPending ? (
-        <PendingBadge />
-      ) : (
-        <WindBadge stand={stand} dateSlot={dateSlot} />
-      )}
       {isAdmin && <StandMenu stand={stand} onLeave={onClose} />}
     </View>
   );

@@ -49,8 +49,9 @@ export function WeekGrid({standId}: {standId: string}): ReactNode {
   }
 
   return (
-    <View className="-mr-0.5">
-      <View aria-hidden className="flex-row pl-6">
+    // Seven touch targets and the slot label need part of the gutter on a 360-point screen.
+    <View className="w-full min-w-[336px] self-center">
+      <View aria-hidden className="flex-row pl-7">
         {dates.map(date => (
           <View key={date} className="flex-1 items-center">
             <AppText variant="badge" color="muted" maxFontSizeMultiplier={1.3}>
@@ -67,7 +68,7 @@ export function WeekGrid({standId}: {standId: string}): ReactNode {
             variant="badge"
             color="muted"
             maxFontSizeMultiplier={1.1}
-            className="w-6">
+            className="w-7">
             {t(`slots.short.${slot}`)}
           </AppText>
           {dates.map(date => renderCell({date, slot}))}
