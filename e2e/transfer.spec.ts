@@ -1,44 +1,12 @@
 import {readFile} from 'node:fs/promises';
-import type {Device} from './support/Device';
 import {expect, test} from './support/fixtures';
-
-const CORNERS = [
-  [37.9992, -78.9406],
-  [37.9992, -78.9342],
-  [37.9948, -78.9342],
-  [37.9948, -78.9406],
-];
-
-function buildWaypoint(name: string, icon: string, index: number) {
-  const lat = 37.9952 + 0.0006 * Math.floor(index / 8);
-  const lng = -78.9402 + 0.0008 * (index % 8);
-  return `<wpt lat="${lat}" lon="${lng}"><name>${name}</name><extensions><onx:icon>${icon}</onx:icon></extensions></wpt>`;
-}
-
-/** An onX export with 48 stands, a trail camera and one area. */
-function buildGpx(corners: number[][]) {
-  const elements = [
-    buildWaypoint('Creek', 'Trail Camera', 48),
-    ...Array.from({length: 48}, (_, index) =>
-      buildWaypoint(`Ridge ${index + 1}`, 'Tree Stand', index),
-    ),
-    '<rte><name>Home Farm</name><type>Area</type>',
-    ...corners.map(([lat, lng]) => `<rtept lat="${lat}" lon="${lng}"/>`),
-    '</rte>',
-  ];
-  return Buffer.from(
-    `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1" xmlns:onx="http://www.onxmaps.com">${elements.join('')}</gpx>`,
-  );
-}
-
-async function chooseImportFile(device: Device, buffer: Buffer) {
-  await device.getButton(/^Import/).click();
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.getButton('Choose a file').click();
-  await (
-    await fileChooser
-  ).setFiles({name: 'FARM.GPX', mimeType: 'text/xml', buffer});
-}
+import {
+  buildFarmGpx,
+  chooseImportFile,
+  RING,
+  SELF_INTERSECTING_RING,
+} from './support/importFiles';
+import {getCrossingMarker} from './support/mapActions';
 
 test('one file takes an empty club to 48 stands and a boundary', async ({
   api,
@@ -46,8 +14,9 @@ test('one file takes an empty club to 48 stands and a boundary', async ({
 }) => {
   const owner = await api.createEmptyClub();
   const device = await launchDevice({user: owner});
+  await device.getButton(/^Import/).click();
 
-  await chooseImportFile(device, buildGpx(CORNERS));
+  await chooseImportFile(device, buildFarmGpx(RING));
   await expect(device.getText('48 of 49 waypoints checked')).toBeVisible();
   await expect(device.getText('67.8 acres')).toBeVisible();
   await device.getButton('Add 48 stands and boundary').click();
@@ -59,7 +28,7 @@ test('one file takes an empty club to 48 stands and a boundary', async ({
   );
   const {stands, boundary} = await api.fetchChanges(owner);
   expect(stands).toHaveLength(48);
-  expect(boundary?.ring.map(({lat, lng}) => [lat, lng])).toEqual(CORNERS);
+  expect(boundary?.ring.map(({lat, lng}) => [lat, lng])).toEqual(RING);
 });
 
 test('a self-crossing area opens in the Boundary editor and does not block the stands', async ({
@@ -68,18 +37,12 @@ test('a self-crossing area opens in the Boundary editor and does not block the s
 }) => {
   const owner = await api.createEmptyClub();
   const device = await launchDevice({user: owner});
-  const [a, b, c, d] = CORNERS;
+  await device.getButton(/^Import/).click();
 
-  await chooseImportFile(device, buildGpx([a, b, d, c]));
+  await chooseImportFile(device, buildFarmGpx(SELF_INTERSECTING_RING));
   await device.getButton('Add 48 stands, then fix boundary').click();
 
-  await expect(
-    device.page
-      .getByTitle('Property map')
-      .filter({visible: true})
-      .contentFrame()
-      .getByLabel('The lines cross here'),
-  ).toBeVisible();
+  await expect(getCrossingMarker(device)).toBeVisible();
   await expect
     .poll(async () => (await api.fetchChanges(owner)).stands)
     .toHaveLength(48);
@@ -98,6 +61,7 @@ test("importing the club's own export adds nothing", async ({
   await device.getButton(/^GPX file/).click();
   const exportedFile = await readFile(await (await download).path());
   await device.getButton('Back').click();
+  await device.getButton(/^Import/).click();
 
   await chooseImportFile(device, exportedFile);
 
