@@ -12,6 +12,7 @@ from standboard.app import create_app
 from standboard.clubs.writes import begin_club_write
 from standboard.context import AppContext
 from standboard.database import create_database_engine, create_session_factory
+from tests.authorization.scenario import create_scenario
 from tests.support.actors import Actor
 from tests.support.builders import START_TIME, build_check_in, build_stand
 from tests.support.tables import replace_tables
@@ -35,6 +36,13 @@ def shared_app(database_url, tmp_path_factory):
     """Building the routes is slow, so tests share one app and each replaces its context."""
     settings = build_dev_settings(database_url, tmp_path_factory.mktemp("media"))
     return create_app(settings, FakeAdapters())
+
+
+@pytest.fixture(scope="module")
+async def scenario(shared_app, database_url, engine, tmp_path_factory):
+    settings = build_dev_settings(database_url, tmp_path_factory.mktemp("media"))
+    yield await create_scenario(shared_app, settings, engine)
+    await replace_tables(engine, {})
 
 
 @pytest.fixture

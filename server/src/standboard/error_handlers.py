@@ -14,14 +14,15 @@ from structlog.contextvars import bind_contextvars, get_contextvars
 
 from standboard.errors import ApiError, PayloadTooLargeError, ServiceUnavailableError
 from standboard.request_log import REQUEST_ID_HEADER
-from standboard.schemas import ErrorResponse
 
 MAX_REPORTED_ERROR_COUNT = 5
 MAX_MESSAGE_LENGTH = 200
 
+# With `model`, FastAPI would document errors under each route's own media type, such as JPEG.
+ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    "4XX": {"model": ErrorResponse, "description": "The request was refused"},
-    503: {"model": ErrorResponse, "description": "A dependency is unavailable"},
+    "4XX": {"content": ERROR_CONTENT, "description": "The request was refused"},
+    503: {"content": ERROR_CONTENT, "description": "A dependency is unavailable"},
 }
 
 ERROR_CODE_BY_STATUS = {

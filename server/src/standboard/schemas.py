@@ -37,8 +37,11 @@ def validate_date_range(value: date) -> date:
 
 
 def normalize_instant(value: datetime) -> datetime:
+    # The first check prevents an overflow. The second keeps a stored value valid when it is read.
     validate_date_range(value.date())
-    return value.astimezone(UTC)
+    instant = value.astimezone(UTC)
+    validate_date_range(instant.date())
+    return instant
 
 
 SingleLineText = Annotated[str, Field(pattern=SINGLE_LINE_PATTERN)]

@@ -12,9 +12,12 @@ class OperationCase(RouteCase):
     """A valid operation. Its `payload` must refer to a record of the scenario's club."""
 
     def __init__(self, operation_type, policy, payload):
-        body = {"clubId": "{clubId}", "operations": [build_operation(operation_type, payload)]}
+        operation = build_operation(operation_type, payload)
+        body = {"clubId": "{clubId}", "operations": [operation]}
         super().__init__("POST /sync", policy, json=body)
         self.name = operation_type
+        self.operation_id = operation["id"]
+        self.payload = payload
 
 
 AUTHOR_OR_ADMINS = MEMBERS | {"member": "forbidden"}

@@ -1,5 +1,9 @@
 """One case for each route in openapi.json. A `{name}` is filled from the scenario."""
 
+from operator import attrgetter
+
+import pytest
+
 from tests.authorization.policies import ADMINS, ALLOWED, CALLERS, MEMBERS, OWNER, PUBLIC, SIGNED_IN
 from tests.authorization.scenario import SIGN_IN_EMAIL
 from tests.support.actors import generate_id
@@ -17,6 +21,10 @@ class RouteCase:
         self.route = route
         self.policy = policy
         self.options = options
+
+
+def parametrize_cases(cases):
+    return pytest.mark.parametrize("case", cases, ids=attrgetter("name"))
 
 
 INVITEES = SIGNED_IN | {"member": 409, "author": 409, "admin": 409, "owner": 409}

@@ -6,13 +6,19 @@ from dataclasses import dataclass
 import httpx
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from dev.adapters import FakeAdapters
+from dev.fakes.clock import FakeClock
 from dev.records import create_signed_in_user
+from standboard.context import AppContext
+from standboard.database import create_session_factory
+from standboard.tiles.sources import Tile
+from tests.authorization.policies import ALLOWED, CALLERS
 from tests.support.actors import Actor
 from tests.support.builders import START_TIME, build_booking, build_check_in, build_stand
 from tests.support.clubs import remove_member
 from tests.support.invites import approve_join_request, create_invite, create_join_request
-from tests.support.logs import build_log, upload_photo
-from tests.support.tables import replace_tables
+from tests.support.logs import build_jpeg, build_log, upload_photo
+from tests.support.tables import read_tables, replace_tables
 
 STAND = build_stand()
 FREE_STAND = build_stand(name="Oak Flat")
@@ -22,6 +28,14 @@ CHECK_IN = build_check_in(STAND, startedAt="2026-11-14T09:59:00Z")
 LOG = build_log(STAND)
 
 SIGN_IN_EMAIL = "casey@example.com"
+
+
+class ConstantTileSource:
+    def list_tilesets(self):
+        return []
+
+    async def get_tile(self, zoom, x, y):
+        return Tile(build_jpeg(), "image/jpeg")
 
 
 @dataclass(frozen=True)
@@ -41,6 +55,11 @@ class Scenario:
         if response.is_success and method != "GET":
             await self.restore_rows()
         return response
+
+    def get_allowed_client(self, case):
+        """Return the client of the most privileged caller whose request succeeds."""
+        caller = next(caller for caller in reversed(CALLERS) if case.policy[caller] == ALLOWED)
+        return self.clients_by_caller[caller]
 
     async def restore_rows(self):
         await replace_tables(self.engine, self.initial_rows)
@@ -108,3 +127,16 @@ async def start_sign_ins(anonymous, email_sender):
         "code": email_sender.sent_emails[0].subject[:6],
         "nonce": (await anonymous.post("/auth/apple/nonces")).json()["nonce"],
     }
+
+
+async def create_scenario(app, settings, engine):
+    adapters = FakeAdapters(clock=FakeClock(START_TIME), tile_source=ConstantTileSource())
+    app.state.context = AppContext(settings, adapters, create_session_factory(engine), START_TIME)
+    clients = await create_clients(app)
+    placeholders = {
+        **dict.fromkeys(["z", "x", "y"], "0"),
+        **await create_memberships(clients),
+        **await create_records(clients["owner"], clients["author"]),
+        **await start_sign_ins(clients["anonymous"], adapters.email_sender),
+    }
+    return Scenario(engine, await read_tables(engine), clients, placeholders)

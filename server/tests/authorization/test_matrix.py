@@ -1,14 +1,14 @@
 import json
 import re
-from operator import attrgetter
 
 import pytest
 
 from dev.export_openapi import OPENAPI_PATH
 from tests.authorization.operation_cases import OPERATION_CASES, OperationCase
 from tests.authorization.policies import ALLOWED, CALLERS
-from tests.authorization.route_cases import ROUTE_CASES
+from tests.authorization.route_cases import ROUTE_CASES, parametrize_cases
 from tests.support.actors import generate_id
+from tests.support.clubs import delete_club
 
 OPENAPI = json.loads(OPENAPI_PATH.read_text())
 ALL_CASES = [*ROUTE_CASES, *OPERATION_CASES]
@@ -16,8 +16,11 @@ MEMBER_ROUTE_CASES = [case for case in ROUTE_CASES if case.policy["non_member"] 
 RECORD_ROUTE_CASES = [case for case in ROUTE_CASES if re.search(r"\{clubId\}.*Id\}", case.route)]
 
 
-def parametrize_cases(cases):
-    return pytest.mark.parametrize("case", cases, ids=attrgetter("name"))
+@pytest.fixture
+async def scenario_with_deleted_club(scenario):
+    await delete_club(scenario.clients_by_caller["owner"])
+    yield scenario
+    await scenario.restore_rows()
 
 
 def get_outcome(case, response):

@@ -5,7 +5,15 @@ from pydantic import AfterValidator, EmailStr, Field
 from standboard.schemas import ApiModel
 from standboard.users.schemas import UserResponse
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email_address(address: str) -> str:
+    # In a header, "=?" starts an RFC 2047 encoded word, which decodes to a different address.
+    if "=?" in address:
+        raise ValueError('the address must not contain "=?"')
+    return address.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email_address)]
 
 
 class SignInMethodsResponse(ApiModel):
