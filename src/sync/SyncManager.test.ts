@@ -1,10 +1,17 @@
-import {buildHuntLog, buildUser, CLUB_ID} from '../../test/builders';
+import {
+  buildHuntLog,
+  buildPhoto,
+  buildUser,
+  CLUB_ID,
+} from '../../test/builders';
 import {EngineHarness} from '../../test/EngineHarness';
 import {FakeWebSocket} from '../../test/fakes/FakeWebSocket';
 import {MemoryFileStore} from '../../test/fakes/MemoryFileStore';
 import {ProcessStorage} from '../../test/fakes/ProcessStorage';
 import {createStaticAdapter} from '../../test/networkFaults';
 import {buildLogSave} from '../../test/operationBuilders';
+import {buildDraftFromLog} from '../domain/logDrafts';
+import {buildQueuedUpload, getLogDrafts, getPhotoUploads} from './logStorage';
 import {SyncManager} from './SyncManager';
 
 const PHOTO_PATH = 'photos/user-1/club-1/photo.jpg';
@@ -122,6 +129,23 @@ describe('an ended membership', () => {
 
     expect(harness.listRequestPaths()).toEqual(['/changes']);
     expect(FakeWebSocket.instances).toMatchObject([{isClosed: true}]);
+  });
+
+  test('counts the erased drafts and queued photos in its notice', async () => {
+    const {manager, harness, engine} = await startManagerWithClub();
+    await getLogDrafts(engine).saveRows([buildDraftFromLog(buildHuntLog())]);
+    await getPhotoUploads(engine).saveRows([
+      buildQueuedUpload(buildPhoto(), 'log'),
+      buildQueuedUpload(buildPhoto(), 'log'),
+    ]);
+    endMembership(harness);
+
+    await engine.sync();
+    await flushPromises();
+
+    expect(manager.store.getState().removalNotices).toMatchObject([
+      {draftCount: 1, photoCount: 2},
+    ]);
   });
 
   test.each([0, 1, 2, 3])(

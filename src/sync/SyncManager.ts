@@ -1,9 +1,9 @@
-import {createStore} from 'zustand/vanilla';
 import type {Adapters} from '../platform/adapters';
 import type {Credentials} from '../services/auth';
 import type {ApiClient} from '../services/client';
-import type {Operation} from '../services/sync';
+import {ClubRegistry} from './ClubRegistry';
 import {LiveConnection} from './LiveConnection';
+import {countUnsentLogWork} from './logStorage';
 import {isUnsent} from './Outbox';
 import {ScopedStorage} from './ScopedStorage';
 import {
@@ -14,20 +14,6 @@ import {
 } from './storageKeys';
 import {SyncEngine} from './SyncEngine';
 import {SyncScheduler} from './SyncScheduler';
-
-const REGISTRY_NAME = 'registry';
-
-export interface RemovalNotice {
-  clubId: string;
-  clubName: string;
-  unsentOperationTypes: Operation['type'][];
-}
-
-interface Registry {
-  /** The clubs that have data on this device. */
-  clubIds: string[];
-  removalNotices: RemovalNotice[];
-}
 
 interface OpenClub {
   engine: SyncEngine;
@@ -45,14 +31,11 @@ interface SyncManagerOptions {
 
 /** Runs the sync engines of all of one user's clubs. */
 export class SyncManager {
-  readonly store = createStore<Registry>(() => ({
-    clubIds: [],
-    removalNotices: [],
-  }));
+  readonly store: ClubRegistry['store'];
   readonly storage: ScopedStorage;
 
   private readonly openClubs = new Map<string, OpenClub>();
-  private readonly registryLoad: Promise<void>;
+  private readonly registry: ClubRegistry;
   private isStarted = false;
 
   constructor(private readonly options: SyncManagerOptions) {
@@ -60,11 +43,13 @@ export class SyncManager {
       options.adapters.storage,
       getUserKeyPrefix(options.credentials.user.id),
     );
-    this.registryLoad = this.loadRegistry();
+    this.registry = new ClubRegistry(this.storage);
+    this.store = this.registry.store;
+    this.openRegisteredClubs();
   }
 
   getEngine(clubId: string): SyncEngine {
-    return (this.openClubs.get(clubId) ?? this.openClub(clubId)).engine;
+    return this.getOrOpenClub(clubId).engine;
   }
 
   listEngines(): SyncEngine[] {
@@ -99,7 +84,7 @@ export class SyncManager {
     clubId: string,
     sendRequest: () => Promise<void>,
   ): Promise<void> {
-    const club = this.openClubs.get(clubId) ?? this.openClub(clubId);
+    const club = this.getOrOpenClub(clubId);
     // Set first, because a pull can report the lost access before the response arrives.
     club.isExitRequested = true;
     try {
@@ -111,28 +96,16 @@ export class SyncManager {
   }
 
   dismissRemovalNotice(): Promise<void> {
-    return this.updateRegistry(({removalNotices}) => ({
-      removalNotices: removalNotices.slice(1),
-    }));
+    return this.registry.dismissRemovalNotice();
   }
 
-  private async loadRegistry(): Promise<void> {
-    const registry = await this.storage.readValue<Registry>(REGISTRY_NAME);
-    if (registry) {
-      this.store.setState(registry);
-      registry.clubIds.forEach(clubId => this.getEngine(clubId));
-    }
+  private async openRegisteredClubs(): Promise<void> {
+    await this.registry.load();
+    this.store.getState().clubIds.forEach(id => this.getOrOpenClub(id));
   }
 
-  private async updateRegistry(
-    update: (registry: Registry) => Partial<Registry>,
-  ): Promise<void> {
-    await this.registryLoad;
-    this.store.setState(update);
-    // After a failed write the registry stays in memory, and the next update stores it whole.
-    await this.storage
-      .writeValues({[REGISTRY_NAME]: this.store.getState()})
-      .catch(() => {});
+  private getOrOpenClub(clubId: string): OpenClub {
+    return this.openClubs.get(clubId) ?? this.openClub(clubId);
   }
 
   private openClub(clubId: string): OpenClub {
@@ -164,9 +137,7 @@ export class SyncManager {
       }
     });
     this.openClubs.set(clubId, club);
-    this.updateRegistry(({clubIds}) => ({
-      clubIds: [...new Set([...clubIds, clubId])],
-    }));
+    this.registry.addClub(clubId);
     if (this.isStarted) {
       startClub(club);
     }
@@ -179,20 +150,14 @@ export class SyncManager {
     stopClub(club);
     this.options.onClubRemoved(scope.clubId);
     if (records && !club.isExitRequested) {
-      const notice: RemovalNotice = {
+      await this.registry.saveRemovalNotice({
         clubId: scope.clubId,
         clubName: records.club.name,
         unsentOperationTypes: outbox
           .filter(isUnsent)
           .map(entry => entry.operation.type),
-      };
-      // A force-quit before the erase leaves an earlier notice for this club.
-      await this.updateRegistry(({removalNotices}) => ({
-        removalNotices: [
-          ...removalNotices.filter(({clubId}) => clubId !== scope.clubId),
-          notice,
-        ],
-      }));
+        ...(await countUnsentLogWork(club.engine)),
+      });
     }
     await club.engine.erase();
     await Promise.all(
@@ -201,9 +166,7 @@ export class SyncManager {
       ),
     );
     this.openClubs.delete(scope.clubId);
-    await this.updateRegistry(({clubIds}) => ({
-      clubIds: clubIds.filter(clubId => clubId !== scope.clubId),
-    }));
+    await this.registry.removeClub(scope.clubId);
   }
 }
 

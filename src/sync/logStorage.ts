@@ -16,6 +16,11 @@ export interface PhotoUpload extends Photo {
   errorCode: string | null;
 }
 
+export interface UnsentLogWork {
+  photoCount: number;
+  draftCount: number;
+}
+
 export const getLogDrafts = memoizeByIdentity(
   (engine: SyncEngine) => new StoredList<LogDraft>(engine.storage, 'logDrafts'),
 );
@@ -42,7 +47,7 @@ export function isUnsentUpload(upload: PhotoUpload): boolean {
 
 export async function countUnsentLogWork(
   engine: SyncEngine,
-): Promise<{photoCount: number; draftCount: number}> {
+): Promise<UnsentLogWork> {
   const uploads = await getPhotoUploads(engine).loadRows();
   const drafts = await getLogDrafts(engine).loadRows();
   return {
