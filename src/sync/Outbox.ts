@@ -3,9 +3,6 @@ import type {Operation, OperationResult} from '../services/sync';
 import type {ScopedStorage} from './ScopedStorage';
 import {StoredList} from './StoredList';
 
-const LIST_NAME = 'outbox';
-export const OUTBOX_INDEX_NAME = `${LIST_NAME}/index`;
-
 export interface OutboxEntry {
   id: string;
   operation: Operation;
@@ -31,7 +28,7 @@ export class Outbox {
   private readonly list: StoredList<OutboxEntry>;
 
   constructor(storage: ScopedStorage) {
-    this.list = new StoredList(storage, LIST_NAME);
+    this.list = new StoredList(storage, 'outbox');
   }
 
   get entries(): OutboxEntry[] {

@@ -3,6 +3,12 @@ import {createStore} from 'zustand/vanilla';
 import {upsertRows} from '../domain/collections';
 import type {ScopedStorage} from './ScopedStorage';
 
+const INDEX_NAME = 'index';
+
+export function isListIndexName(name: string): boolean {
+  return name.endsWith(`/${INDEX_NAME}`);
+}
+
 /**
  * A persistent list: one key per row, and an index that orders them. `store` changes only after
  * the change is stored, and its `rows` is null until the list is loaded.
@@ -42,7 +48,7 @@ export class StoredList<Row extends {id: string}> {
         return;
       }
       await this.storage.writeValues({
-        [this.getName('index')]: [...ids],
+        [this.getName(INDEX_NAME)]: [...ids],
         ...Object.fromEntries(
           changedRows.map(row => [this.getName(row.id), row]),
         ),
@@ -63,7 +69,9 @@ export class StoredList<Row extends {id: string}> {
     if (loadedRows) {
       return loadedRows;
     }
-    const ids = await this.storage.readValue<string[]>(this.getName('index'));
+    const ids = await this.storage.readValue<string[]>(
+      this.getName(INDEX_NAME),
+    );
     const rows = await this.storage.readValues<Row>(
       (ids ?? []).map(id => this.getName(id)),
     );

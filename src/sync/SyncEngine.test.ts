@@ -1,12 +1,15 @@
 import {
   buildBooking,
   buildHuntLog,
+  buildPhoto,
   NOW,
   OTHER_USER_ID,
 } from '../../test/builders';
 import {createSyncedHarness, EngineHarness} from '../../test/EngineHarness';
 import {NETWORK_FAULTS} from '../../test/networkFaults';
 import {buildBookingCreate, buildLogSave} from '../../test/operationBuilders';
+import {buildQueuedUpload, getPhotoUploads} from './logStorage';
+import type {OperationInput} from './operations';
 
 describe('an operation', () => {
   test('is shown as pending before it is sent, also after a restart', async () => {
@@ -60,19 +63,49 @@ describe('an operation', () => {
     expect(bookingCounts).toEqual(new Set([1]));
     expect(harness.state.outbox).toEqual([]);
   });
+});
 
-  test('that is rejected loses its effect and stays until it is dismissed', async () => {
-    const harness = await createSyncedHarness();
-    harness.api.rejectionCode = 'stand_taken';
-    await harness.engine.enqueueOperations([buildBookingCreate()]);
+describe('a rejected operation', () => {
+  async function rejectOperation(input: OperationInput) {
+    const harness = await createSyncedHarness({
+      logs: [buildHuntLog({id: 'log'})],
+    });
+    harness.api.rejectionCode = 'forbidden';
+    await harness.engine.enqueueOperations([input]);
     await harness.engine.sync();
+    return harness;
+  }
+
+  test('loses the booking that it added', async () => {
+    const harness = await rejectOperation(buildBookingCreate());
+
+    expect(harness.records.bookings).toEqual([]);
+  });
+
+  test('restores the log that it deleted', async () => {
+    const harness = await rejectOperation({
+      type: 'log.delete',
+      payload: {id: 'log'},
+    });
+
+    expect(harness.records.logs).toMatchObject([{id: 'log'}]);
+  });
+
+  test('stays in the outbox after a restart', async () => {
+    const harness = await rejectOperation(buildBookingCreate());
+
     await harness.restartEngine();
-    const {outbox, records} = harness.state;
 
-    await harness.engine.dismissRejections([outbox[0].id]);
+    expect(harness.state.outbox).toMatchObject([
+      {result: {errorCode: 'forbidden'}},
+    ]);
+  });
 
-    expect(outbox).toMatchObject([{result: {errorCode: 'stand_taken'}}]);
-    expect(records?.bookings).toEqual([]);
+  test('leaves the outbox when it is dismissed', async () => {
+    const harness = await rejectOperation(buildBookingCreate());
+
+    await harness.engine.dismissRejections([harness.state.outbox[0].id]);
+
     expect(harness.state.outbox).toEqual([]);
   });
 });
@@ -112,7 +145,17 @@ describe('a paged log history', () => {
     expect(harness.state.historyProgress).toBeNull();
   });
 
-  test('sends an operation between pages, and keeps it until the last', async () => {
+  test('sends an operation between pages', async () => {
+    const {harness, releaseSecondPage} = await pullFirstPage();
+    await harness.engine.enqueueOperations([buildLogSave()]);
+
+    releaseSecondPage();
+    await harness.holdNextResponse('/changes');
+
+    expect(harness.listRequestPaths()).toEqual(['/sync', '/changes']);
+  });
+
+  test('keeps an applied operation until the last page', async () => {
     const {harness, releaseSecondPage} = await pullFirstPage();
     await harness.engine.enqueueOperations([buildLogSave()]);
 
@@ -121,11 +164,6 @@ describe('a paged log history', () => {
     releaseThirdPage();
     await harness.holdNextResponse('/changes');
 
-    expect(harness.listRequestPaths()).toEqual([
-      '/sync',
-      '/changes',
-      '/changes',
-    ]);
     expect(harness.state.outbox).toMatchObject([{result: {status: 'applied'}}]);
   });
 });
@@ -248,4 +286,17 @@ test('a pull that completes after an erase stores nothing', async () => {
   await sync;
 
   expect(await harness.storage.getAllKeys()).toEqual([]);
+});
+
+test('an interrupted erase leaves no list that could lack a row', async () => {
+  const harness = await createSyncedHarness();
+  await getPhotoUploads(harness.engine).saveRows([
+    buildQueuedUpload(buildPhoto(), 'log'),
+  ]);
+  harness.storage.remainingWriteCount = 1;
+  await expect(harness.engine.erase()).rejects.toThrow('force-quit');
+
+  await harness.restartEngine();
+
+  expect(await getPhotoUploads(harness.engine).loadRows()).toEqual([]);
 });

@@ -10,19 +10,14 @@ import {fetchChanges, type Changes, type Cursors} from '../services/sync';
 import {estimateClockOffset} from './clockOffset';
 import {buildRecoveryOperations} from './logRecovery';
 import type {OperationInput} from './operations';
-import {
-  isApplied,
-  isUnsent,
-  Outbox,
-  OUTBOX_INDEX_NAME,
-  type OutboxEntry,
-} from './Outbox';
+import {isApplied, isUnsent, Outbox, type OutboxEntry} from './Outbox';
 import {overlayOutbox} from './overlay';
 import {Replica, REPLICA_HEADER_NAME, type PullTiming} from './Replica';
 import {runUntilFirstSuccess} from './runUntilFirstSuccess';
 import {ScopedStorage} from './ScopedStorage';
 import {sendBatch} from './sendBatch';
 import {getClubKeyPrefix, type ClubScope} from './storageKeys';
+import {isListIndexName} from './StoredList';
 
 const INITIAL_CURSORS: Cursors = {since: 0, logsSince: 0};
 
@@ -40,7 +35,7 @@ export interface SyncState {
   isAccessLost: boolean;
 }
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   scope: ClubScope;
   client: ApiClient;
   storage: KeyValueStorage;
@@ -149,9 +144,13 @@ export class SyncEngine {
 
   async erase(): Promise<void> {
     await this.storage.close();
-    // Without its indexes, an interrupted erase loads as an empty club.
-    await this.storage.removeValues([REPLICA_HEADER_NAME, OUTBOX_INDEX_NAME]);
-    await this.storage.erase();
+    const names = await this.storage.listNames('');
+    // Without its header and indexes, an interrupted erase loads as an empty club.
+    await this.storage.removeValues([
+      REPLICA_HEADER_NAME,
+      ...names.filter(isListIndexName),
+    ]);
+    await this.storage.removeValues(names);
   }
 
   private async runSyncLoop(): Promise<void> {
