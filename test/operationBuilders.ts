@@ -1,6 +1,21 @@
 import type {Schemas} from '../src/domain/records';
 import {NOW, STAND_ID, TODAY} from './builders';
 
+export function buildStandSave(
+  fields: Partial<Schemas['StandSavePayload']> = {},
+) {
+  const payload: Schemas['StandSavePayload'] = {
+    id: STAND_ID,
+    name: 'Big Field',
+    type: 'box',
+    lat: 38,
+    lng: -79,
+    updatedAt: NOW,
+    ...fields,
+  };
+  return {type: 'stand.save' as const, payload};
+}
+
 export function buildBookingCreate(
   fields: Partial<Schemas['BookingPayload']> = {},
 ) {
