@@ -18,6 +18,8 @@ test.each([
   ['noon', '2026-11-14T17:00:00Z', '2026-11-14', 'pm'],
   ['just before midnight', '2026-11-15T04:59:59Z', '2026-11-14', 'pm'],
   ['midnight', '2026-11-15T05:00:00Z', '2026-11-15', 'am'],
+  ['noon of a 23-hour day', '2027-03-14T16:00:00Z', '2027-03-14', 'pm'],
+  ['11:59 of a 25-hour day', '2026-11-01T16:59:59Z', '2026-11-01', 'am'],
 ])('getSlotAt handles %s', (_, instant, date, slot) => {
   expect(getSlotAt(Date.parse(instant), TIMEZONE)).toEqual({date, slot});
 });

@@ -2,7 +2,7 @@ import {getRetryDelayMs} from './backoff';
 
 const REFUSAL_CLOSE_CODES = [4401, 4404];
 
-export interface LiveConnectionOptions {
+interface LiveConnectionOptions {
   apiUrl: string;
   token: string;
   clubId: string;

@@ -194,6 +194,34 @@ describe('on a full disk', () => {
   });
 });
 
+test('a force-quit during a save stores none of its operations', async () => {
+  const harness = await createSyncedHarness();
+  harness.storage.remainingWriteCount = 0;
+  const save = harness.engine.enqueueOperations([
+    buildBookingCreate(),
+    buildLogSave(),
+  ]);
+  await expect(save).rejects.toThrow(StorageWriteError);
+
+  await harness.restartEngine();
+
+  expect(harness.state.outbox).toEqual([]);
+});
+
+test.each(['/sync', '/changes'] as const)(
+  'a force-quit while %s hangs loses and duplicates nothing',
+  async path => {
+    const harness = await createHarnessWithWrites();
+    harness.engine.sync();
+    await harness.holdNextResponse(path);
+
+    await harness.restartEngine();
+    await harness.engine.sync();
+
+    expectWritesAppliedOnce(harness);
+  },
+);
+
 test.each([
   ['the results', 0],
   ['the pulled page', 1],

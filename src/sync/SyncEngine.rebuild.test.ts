@@ -27,7 +27,7 @@ function restoreBackup({api}: EngineHarness, records: Partial<ClubRecords>) {
 test('a new epoch replaces the replica', async () => {
   const harness = await createSyncedHarness({
     bookings: [buildBooking()],
-    logs: [buildHuntLog({userId: OTHER_USER_ID, notes: 'Purged text'})],
+    logs: [buildHuntLog({userId: OTHER_USER_ID})],
   });
   restoreBackup(harness, {bookings: [], logs: []});
 
@@ -35,21 +35,30 @@ test('a new epoch replaces the replica', async () => {
 
   expect(harness.requests.map(({params}) => params.since)).toEqual([1, 0]);
   expect(harness.records).toMatchObject({bookings: [], logs: []});
+});
+
+test('a rebuild leaves no purged text in storage', async () => {
+  const harness = await createSyncedHarness({
+    logs: [buildHuntLog({userId: OTHER_USER_ID, notes: 'Purged text'})],
+  });
+  restoreBackup(harness, {logs: []});
+
+  await harness.engine.sync();
+
   expect([...harness.storage.values.values()].join()).not.toContain('Purged');
 });
 
-test('a new role replaces the replica, and sends no log again', async () => {
+test('a new role replaces the replica', async () => {
   const checkIn = buildCheckIn({userId: OTHER_USER_ID});
   const harness = await createSyncedHarness({
     role: 'admin',
     checkIns: [{...checkIn, lat: 38, lng: -79}],
-    logs: [OWN_LOG],
   });
   Object.assign(harness.api.records, {role: 'member', checkIns: [checkIn]});
 
   await harness.engine.sync();
 
-  expect(harness.requests.map(({params}) => params?.since)).toEqual([1, 0]);
+  expect(harness.requests.map(({params}) => params.since)).toEqual([1, 0]);
   expect(harness.records).toMatchObject({
     role: 'member',
     checkIns: [{lat: null}],
@@ -140,6 +149,7 @@ describe("recovery of the user's logs", () => {
   });
 
   test.each([
+    ['the same log', OWN_LOG, [OWN_LOG]],
     ['a later edit', EARLIER_LOG, [OWN_LOG]],
     ['a deletion', OWN_LOG, [{...EARLIER_LOG, deleted: true}]],
     ['no row of a deleted log', {...OWN_LOG, deleted: true}, []],

@@ -39,16 +39,26 @@ test('another pull postpones the poll', async () => {
   expect(pullTimesMs).toEqual([0, 20_000, 50_000]);
 });
 
-test('failures back off, and a success returns to the poll', async () => {
+test('failures back off', async () => {
   const {harness, scheduler, pullTimesMs} = await createScheduler();
   harness.api.isUnavailable = true;
 
   scheduler.start();
-  await jest.advanceTimersByTimeAsync(5000);
+  await jest.advanceTimersByTimeAsync(6000);
+
+  expect(pullTimesMs).toEqual([0, 1000, 3000, 6000]);
+});
+
+test('a successful retry returns to the poll', async () => {
+  const {harness, scheduler, pullTimesMs} = await createScheduler();
+  harness.api.isUnavailable = true;
+  scheduler.start();
+  await jest.advanceTimersByTimeAsync(0);
+
   harness.api.isUnavailable = false;
   await jest.advanceTimersByTimeAsync(40_000);
 
-  expect(pullTimesMs).toEqual([0, 1000, 3000, 6000, 36_000]);
+  expect(pullTimesMs).toEqual([0, 1000, 31_000]);
 });
 
 test('a stopped scheduler does not poll', async () => {

@@ -1,6 +1,6 @@
 const TOLERANCE_MS = 1000;
 
-export interface ClockSample {
+interface ClockSample {
   /** Device times. */
   sentAtMs: number;
   receivedAtMs: number;

@@ -1,4 +1,5 @@
-import {buildCheckIn, buildClubRecords, NOW} from '../../test/builders';
+import {buildBooking, buildCheckIn, NOW} from '../../test/builders';
+import {buildChanges} from '../../test/changesBuilders';
 import {mergeChanges} from './mergeChanges';
 
 test('an old check-in is kept only while it is unresolved', () => {
@@ -7,14 +8,18 @@ test('an old check-in is kept only while it is unresolved', () => {
     buildCheckIn({id: 'resolved', date: '2026-10-01', checkedOutAt: NOW}),
   ];
 
-  const tables = mergeChanges(null, {
-    ...buildClubRecords({checkIns}),
-    epoch: 'epoch-1',
-    cursor: 1,
-    logsCursor: 1,
-    hasMore: false,
-    serverTime: NOW,
-  });
+  const tables = mergeChanges(null, buildChanges({checkIns}));
 
   expect(tables.checkIns).toMatchObject([{id: 'unresolved'}]);
+});
+
+test('bookings older than 8 days are dropped', () => {
+  const bookings = [
+    buildBooking({date: '2026-11-05'}),
+    buildBooking({date: '2026-11-06'}),
+  ];
+
+  const tables = mergeChanges(null, buildChanges({bookings}));
+
+  expect(tables.bookings).toMatchObject([{date: '2026-11-06'}]);
 });

@@ -86,26 +86,52 @@ test('no value of a club at the input limits exceeds 500 KB', async () => {
     ),
   });
 
+  expect(harness.state.error).toBeNull();
+  expect(getMaxValueByteCount(harness)).toBeLessThan(500_000);
+});
+
+test('tables of several shards load whole after a restart', async () => {
+  const harness = await createSyncedHarness({
+    stands: buildRows(40, buildStand),
+    bookings: buildRows(700, buildBooking),
+  });
+
   await harness.restartEngine();
 
-  expect(getMaxValueByteCount(harness)).toBeLessThan(500_000);
   expect(harness.records).toEqual(harness.api.records);
 });
 
-test('50 logs at the input limits need no value over 500 KB and no request over 1 MB', async () => {
-  const harness = await createSyncedHarness();
+describe('50 logs at the input limits', () => {
+  async function enqueueLongestLogs() {
+    const harness = await createSyncedHarness();
+    await harness.engine.enqueueOperations(
+      Array.from({length: 50}, buildLongestLogSave),
+    );
+    return harness;
+  }
 
-  await harness.engine.enqueueOperations(
-    Array.from({length: 50}, buildLongestLogSave),
-  );
-  const maxOutboxByteCount = getMaxValueByteCount(harness);
-  await harness.engine.sync();
+  test('need no outbox value over 500 KB', async () => {
+    const harness = await enqueueLongestLogs();
 
-  const requestByteCounts = harness.requests.map(({data = ''}) =>
-    countBytes(data),
-  );
-  expect(harness.api.appliedOperations).toHaveLength(50);
-  expect(maxOutboxByteCount).toBeLessThan(500_000);
-  expect(getMaxValueByteCount(harness)).toBeLessThan(500_000);
-  expect(Math.max(...requestByteCounts)).toBeLessThan(1_000_000);
+    expect(getMaxValueByteCount(harness)).toBeLessThan(500_000);
+  });
+
+  test('need no replica value over 500 KB', async () => {
+    const harness = await enqueueLongestLogs();
+
+    await harness.engine.sync();
+
+    expect(harness.state.outbox).toEqual([]);
+    expect(getMaxValueByteCount(harness)).toBeLessThan(500_000);
+  });
+
+  test('need no request over 1 MB', async () => {
+    const harness = await enqueueLongestLogs();
+
+    await harness.engine.sync();
+
+    const byteCounts = harness.requests.map(({data = ''}) => countBytes(data));
+    expect(harness.api.appliedOperations).toHaveLength(50);
+    expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+  });
 });

@@ -1,6 +1,8 @@
 import {
   buildBooking,
   buildClubRecords,
+  buildHuntLog,
+  buildPhoto,
   buildStand,
   NOW,
   OTHER_STAND_ID,
@@ -9,22 +11,16 @@ import {
   TODAY,
   USER_ID,
 } from '../../../test/builders';
-import {buildBookingCreate} from '../../../test/operationBuilders';
+import {
+  buildBookingCreate,
+  buildLogSave,
+  buildStandSave,
+} from '../../../test/operationBuilders';
 import type {ClubRecords} from '../../domain/records';
 import type {OperationInput} from '../operations';
 import {overlayOutbox} from '.';
 
-const STAND_SAVE = {
-  type: 'stand.save',
-  payload: {
-    id: STAND_ID,
-    name: 'Big Field',
-    type: 'box',
-    lat: 38,
-    lng: -79,
-    updatedAt: NOW,
-  },
-} satisfies OperationInput;
+const STAND_SAVE = buildStandSave();
 const MOVE: OperationInput = {
   ...buildBookingCreate({standId: OTHER_STAND_ID, companions: ['Eli']}),
   type: 'booking.move',
@@ -114,17 +110,46 @@ test('stand.save adds a pending stand', () => {
   ]);
 });
 
-test('stand.save replaces the fields of a stand, and keeps it archived', () => {
-  const storedStand = buildStand({archived: true, notes: 'Loose rung'});
+test('stand.save replaces the fields of a stand', () => {
+  const storedStand = buildStand({notes: 'Loose rung'});
 
   const {stands} = overlayUnsent({stands: [storedStand]}, [STAND_SAVE]);
 
-  expect(stands).toMatchObject([
-    {name: 'Big Field', notes: null, archived: true},
+  expect(stands).toMatchObject([{name: 'Big Field', notes: null}]);
+});
+
+test('stand.save keeps a stand archived', () => {
+  const storedStand = buildStand({archived: true});
+
+  const {stands} = overlayUnsent({stands: [storedStand]}, [STAND_SAVE]);
+
+  expect(stands).toMatchObject([{archived: true}]);
+});
+
+test('log.save keeps the fields of a log that its payload lacks', () => {
+  const log = buildHuntLog({
+    userId: OTHER_USER_ID,
+    photos: [buildPhoto({id: 'photo'})],
+  });
+
+  const {logs} = overlayUnsent({logs: [log]}, [buildLogSave({id: log.id})]);
+
+  expect(logs).toMatchObject([
+    {userId: OTHER_USER_ID, photos: [{id: 'photo'}], isPending: true},
   ]);
 });
 
-test.each([buildBookingCreate(), ALL_DAY, MOVE, STAND_SAVE])(
+test('photo.delete removes one photo', () => {
+  const photos = [buildPhoto({id: 'deleted'}), buildPhoto({id: 'kept'})];
+
+  const {logs} = overlayUnsent({logs: [buildHuntLog({photos})]}, [
+    {type: 'photo.delete', payload: {id: 'deleted'}},
+  ]);
+
+  expect(logs).toMatchObject([{photos: [{id: 'kept'}]}]);
+});
+
+test.each([buildBookingCreate(), ALL_DAY, MOVE, STAND_SAVE, buildLogSave()])(
   '$type changes nothing if the replica already has its effect',
   input => {
     const records = overlayUnsent({}, [input]);
