@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {
+  focusManager,
   useMutation,
   useQueryClient,
   type UseMutationResult,
@@ -26,7 +27,7 @@ export function useClubs(): UseQueryResult<ClubSummary[]> {
   });
 }
 
-/** Polls while the screen is focused, because a user outside a club has no live connection to it. */
+/** Polls while the screen is visible, because a user outside a club has no live connection to it. */
 export function useClubsPolling(): void {
   const queryClient = useQueryClient();
   useFocusEffect(
@@ -38,7 +39,10 @@ export function useClubsPolling(): void {
         );
       }
       refetchClubs();
-      const timer = setInterval(refetchClubs, POLL_INTERVAL_MS);
+      const timer = setInterval(
+        () => focusManager.isFocused() && refetchClubs(),
+        POLL_INTERVAL_MS,
+      );
       return () => clearInterval(timer);
     }, [queryClient]),
   );
