@@ -1,34 +1,52 @@
 import {focusManager, skipToken, useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import type {DeviceToken} from '../platform/notifications';
-import {saveDeviceToken} from '../services/notifications';
+import type {ApiClient} from '../services/client';
+import {deleteDeviceToken, saveDeviceToken} from '../services/notifications';
 import {usePushStore} from '../store/pushStore';
 import {useAdapters, useApiClient} from './contexts';
 
-const UPLOAD_RETRY_INTERVAL_MS = 60_000;
+const RETRY_INTERVAL_MS = 60_000;
 
-/** The request is idempotent, so a query sends it: once per token, and again after a failure. */
-function useDeviceTokenUpload(deviceToken: DeviceToken | null): void {
+type Registration = DeviceToken | 'denied';
+
+/** A denial deletes any earlier token, because a registered token stops the e-mail fallback. */
+function sendRegistration(
+  client: ApiClient,
+  registration: Registration,
+): Promise<void> {
+  return registration === 'denied'
+    ? deleteDeviceToken(client)
+    : saveDeviceToken(client, registration);
+}
+
+/** The request is idempotent, so a query sends it: once per change, and again after a failure. */
+function useRegistrationUpload(registration: Registration | null): void {
   const client = useApiClient();
   useQuery({
-    queryKey: ['deviceTokenUpload', deviceToken],
-    queryFn: deviceToken
-      ? () => saveDeviceToken(client, deviceToken).then(() => true)
+    queryKey: ['pushRegistration', registration],
+    queryFn: registration
+      ? () => sendRegistration(client, registration).then(() => true)
       : skipToken,
+    gcTime: 0,
     staleTime: ({state}) => (state.data ? 'static' : 0),
-    refetchInterval: ({state}) => !state.data && UPLOAD_RETRY_INTERVAL_MS,
+    refetchInterval: ({state}) => !state.data && RETRY_INTERVAL_MS,
   });
 }
 
 /** Registers again on each return to the foreground, since the permission may have changed. */
 export function usePushRegistration(isEnabled: boolean): void {
   const {push} = useAdapters();
-  const [deviceToken, setDeviceToken] = useState<DeviceToken | null>(null);
-  useDeviceTokenUpload(deviceToken);
+  const [registration, setRegistration] = useState<Registration | null>(null);
+  useRegistrationUpload(registration);
 
   useEffect(() => {
     async function registerDevice(): Promise<void> {
-      usePushStore.setState({status: await push.register(setDeviceToken)});
+      const status = await push.register(setRegistration);
+      usePushStore.setState({status});
+      if (status === 'denied') {
+        setRegistration(status);
+      }
     }
 
     usePushStore.setState({status: null});

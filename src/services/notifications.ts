@@ -57,3 +57,7 @@ export async function saveDeviceToken(
 ): Promise<void> {
   await client.put('/me/device-tokens', request);
 }
+
+export async function deleteDeviceToken(client: ApiClient): Promise<void> {
+  await client.delete('/me/device-tokens');
+}

@@ -49,6 +49,7 @@ ROUTE_CASES = [
     RouteCase("DELETE /me", SIGNED_IN | {"non_member": 409, "owner": 409}),
     # Notifications
     RouteCase("PUT /me/device-tokens", SIGNED_IN, json={"platform": "ios", "token": "a1"}),
+    RouteCase("DELETE /me/device-tokens", SIGNED_IN),
     RouteCase("GET /me/notifications", SIGNED_IN),
     RouteCase("POST /me/notifications/read", SIGNED_IN, json={"throughId": 1}),
     RouteCase("GET /me/notification-preferences", SIGNED_IN),

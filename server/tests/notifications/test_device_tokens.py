@@ -50,6 +50,15 @@ async def test_sign_out_revokes_only_that_device(collect_pushed_tokens, owner, s
     assert await collect_pushed_tokens(owner) == ["token-2"]
 
 
+async def test_unregistration_affects_only_that_device(collect_pushed_tokens, owner, second_device):
+    await register_device(owner, "token-1")
+    await register_device(second_device, "token-2")
+
+    await owner.delete("/me/device-tokens")
+
+    assert await collect_pushed_tokens(owner) == ["token-2"]
+
+
 @pytest.mark.parametrize("token", ["", "a/b", "a\x00", "a" * 1025])
 async def test_malformed_token_is_refused(owner, token):
     response = await owner.put("/me/device-tokens", json={"platform": "ios", "token": token})

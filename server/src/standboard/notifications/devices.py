@@ -41,6 +41,10 @@ async def save_device_token(
     )
 
 
+async def delete_device_token(session: AsyncSession, token_hash: bytes) -> None:
+    await session.execute(delete(DeviceToken).where(DeviceToken.bearer_token_hash == token_hash))
+
+
 async def send_pushes(
     session_factory: SessionFactory, gateway: PushGateway, pushes: Sequence[Push]
 ) -> list[PushResult]:

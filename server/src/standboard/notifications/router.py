@@ -73,3 +73,9 @@ async def register_device_token(
     body: DeviceTokenRequest, token_hash: TokenHash, session: Session, now: CurrentTime
 ) -> None:
     await devices.save_device_token(session, token_hash, body, now)
+
+
+@router.delete("/me/device-tokens", status_code=204, dependencies=[Depends(require_user)])
+async def unregister_device_token(token_hash: TokenHash, session: Session) -> None:
+    """Stop pushes to the calling device. A push to a device without permission fails silently."""
+    await devices.delete_device_token(session, token_hash)

@@ -1,0 +1,8 @@
+import {act} from '@testing-library/react-native';
+import type {TestDevice} from './renderApp';
+
+/** Starts a sync and refetches the stale queries. */
+export async function reconnectNetwork({adapters}: TestDevice) {
+  await act(async () => adapters.network.emitChange(false));
+  await act(async () => adapters.network.emitChange(true));
+}
