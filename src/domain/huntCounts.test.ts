@@ -1,4 +1,4 @@
-import {findBestGroup, rankByHarvests} from './huntCounts';
+import {findBestGroup, isExcludedFromBest, rankByHarvests} from './huntCounts';
 
 function buildCounts(
   huntCount: number,
@@ -23,6 +23,22 @@ test('the highest rate is best while no group has 3 hunts', () => {
 test('no group is best without a sighting', () => {
   expect(findBestGroup([buildCounts(5, 0)])).toBeUndefined();
 });
+
+test.each([
+  [2, 3, true],
+  [3, 3, false],
+  [1, 2, false],
+])(
+  'a group of %d hunts beside a best group of %d has isExcludedFromBest=%s',
+  (huntCount, bestHuntCount, expected) => {
+    expect(
+      isExcludedFromBest(
+        buildCounts(huntCount, 1),
+        buildCounts(bestHuntCount, 9),
+      ),
+    ).toBe(expected);
+  },
+);
 
 test('the harvest ranking breaks a tie by fewer hunts and omits empty groups', () => {
   const groups = [

@@ -74,9 +74,10 @@ export function hasMinSampleSize({huntCount}: HuntCounts): boolean {
   return huntCount >= MIN_SAMPLE_SIZE;
 }
 
-/** Orders by descending rate, with the groups below `MIN_SAMPLE_SIZE` last. */
+/** Orders by descending rate. Groups below `MIN_SAMPLE_SIZE` follow, then those without a sighting. */
 export function compareByRate(first: HuntCounts, second: HuntCounts): number {
   return (
+    Number(second.sightingCount > 0) - Number(first.sightingCount > 0) ||
     Number(hasMinSampleSize(second)) - Number(hasMinSampleSize(first)) ||
     getSightingRate(second) - getSightingRate(first) ||
     second.huntCount - first.huntCount
@@ -88,6 +89,19 @@ export function findBestGroup<Group extends HuntCounts>(
   groups: readonly Group[],
 ): Group | undefined {
   return groups.filter(group => group.sightingCount > 0).sort(compareByRate)[0];
+}
+
+/** True if `group` has sightings, but too few hunts to be compared with `bestGroup`. */
+export function isExcludedFromBest(
+  group: HuntCounts,
+  bestGroup: HuntCounts | undefined,
+): boolean {
+  return (
+    bestGroup !== undefined &&
+    hasMinSampleSize(bestGroup) &&
+    !hasMinSampleSize(group) &&
+    group.sightingCount > 0
+  );
 }
 
 /** Returns the groups that have a harvest: most harvests first, then fewest hunts. */

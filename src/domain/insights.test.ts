@@ -14,25 +14,37 @@ import {
 } from './insights';
 import {convertToStoredUnits} from './units';
 
-test('stands are counted by slot, empty hunts included, best rate first', () => {
+test('a stand is counted by slot, empty hunts included', () => {
+  const logs = [...buildHunts([5, 0]), ...buildHunts([1], {slot: 'pm'})];
+
+  expect(computeInsights(logs, 'imperial').stands[0].slots).toMatchObject([
+    {key: 'am', huntCount: 2, sightingCount: 5},
+    {key: 'pm', huntCount: 1, sightingCount: 1},
+  ]);
+});
+
+test('the stand with the best slot precedes one with a better overall rate', () => {
   const logs = [
-    ...buildHunts([5, 0]),
-    ...buildHunts([1], {slot: 'pm'}),
-    ...buildHunts([3, 3, 3], {standId: OTHER_STAND_ID, slot: 'pm'}),
+    ...buildHunts([3, 3, 3]),
+    ...buildHunts([4, 4, 4], {standId: OTHER_STAND_ID}),
+    ...buildHunts([0, 0, 0], {standId: OTHER_STAND_ID, slot: 'pm'}),
   ];
 
   expect(computeInsights(logs, 'imperial').stands).toMatchObject([
-    {
-      standId: OTHER_STAND_ID,
-      slots: [{huntCount: 0}, {huntCount: 3, sightingCount: 9}],
-    },
-    {
-      standId: STAND_ID,
-      slots: [
-        {key: 'am', huntCount: 2, sightingCount: 5},
-        {key: 'pm', huntCount: 1, sightingCount: 1},
-      ],
-    },
+    {standId: OTHER_STAND_ID},
+    {standId: STAND_ID},
+  ]);
+});
+
+test('a stand without a sighting is last, whatever its hunt count', () => {
+  const logs = [
+    ...buildHunts([0, 0, 0]),
+    ...buildHunts([1], {standId: OTHER_STAND_ID}),
+  ];
+
+  expect(computeInsights(logs, 'imperial').stands).toMatchObject([
+    {standId: OTHER_STAND_ID},
+    {standId: STAND_ID},
   ]);
 });
 
@@ -56,6 +68,12 @@ test('the north sector includes 337.5 degrees and excludes 22.5', () => {
     {key: 'NE', huntCount: 1},
     {key: 'NW', huntCount: 1},
   ]);
+});
+
+test('a hunt in calm air belongs to no wind sector', () => {
+  const logs = buildHunts([1], {weather: {windFromDeg: 0, windSpeedMs: 0}});
+
+  expect(computeInsights(logs, 'imperial').windSectors).toEqual([]);
 });
 
 test('a log is omitted only from the chart whose weather value it lacks', () => {

@@ -11,7 +11,7 @@ import {createSpeciesMatcher} from './logs';
 import type {HuntLog, Slot, Units, WindSector} from './records';
 import {groupBySpecies} from './species';
 import {convertToClubUnits} from './units';
-import {getSectorDegrees, getWindSector} from './wind';
+import {getSectorDegrees, getWindFromDeg, getWindSector} from './wind';
 
 export const MIN_INSIGHT_LOG_COUNT = 3;
 export const TEMPERATURE_BAND_WIDTHS: Record<Units, number> = {
@@ -22,12 +22,13 @@ const HOURS_PER_DAY = 24;
 // A band's lower bound that was typed in °F can read back from °C just below that bound.
 const TEMPERATURE_EPSILON = 1e-9;
 
-export interface StandCounts extends HuntCounts {
+interface StandCounts extends HuntCounts {
   standId: string;
   slots: HuntGroup<Slot>[];
+  bestSlot: HuntGroup<Slot>;
 }
 
-export interface HourlySightings {
+interface HourlySightings {
   /** Indexed by the hour of the day. */
   sightingCounts: number[];
   untimedSightingCount: number;
@@ -35,7 +36,7 @@ export interface HourlySightings {
 
 export interface Insights {
   totals: HuntCounts;
-  /** Best rate first. */
+  /** Ordered by each stand's better slot, so that the best stand and slot is first. */
   stands: StandCounts[];
   /** Clockwise from north. */
   windSectors: HuntGroup<WindSector>[];
@@ -59,21 +60,21 @@ function countByStand(logs: readonly HuntLog[]): StandCounts[] {
   return [...groupBy(logs, log => log.standId)]
     .map(([standId, standLogs]) => {
       const slots = countHuntsBySlot(standLogs);
-      return {standId, ...sumCounts(slots), slots};
+      const [bestSlot] = [...slots].sort(compareByRate);
+      return {standId, ...sumCounts(slots), slots, bestSlot};
     })
     .sort(
       (first, second) =>
-        compareByRate(first, second) ||
+        compareByRate(first.bestSlot, second.bestSlot) ||
         (first.standId < second.standId ? -1 : 1),
     );
 }
 
 function countByWindSector(logs: readonly HuntLog[]): HuntGroup<WindSector>[] {
-  return countHuntsBy(logs, ({weather}) =>
-    typeof weather?.windFromDeg === 'number'
-      ? getWindSector(weather.windFromDeg)
-      : null,
-  ).sort(
+  return countHuntsBy(logs, ({weather}) => {
+    const windFromDeg = getWindFromDeg(weather);
+    return windFromDeg === null ? null : getWindSector(windFromDeg);
+  }).sort(
     (first, second) =>
       getSectorDegrees(first.key) - getSectorDegrees(second.key),
   );

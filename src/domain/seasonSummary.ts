@@ -9,7 +9,7 @@ import {groupBySpecies} from './species';
 export type SummarySubject =
   {standId: string; userId?: undefined} | {userId: string; standId?: undefined};
 
-export interface SpeciesCount {
+interface SpeciesCount {
   key: string;
   name: string;
   sightingCount: number;
@@ -24,6 +24,15 @@ export interface SeasonSummary extends Insights {
   harvests: {harvest: Harvest; log: HuntLog}[];
   /** Newest first. */
   photos: Photo[];
+}
+
+export function filterBySubject(
+  logs: readonly HuntLog[],
+  {standId, userId}: SummarySubject,
+): HuntLog[] {
+  return logs.filter(log =>
+    standId ? log.standId === standId : log.userId === userId,
+  );
 }
 
 function countBySpecies(logs: readonly HuntLog[]): SpeciesCount[] {

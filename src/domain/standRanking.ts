@@ -1,5 +1,4 @@
 import {listFreeStands} from './bookings';
-import {rateWind, type WindRating} from './forecast';
 import {
   countHunts,
   getSightingRate,
@@ -10,6 +9,7 @@ import {getRecentUse, type RecentUse} from './recentUse';
 import type {HuntLog, Stand} from './records';
 import type {DateSlot} from './slots';
 import type {SlotIndex} from './slotStatus';
+import {rateWind, type WindRating} from './wind';
 
 // An unrated wind may be good, so it precedes a wind that is known to be poor.
 const WIND_RATING_ORDER = ['good', 'marginal', null, 'poor'];

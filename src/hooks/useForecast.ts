@@ -7,12 +7,14 @@ import {
   type ForecastStep,
 } from '../domain/forecast';
 import {MINUTE_MS, type DateSlot} from '../domain/slots';
+import {getWindFromDeg} from '../domain/wind';
 import {fetchForecast} from '../services/forecast';
 import {useApiClient, useSyncEngine} from './contexts';
 import {useCachedQuery} from './useCachedQuery';
 import {useClub} from './useClubRecords';
 import {useCurrentTimeMs} from './useClubTime';
-import {usePropertyCenter, useSunTimes} from './usePropertyCenter';
+import {usePropertyCenter} from './usePropertyCenter';
+import {useSunTimes} from './useSunTimes';
 
 const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
 
@@ -49,4 +51,9 @@ export function useSlotForecast(dateSlot: DateSlot): ForecastStep | undefined {
     () => findNearestStep(forecast?.steps ?? [], timeMs),
     [forecast, timeMs],
   );
+}
+
+/** Returns null beyond the forecast and in calm air. */
+export function useWindFromDeg(dateSlot: DateSlot): number | null {
+  return getWindFromDeg(useSlotForecast(dateSlot));
 }

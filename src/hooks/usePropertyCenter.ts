@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {getCenter} from '../domain/geometry';
 import type {Coordinates} from '../domain/records';
-import {getSunTimes, type SunTimes} from '../domain/sun';
-import {useActiveStands, useClub, useClubRecords} from './useClubRecords';
+import {useActiveStands, useClubRecords} from './useClubRecords';
 
 /** Returns the center of the boundary, else of the stands, else null. */
 export function usePropertyCenter(): Coordinates | null {
@@ -11,18 +10,5 @@ export function usePropertyCenter(): Coordinates | null {
   return useMemo(
     () => (points.length > 0 ? getCenter(points) : null),
     [points],
-  );
-}
-
-/** Both instants are null for a club without a position. */
-export function useSunTimes(date: string): SunTimes {
-  const center = usePropertyCenter();
-  const {timezone} = useClub();
-  return useMemo(
-    () =>
-      center
-        ? getSunTimes(date, center, timezone)
-        : {sunriseMs: null, sunsetMs: null},
-    [date, center, timezone],
   );
 }

@@ -1,10 +1,9 @@
 import {useMemo} from 'react';
-import {getWindFromDeg} from '../domain/forecast';
 import type {DateSlot} from '../domain/slots';
 import {rankAvailableStands, type RankedStand} from '../domain/standRanking';
 import {useActiveStands} from './useClubRecords';
 import {useToday} from './useClubTime';
-import {useSlotForecast} from './useForecast';
+import {useWindFromDeg} from './useForecast';
 import {useSlotIndex} from './useSlotIndex';
 import {useLogsByStandId} from './useStandLogs';
 
@@ -13,7 +12,7 @@ export function useRankedStands(dateSlot: DateSlot): RankedStand[] | null {
   const stands = useActiveStands();
   const logsByStandId = useLogsByStandId();
   const slotIndex = useSlotIndex();
-  const windFromDeg = getWindFromDeg(useSlotForecast(dateSlot));
+  const windFromDeg = useWindFromDeg(dateSlot);
   const today = useToday();
   return useMemo(
     () =>

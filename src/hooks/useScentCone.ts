@@ -1,15 +1,14 @@
 import {useMemo} from 'react';
-import {getWindFromDeg} from '../domain/forecast';
 import type {Stand} from '../domain/records';
 import type {DateSlot} from '../domain/slots';
 import type {ScentCone} from '../map/messages';
-import {useSlotForecast} from './useForecast';
+import {useWindFromDeg} from './useForecast';
 
 export function useScentCone(
   stand: Stand | undefined,
   dateSlot: DateSlot,
 ): ScentCone | null {
-  const windFromDeg = getWindFromDeg(useSlotForecast(dateSlot));
+  const windFromDeg = useWindFromDeg(dateSlot);
   return useMemo(
     () =>
       stand && windFromDeg !== null

@@ -36,7 +36,7 @@ export function formatTimeOfDay(time: string): string {
 /** 17 becomes "5 PM". `hour` is from 0 to 24. */
 export function formatHour(hour: number): string {
   const time = `${String(hour).padStart(2, '0')}:00`;
-  return formatWallClock(time, t('insights.hourPattern'));
+  return formatWallClock(time, t('dates.patterns.hour'));
 }
 
 function getRelativeDayName(date: string, today: string): string | null {

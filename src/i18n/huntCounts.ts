@@ -1,12 +1,11 @@
 import {t} from 'i18next';
 import {
-  getMaxSightingRate,
   getSightingRate,
+  isExcludedFromBest,
   MIN_SAMPLE_SIZE,
   type HuntCounts,
   type HuntGroup,
 } from '../domain/huntCounts';
-import {RECENT_DAY_COUNT, type RecentUse} from '../domain/recentUse';
 import type {Slot} from '../domain/records';
 
 /** "1,204", or "37.5". */
@@ -14,9 +13,11 @@ export function formatCount(value: number): string {
   return t('insights.counts.number', {value});
 }
 
-/** Sightings per hunt, rounded half up: "3.4". */
+/** Sightings per hunt, rounded half up: "3.4". Without a hunt it is a dash. */
 export function formatRate(counts: HuntCounts): string {
-  return (Math.round(getSightingRate(counts) * 10) / 10).toFixed(1);
+  return counts.huntCount === 0
+    ? '–'
+    : (Math.round(getSightingRate(counts) * 10) / 10).toFixed(1);
 }
 
 export function formatHuntCount(huntCount: number): string {
@@ -31,21 +32,6 @@ export function describeRate(counts: HuntCounts): string {
   });
 }
 
-/** "Last hunted 2 days ago, 5 sits in 14 days". */
-export function describeRecentUse({
-  daysSinceLastHunt,
-  recentHuntCount,
-}: RecentUse): string {
-  if (daysSinceLastHunt === null) {
-    return t('conditions.recentUse.never');
-  }
-  return t('conditions.recentUse.summary', {
-    lastHunt: t('conditions.recentUse.lastHunt', {count: daysSinceLastHunt}),
-    count: recentHuntCount,
-    dayCount: RECENT_DAY_COUNT,
-  });
-}
-
 /** "Morning: 4.1 seen per hunt, over 12 hunts. Afternoon: no hunts". */
 export function describeSlotRates(slots: HuntGroup<Slot>[]): string {
   return slots
@@ -53,14 +39,13 @@ export function describeSlotRates(slots: HuntGroup<Slot>[]): string {
     .join('. ');
 }
 
-/** Returns why `best` is not the group with the highest rate, or false if it is. */
+/** Explains a chart's outlined groups, or returns false if it has none. */
 export function describeSmallSamples(
   groups: HuntCounts[],
-  best: HuntCounts | undefined,
+  bestGroup: HuntCounts | undefined,
 ): string | false {
   return (
-    best !== undefined &&
-    getSightingRate(best) < getMaxSightingRate(groups) &&
+    groups.some(group => isExcludedFromBest(group, bestGroup)) &&
     t('insights.smallSamples', {min: MIN_SAMPLE_SIZE})
   );
 }

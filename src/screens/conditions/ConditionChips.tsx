@@ -7,7 +7,7 @@ import {DAY_MS} from '../../domain/slots';
 import {useClub} from '../../hooks/useClubRecords';
 import {useCurrentTimeMs, useSelectedSlot} from '../../hooks/useClubTime';
 import {useForecast, useSlotForecast} from '../../hooks/useForecast';
-import {useSunTimes} from '../../hooks/usePropertyCenter';
+import {useSunTimes} from '../../hooks/useSunTimes';
 import {formatAge, formatInstant} from '../../i18n/dates';
 import {formatWind} from '../../i18n/weather';
 import {BestBetsSheet} from './BestBetsSheet';

@@ -1,4 +1,4 @@
-import Star from 'iconsax-react-nativejs/dist/cjs/Star1';
+import Star from 'iconsax-react-nativejs/dist/cjs/MagicStar';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';

@@ -6,7 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import type {Stand} from '../../domain/records';
 import {useStandActivity} from '../../hooks/useStandLogs';
-import {describeRecentUse} from '../../i18n/huntCounts';
+import {describeRecentUse} from '../../i18n/recentUse';
 
 export function RecentUse({stand}: {stand: Stand}): ReactNode {
   const {t} = useTranslation();

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import type {Tone} from '../../components/tones';
-import {getWindFromDeg, rateWind, type WindRating} from '../../domain/forecast';
 import type {Stand} from '../../domain/records';
 import type {DateSlot} from '../../domain/slots';
-import {useSlotForecast} from '../../hooks/useForecast';
+import {rateWind, type WindRating} from '../../domain/wind';
+import {useWindFromDeg} from '../../hooks/useForecast';
 
 const TONES_BY_RATING: Record<WindRating, Tone> = {
   good: 'free',
@@ -24,7 +24,7 @@ export function WindRatingBadge({rating}: {rating: WindRating}): ReactNode {
 }
 
 export function WindBadge({stand, dateSlot}: WindBadgeProps): ReactNode {
-  const windFromDeg = getWindFromDeg(useSlotForecast(dateSlot));
+  const windFromDeg = useWindFromDeg(dateSlot);
   const rating = rateWind(stand.preferredWindSectors, windFromDeg);
   return rating && <WindRatingBadge rating={rating} />;
 }

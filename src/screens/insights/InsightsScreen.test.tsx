@@ -58,48 +58,124 @@ test('the species filter divides by every hunt', async () => {
   expect(screen.getByText('0.7 seen per hunt, over 3 hunts')).toBeOnTheScreen();
 });
 
-test('weather charts give the total, the rate and the hunts without weather', async () => {
-  await renderInsights({
-    club: buildClub({units: 'metric'}),
-    logs: [
-      ...buildHunts([4, 1], {weather: {windFromDeg: 315, tempC: -6}}),
-      ...buildHunts([9]),
-    ],
+describe('weather charts', () => {
+  const logs = [
+    ...buildHunts([4, 1], {weather: {windFromDeg: 315, tempC: -21}}),
+    ...buildHunts([9]),
+  ];
+
+  // -21 °C is -5.8 °F.
+  test.each([
+    ['From NW', 'metric'],
+    ['-25 to -20°C', 'metric'],
+    ['-10 to 0°F', 'imperial'],
+  ] as const)(
+    '"%s" has its total, rate and hunt count',
+    async (group, units) => {
+      await renderInsights({club: buildClub({units}), logs});
+
+      expect(
+        await screen.findByLabelText(
+          `${group}: 5 seen in all, 2.5 seen per hunt, over 2 hunts`,
+        ),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  test('a hunt without weather is counted apart', async () => {
+    await renderInsights({logs});
+
+    expect(
+      await screen.findByLabelText(/From 2 hunts. 1 more hunt has no wind/),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/From 2 hunts. 1 more hunt has no temperature/),
+    ).toBeOnTheScreen();
   });
 
-  const figures = '5 seen in all, 2.5 seen per hunt, over 2 hunts';
-  expect(await screen.findByLabelText(`From NW: ${figures}`)).toBeOnTheScreen();
-  expect(screen.getByLabelText(`-10 to -5°C: ${figures}`)).toBeOnTheScreen();
-  expect(screen.getAllByLabelText(/1 more hunt has no reading/)).toHaveLength(
-    2,
-  );
+  test('the sectors below the best 3 are listed on request', async () => {
+    await renderInsights({
+      logs: [1, 2, 3, 4, 5].flatMap(count =>
+        buildHunts([count], {weather: {windFromDeg: 45 * count}}),
+      ),
+    });
+    expect(await screen.findAllByLabelText(/^From [NESW]+:/)).toHaveLength(3);
+
+    await pressButton('Show all 5');
+
+    expect(screen.getByLabelText(/^From NE: 1 seen/)).toBeOnTheScreen();
+  });
 });
 
-test('the hour and harvest charts lead with their findings', async () => {
+test('the hour chart names the hour with the most animals', async () => {
+  const sightings = [
+    buildSighting({time: '23:30', count: 2}),
+    buildSighting({time: '22:10'}),
+  ];
+  await renderInsights({
+    logs: [buildHuntLog({sightings}), ...buildHunts([0, 0])],
+  });
+
+  expect(
+    await screen.findByText('Sightings peak from 11 PM to 12 AM'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('10 PM: 1 seen. 11 PM: 2 seen'),
+  ).toBeOnTheScreen();
+});
+
+test('the harvest chart names the stand with the most harvests', async () => {
   const log = buildHuntLog({
     standId: OTHER_STAND_ID,
-    sightings: [buildSighting({time: '23:30'})],
     harvests: [buildHarvest()],
   });
   await renderInsights({logs: [log, ...buildHunts([0, 0])]});
 
   expect(
-    await screen.findByText('Sightings peak from 11 PM to 12 AM'),
+    await screen.findByText('Oak Flat has the most harvests'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Oak Flat has the most harvests')).toBeOnTheScreen();
 });
 
-test('logs of archived stands and of deleted accounts still count', async () => {
+test('a season of empty hunts has no best stand', async () => {
+  await renderInsights({logs: buildHunts([0, 0, 0])});
+
+  expect(
+    await screen.findByLabelText(
+      'Seen per hunt. Nothing seen yet. From 3 hunts.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a chart explains why a higher rate over 1 hunt is not the best', async () => {
   await renderInsights({
-    stands: [buildStand({archived: true})],
-    logs: buildHunts([1, 2, 3], {userId: null}),
+    logs: [
+      ...buildHunts([1, 1, 1]),
+      ...buildHunts([9], {standId: OTHER_STAND_ID}),
+    ],
   });
 
   expect(
-    await screen.findByRole('button', {
-      name: /^Pine Ridge \(archived\). Morning: 2.0 seen per hunt, over 3 hunts/,
-    }),
+    await screen.findByLabelText(
+      /Pine Ridge are best.*too few to count as best/,
+    ),
   ).toBeOnTheScreen();
+});
+
+test("an archived stand's logs still count", async () => {
+  await renderInsights({
+    stands: [buildStand({archived: true})],
+    logs: buildHunts([1, 2, 3]),
+  });
+
+  expect(
+    await screen.findByLabelText(/^Pine Ridge \(archived\). Morning: 2.0 seen/),
+  ).toBeOnTheScreen();
+});
+
+test("a deleted account's logs still count", async () => {
+  await renderInsights({logs: buildHunts([1, 2, 3], {userId: null})});
+
+  expect(await screen.findByLabelText('Seen: 6')).toBeOnTheScreen();
 });
 
 test('a chart of 150 stands starts with the best 5 and shows more on request', async () => {

@@ -7,6 +7,7 @@ import {
   OTHER_STAND_ID,
   OTHER_USER_ID,
   STAND_ID,
+  USER_ID,
 } from '../../../test/builders';
 import {buildHunts} from '../../../test/insightBuilders';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
@@ -36,27 +37,72 @@ async function renderSummary(
   await act(async () => navigationRef.navigate('SeasonSummary', subject));
 }
 
-test("a stand's bar opens its totals, best slot and harvests", async () => {
-  renderApp(await createSignedInDevice({logs: LOGS}));
-  await openTab('Insights');
+describe('entry points', () => {
+  // Pine Ridge has 3 + 3 + 4.5 hours, Oak Flat 3, Sam Hollis 3 + 3 + 3, and Dale Walker 4.5.
+  test.each([
+    ['Insights', [/^Pine Ridge\. Morning/], 10.5],
+    ['Insights', ['Your season'], 9],
+    ['Insights', ['By member', 'Dale Walker'], 4.5],
+    ['Insights', ['By stand', 'Oak Flat'], 3],
+    ['Bookings', ['Pine Ridge, Morning, free', 'Summary'], 10.5],
+    ['Club', [/Dale W/], 4.5],
+  ])(
+    '%s, then %p, opens a summary of %d hours',
+    async (tabName, buttonNames, expectedHours) => {
+      renderApp(await createSignedInDevice({logs: LOGS}));
+      await openTab(tabName);
 
-  await pressButton(/^Pine Ridge\. Morning/);
+      for (const buttonName of buttonNames) {
+        await pressButton(buttonName);
+      }
 
-  for (const label of ['Hunts: 3', 'Hours: 10.5', 'Seen: 5', 'Harvests: 1']) {
-    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-  }
-  expect(screen.getByText('Afternoons are best')).toBeOnTheScreen();
-  expect(screen.getByText('8-point buck')).toBeOnTheScreen();
+      expect(
+        await screen.findByLabelText(`Hours: ${expectedHours}`),
+      ).toBeOnTheScreen();
+    },
+  );
 });
 
-test("a member's summary counts only their own logs", async () => {
-  renderApp(await createSignedInDevice({logs: LOGS}));
-  await openTab('Insights');
+test("a stand's totals count every member's hunts there", async () => {
+  await renderSummary({standId: STAND_ID}, {logs: LOGS});
 
-  await pressButton('Your season');
+  expect(await screen.findByLabelText('Hunts: 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Seen: 5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Harvests: 1')).toBeOnTheScreen();
+});
 
-  expect(await screen.findByLabelText('Hours: 9')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Whitetail: 3 seen')).toBeOnTheScreen();
+test("a member's species count only their own sightings", async () => {
+  await renderSummary({userId: USER_ID}, {logs: LOGS});
+
+  expect(await screen.findByLabelText('Whitetail: 3 seen')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 'Mornings are best'],
+  [2, 'Mornings and afternoons are even'],
+  [3, 'Afternoons are best'],
+])(
+  '2 seen in a morning and %d in an afternoon read "%s"',
+  async (afternoonCount, expectedFinding) => {
+    const logs = [
+      ...buildHunts([2]),
+      ...buildHunts([afternoonCount], {slot: 'pm'}),
+    ];
+
+    await renderSummary({standId: STAND_ID}, {logs});
+
+    expect(await screen.findByText(expectedFinding)).toBeOnTheScreen();
+  },
+);
+
+test('a harvest opens its log', async () => {
+  await renderSummary({standId: STAND_ID}, {logs: LOGS});
+
+  await pressButton(/8-point buck/);
+
+  expect(
+    await screen.findByText(/9:00 PM – 1:30 AM next day/),
+  ).toBeOnTheScreen();
 });
 
 test("a removed member's summary keeps its counts and loses the name", async () => {

@@ -3,39 +3,50 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {SeasonChip} from '../../components/SeasonChip';
 import {Skeleton} from '../../components/Skeleton';
+import {
+  computeSeasonSummary,
+  filterBySubject,
+} from '../../domain/seasonSummary';
+import {useClub} from '../../hooks/useClubRecords';
 import {useLogs} from '../../hooks/useLogs';
 import {useSeasonFilter} from '../../hooks/useSeasons';
 import type {ScreenProps} from '../../navigation/stack';
 import {EmptySeason} from '../insights/components/EmptySeason';
 import {HistoryNotice} from '../insights/components/HistoryNotice';
-import {SubjectHeader} from './components/SubjectHeader';
+import {SubjectCard} from './components/SubjectCard';
 import {SummaryCards} from './components/SummaryCards';
+import {SummaryTotals} from './components/SummaryTotals';
 
 export function SeasonSummaryScreen({
   route: {params},
 }: ScreenProps<'SeasonSummary'>): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'seasonSummary'});
-  const {standId, userId} = params;
+  const club = useClub();
   const clubLogs = useLogs();
   const logs = useMemo(
-    () =>
-      clubLogs &&
-      clubLogs.filter(log => log.standId === standId || log.userId === userId),
-    [clubLogs, standId, userId],
+    () => clubLogs && filterBySubject(clubLogs, params),
+    [clubLogs, params],
   );
   const {season, seasonLogs, selectSeason} = useSeasonFilter(
     logs,
     params.season,
   );
+  const summary = useMemo(
+    () =>
+      seasonLogs.length > 0 ? computeSeasonSummary(seasonLogs, club) : null,
+    [seasonLogs, club],
+  );
 
   return (
     <Screen title={t('title')}>
-      <SubjectHeader subject={params}>
-        <SeasonChip season={season} onChange={selectSeason} />
-      </SubjectHeader>
+      <SubjectCard
+        subject={params}
+        action={<SeasonChip season={season} onChange={selectSeason} />}>
+        {summary && <SummaryTotals summary={summary} />}
+      </SubjectCard>
       <HistoryNotice />
       {!logs && <Skeleton />}
-      {logs && seasonLogs.length === 0 && (
+      {logs && !summary && (
         <EmptySeason
           season={season}
           logs={logs}
@@ -43,12 +54,8 @@ export function SeasonSummaryScreen({
           onChangeSeason={selectSeason}
         />
       )}
-      {seasonLogs.length > 0 && (
-        <SummaryCards
-          subject={params}
-          season={season}
-          seasonLogs={seasonLogs}
-        />
+      {summary && (
+        <SummaryCards subject={params} season={season} summary={summary} />
       )}
     </Screen>
   );

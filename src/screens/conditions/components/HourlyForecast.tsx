@@ -2,44 +2,56 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {AppText} from '../../../components/AppText';
-import {
-  getWindFromDeg,
-  listStepsAround,
-  type ForecastStep,
-} from '../../../domain/forecast';
+import {listStepsAround, type ForecastStep} from '../../../domain/forecast';
 import {getWallClock, HOUR_MS} from '../../../domain/slots';
-import {getWindSector} from '../../../domain/wind';
+import {getDisplayValue} from '../../../domain/units';
+import {getWindFromDeg, getWindSector} from '../../../domain/wind';
 import {useClub} from '../../../hooks/useClubRecords';
 import {formatHour} from '../../../i18n/dates';
+import {joinDetails} from '../../../i18n/hunts';
 import {formatQuantity} from '../../../i18n/units';
+import {formatWind} from '../../../i18n/weather';
 import {usePalette} from '../../../theme/ThemeScope';
 
 const VISIBLE_RADIUS_MS = 2 * HOUR_MS;
 // Points south, the way that a north wind blows.
 const ARROW_PATH = 'M12 21 5.5 4.5 12 8l6.5-3.5z';
 
+interface StepColumnProps {
+  step: ForecastStep;
+  isSelected: boolean;
+}
+
 interface HourlyForecastProps {
   steps: ForecastStep[];
   selectedStep: ForecastStep;
 }
 
-function StepValue({children}: {children: string}): ReactNode {
-  return (
-    <AppText variant="badge" color="muted" className="text-center">
-      {children}
-    </AppText>
-  );
-}
-
-function StepValues({step}: {step: ForecastStep}): ReactNode {
+function StepColumn({step, isSelected}: StepColumnProps): ReactNode {
   const {timezone, units} = useClub();
   const palette = usePalette();
   const {tempC = null, windSpeedMs = null} = step;
   const windFromDeg = getWindFromDeg(step);
   const {time} = getWallClock(Date.parse(step.time), timezone);
+  const hour = formatHour(Number(time.slice(0, 2)));
+  const temperature =
+    tempC !== null && formatQuantity('temperature', tempC, units);
+  // The speed's unit does not fit in a column. The card's title has it.
+  const windParts = [
+    windFromDeg !== null && getWindSector(windFromDeg),
+    windSpeedMs !== null &&
+      String(getDisplayValue('windSpeed', windSpeedMs, units)),
+  ];
+
   return (
-    <>
-      <StepValue>{formatHour(Number(time.slice(0, 2)))}</StepValue>
+    <View
+      accessible
+      role="group"
+      aria-label={joinDetails([hour, formatWind(step, units), temperature])}
+      className={`grow items-center gap-0.5 rounded-field py-2 ${isSelected ? 'bg-surface-raised' : 'bg-transparent'}`}>
+      <AppText variant="badge" color="muted">
+        {hour}
+      </AppText>
       <Svg width={24} height={24}>
         {windFromDeg !== null && (
           <Path
@@ -50,15 +62,12 @@ function StepValues({step}: {step: ForecastStep}): ReactNode {
         )}
       </Svg>
       <AppText variant="label">
-        {windFromDeg === null ? '–' : getWindSector(windFromDeg)}
+        {windParts.filter(Boolean).join(' ') || '–'}
       </AppText>
-      {windSpeedMs !== null && (
-        <StepValue>{formatQuantity('windSpeed', windSpeedMs, units)}</StepValue>
-      )}
-      {tempC !== null && (
-        <StepValue>{formatQuantity('temperature', tempC, units)}</StepValue>
-      )}
-    </>
+      <AppText variant="badge" color="muted">
+        {temperature || '–'}
+      </AppText>
+    </View>
   );
 }
 
@@ -70,12 +79,11 @@ export function HourlyForecast({
   return (
     <View className="-mx-2 flex-row">
       {listStepsAround(steps, timeMs, VISIBLE_RADIUS_MS).map(step => (
-        <View
+        <StepColumn
           key={step.time}
-          accessible
-          className={`flex-1 items-center gap-0.5 rounded-field py-2 ${step === selectedStep ? 'bg-surface-raised' : 'bg-transparent'}`}>
-          <StepValues step={step} />
-        </View>
+          step={step}
+          isSelected={step === selectedStep}
+        />
       ))}
     </View>
   );

@@ -1,33 +1,58 @@
-import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
-import {LinkButton} from '../../../components/LinkButton';
+import {ChevronDownGlyph} from '../../../components/glyphs';
+import {Icon} from '../../../components/Icon';
 import {hasMinSampleSize} from '../../../domain/huntCounts';
-import type {Slot, Stand} from '../../../domain/records';
-import type {DateSlot} from '../../../domain/slots';
+import type {Slot} from '../../../domain/records';
 import type {RankedStand} from '../../../domain/standRanking';
-import {describeRecentUse, formatRate} from '../../../i18n/huntCounts';
-import {NearbyHuntersNotice} from '../../checkIn/NearbyHuntersNotice';
-import {StandOccupancyNotice} from '../../checkIn/StandOccupancyNotice';
-import {BookingPanel} from '../../standSheet/components/BookingPanel';
+import {formatRate} from '../../../i18n/huntCounts';
+import {describeRecentUse} from '../../../i18n/recentUse';
 import {WindRatingBadge} from '../WindBadge';
 
-interface RankedStandCardProps {
-  rank: number;
+interface RankReasonsProps {
   rankedStand: RankedStand;
   slot: Slot;
+}
+
+interface RankedStandCardProps extends RankReasonsProps {
+  rank: number;
   /** Shows `children`. */
   isExpanded: boolean;
   onPress(): void;
 }
 
-interface RankedStandActionsProps {
-  stand: Stand;
-  dateSlot: DateSlot;
-  onLeave(): void;
+function RankReasons({rankedStand, slot}: RankReasonsProps): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'bestBets'});
+  const {stand, windRating, slotCounts, daysSinceLastHunt} = rankedStand;
+  const hunts = t(`hunts.${slot}`, {count: slotCounts.huntCount});
+  return (
+    <>
+      {windRating && (
+        <View className="mb-1 flex-row items-center gap-2">
+          <WindRatingBadge rating={windRating} />
+          <AppText variant="caption" color="muted" className="flex-1">
+            {t('preferredWinds', {
+              sectors: stand.preferredWindSectors.join(', '),
+            })}
+          </AppText>
+        </View>
+      )}
+      {daysSinceLastHunt !== null && (
+        <AppText variant="caption">
+          {hasMinSampleSize(slotCounts)
+            ? t('rate', {rate: formatRate(slotCounts), hunts})
+            : t('unrated', {count: slotCounts.huntCount, hunts})}
+        </AppText>
+      )}
+      <AppText variant="caption" color="muted">
+        {describeRecentUse(rankedStand)}
+      </AppText>
+    </>
+  );
 }
 
 export function RankedStandCard({
@@ -38,9 +63,6 @@ export function RankedStandCard({
   onPress,
   children,
 }: PropsWithChildren<RankedStandCardProps>): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'bestBets'});
-  const {stand, windRating, slotCounts} = rankedStand;
-  const hunts = t(`hunts.${slot}`, {count: slotCounts.huntCount});
   return (
     <Card>
       <Pressable
@@ -48,54 +70,18 @@ export function RankedStandCard({
         aria-expanded={isExpanded}
         onPress={onPress}
         className="-m-3 p-3 active:opacity-70">
-        <View className="mb-1 flex-row items-center gap-2">
-          <AppText variant="heading" color="link">
-            {rank}
-          </AppText>
+        <View className="mb-2 flex-row items-center gap-2">
+          <Badge label={`#${rank}`} tone={rank === 1 ? 'accent' : 'neutral'} />
           <AppText variant="heading" numberOfLines={2} className="flex-1">
-            {stand.name}
+            {rankedStand.stand.name}
           </AppText>
-          {windRating && <WindRatingBadge rating={windRating} />}
+          {!isExpanded && (
+            <Icon glyph={ChevronDownGlyph} color="muted" size={18} />
+          )}
         </View>
-        {rankedStand.daysSinceLastHunt !== null && (
-          <AppText variant="caption">
-            {hasMinSampleSize(slotCounts)
-              ? t('rate', {rate: formatRate(slotCounts), hunts})
-              : t('unrated', {count: slotCounts.huntCount, hunts})}
-          </AppText>
-        )}
-        <AppText variant="caption" color="muted">
-          {describeRecentUse(rankedStand)}
-        </AppText>
+        <RankReasons rankedStand={rankedStand} slot={slot} />
       </Pressable>
       {isExpanded && children}
     </Card>
-  );
-}
-
-export function RankedStandActions({
-  stand,
-  dateSlot,
-  onLeave,
-}: RankedStandActionsProps): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'bestBets'});
-  const navigation = useNavigation();
-  function showOnMap(): void {
-    onLeave();
-    navigation.navigate(
-      'Tabs',
-      {screen: 'Map', params: {standId: stand.id}},
-      {pop: true},
-    );
-  }
-  return (
-    <>
-      <StandOccupancyNotice stand={stand} dateSlot={dateSlot} />
-      <NearbyHuntersNotice stand={stand} dateSlot={dateSlot} />
-      <BookingPanel stand={stand} />
-      <View className="-my-2">
-        <LinkButton label={t('showOnMap')} onPress={showOnMap} />
-      </View>
-    </>
   );
 }

@@ -7,12 +7,12 @@ import {StandGlyph} from '../../../components/glyphs';
 import {Notice} from '../../../components/Notice';
 import {PagedRows} from '../../../components/PagedRows';
 import {Skeleton} from '../../../components/Skeleton';
-import {getWindFromDeg} from '../../../domain/forecast';
 import {hasMinSampleSize, MIN_SAMPLE_SIZE} from '../../../domain/huntCounts';
 import type {DateSlot} from '../../../domain/slots';
-import {useSlotForecast} from '../../../hooks/useForecast';
+import {useWindFromDeg} from '../../../hooks/useForecast';
 import {useRankedStands} from '../../../hooks/useRankedStands';
-import {RankedStandActions, RankedStandCard} from './RankedStandCard';
+import {RankedStandActions} from './RankedStandActions';
+import {RankedStandCard} from './RankedStandCard';
 
 interface RankedStandListProps {
   dateSlot: DateSlot;
@@ -25,7 +25,7 @@ export function RankedStandList({
 }: RankedStandListProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'bestBets'});
   const rankedStands = useRankedStands(dateSlot);
-  const hasWind = getWindFromDeg(useSlotForecast(dateSlot)) !== null;
+  const hasWind = useWindFromDeg(dateSlot) !== null;
   const [selectedStandId, setSelectedStandId] = useState<string>();
 
   if (!rankedStands) {

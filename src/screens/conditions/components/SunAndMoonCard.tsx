@@ -1,43 +1,57 @@
-import Sun from 'iconsax-react-nativejs/dist/cjs/Sun1';
-import SunFog from 'iconsax-react-nativejs/dist/cjs/SunFog';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
-import {Avatar} from '../../../components/Avatar';
+import {AppText} from '../../../components/AppText';
 import {ListCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
-import {getMoonPhase, type MoonPhase} from '../../../domain/sun';
+import {getMoonPhase} from '../../../domain/sun';
 import {useClub} from '../../../hooks/useClubRecords';
-import {useSunTimes} from '../../../hooks/usePropertyCenter';
+import {useSunTimes} from '../../../hooks/useSunTimes';
 import {formatInstant} from '../../../i18n/dates';
 import {usePalette} from '../../../theme/ThemeScope';
+import {MoonDisc} from './MoonDisc';
 
-const SUN_EVENTS = [
-  {event: 'sunrise', glyph: Sun},
-  {event: 'sunset', glyph: SunFog},
-] as const;
-const MOON_RADIUS = 11;
+interface SunEventProps {
+  date: string;
+  event: 'sunrise' | 'sunset';
+}
 
-function MoonDisc({illuminatedFraction, isWaxing}: MoonPhase): ReactNode {
-  const color = usePalette()['chart-pm'];
-  // The lit area lies between the right limb and the terminator, which is half an ellipse.
-  const terminatorRadius = MOON_RADIUS * Math.abs(2 * illuminatedFraction - 1);
-  const sweepFlag = Number(illuminatedFraction > 0.5);
-  const litPath = [
-    `M0 ${-MOON_RADIUS}`,
-    `A${MOON_RADIUS} ${MOON_RADIUS} 0 0 1 0 ${MOON_RADIUS}`,
-    `A${terminatorRadius} ${MOON_RADIUS} 0 0 ${sweepFlag} 0 ${-MOON_RADIUS}`,
-  ].join('');
+function SunEvent({date, event}: SunEventProps): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'conditions'});
+  const {timezone} = useClub();
+  const timeMs = useSunTimes(date)[`${event}Ms`];
   return (
-    <View aria-hidden className="rounded-full bg-chart-pm/15">
-      <Svg width={40} height={40} viewBox="-20 -20 40 40">
-        <Circle r={MOON_RADIUS} fill={color} opacity={0.25} />
+    <View
+      accessible
+      className={event === 'sunrise' ? 'items-start' : 'items-end'}>
+      <AppText variant="heading">
+        {timeMs === null
+          ? t('noSunEvent')
+          : formatInstant(timeMs, timezone, date)}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {t(event)}
+      </AppText>
+    </View>
+  );
+}
+
+function SunArc(): ReactNode {
+  const color = usePalette()['chart-am'];
+  return (
+    <View aria-hidden className="flex-1">
+      <Svg width="100%" height={40} viewBox="0 0 120 40">
         <Path
-          d={litPath}
+          d="M2 38Q60-12 118 38"
           fill={color}
-          transform={`rotate(${isWaxing ? 0 : 180})`}
+          fillOpacity={0.12}
+          stroke={color}
+          strokeWidth={1.5}
+          strokeLinecap="round"
         />
+        <Circle cx={60} cy={13} r={12} fill={color} opacity={0.2} />
+        <Circle cx={60} cy={13} r={7} fill={color} />
       </Svg>
     </View>
   );
@@ -45,29 +59,13 @@ function MoonDisc({illuminatedFraction, isWaxing}: MoonPhase): ReactNode {
 
 export function SunAndMoonCard({date}: {date: string}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'conditions'});
-  const {timezone} = useClub();
-  const sunTimes = useSunTimes(date);
-  const moonPhase = getMoonPhase(date, timezone);
+  const moonPhase = getMoonPhase(date, useClub().timezone);
   return (
     <ListCard>
-      <View className="flex-row">
-        {SUN_EVENTS.map(({event, glyph}) => {
-          const timeMs = sunTimes[`${event}Ms`];
-          return (
-            <View key={event} className="flex-1">
-              <ListRow
-                accessible
-                leading={<Avatar glyph={glyph} tone="warning" />}
-                title={
-                  timeMs === null
-                    ? t('noSunEvent')
-                    : formatInstant(timeMs, timezone, date)
-                }
-                subtitle={t(event)}
-              />
-            </View>
-          );
-        })}
+      <View className="flex-row items-center gap-3 py-2">
+        <SunEvent date={date} event="sunrise" />
+        <SunArc />
+        <SunEvent date={date} event="sunset" />
       </View>
       <ListRow
         accessible

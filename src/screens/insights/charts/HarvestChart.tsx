@@ -1,13 +1,14 @@
+import Award from 'iconsax-react-nativejs/dist/cjs/Award';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/AppText';
 import {PagedRows} from '../../../components/PagedRows';
 import {rankByHarvests, type HuntCounts} from '../../../domain/huntCounts';
 import {useStandNames} from '../../../hooks/useClubRecords';
-import {formatHuntCount} from '../../../i18n/huntCounts';
-import {Bar} from '../components/Bar';
+import {formatCount, formatHuntCount} from '../../../i18n/huntCounts';
+import {BarFigure} from '../components/BarFigure';
 import {ChartCard} from '../components/ChartCard';
 import {StandRow} from '../components/StandRow';
+import {Bar} from '../plots/Bar';
 import type {StandChartProps} from './StandRateChart';
 
 export function HarvestChart({insights, season}: StandChartProps): ReactNode {
@@ -27,6 +28,7 @@ export function HarvestChart({insights, season}: StandChartProps): ReactNode {
   return (
     <ChartCard
       title={t('title')}
+      glyph={Award}
       finding={
         best
           ? t(isTied ? 'tie' : 'finding', {stand: getStandName(best.standId)})
@@ -40,13 +42,17 @@ export function HarvestChart({insights, season}: StandChartProps): ReactNode {
             key={counts.standId}
             standId={counts.standId}
             season={season}
-            description={describeHarvests(counts)}>
-            <Bar value={counts.harvestCount} maxValue={stands[0].harvestCount}>
-              {`${counts.harvestCount} · `}
-              <AppText variant="caption" color="muted">
-                {formatHuntCount(counts.huntCount)}
-              </AppText>
-            </Bar>
+            description={describeHarvests(counts)}
+            figure={
+              <BarFigure
+                value={formatCount(counts.harvestCount)}
+                basis={t('basis', {hunts: formatHuntCount(counts.huntCount)})}
+              />
+            }>
+            <Bar
+              value={counts.harvestCount}
+              maxValue={stands[0].harvestCount}
+            />
           </StandRow>
         )}
       </PagedRows>

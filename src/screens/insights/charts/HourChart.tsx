@@ -1,14 +1,16 @@
+import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Insights} from '../../../domain/insights';
 import {formatHour} from '../../../i18n/dates';
 import {formatCount} from '../../../i18n/huntCounts';
 import {ChartCard} from '../components/ChartCard';
-import {Histogram} from '../components/Histogram';
+import {Histogram} from '../plots/Histogram';
 
 // The axis covers these hours, and extends to any sighting outside them.
 const DEFAULT_START_HOUR = 5;
 const DEFAULT_END_HOUR = 19;
+const NOON_HOUR = 12;
 const LABEL_INTERVAL_HOURS = 6;
 
 export function HourChart({insights}: {insights: Insights}): ReactNode {
@@ -20,7 +22,12 @@ export function HourChart({insights}: {insights: Insights}): ReactNode {
   );
   if (activeHours.length === 0) {
     return (
-      <ChartCard title={t('title')} finding={t('none')} huntCount={huntCount} />
+      <ChartCard
+        title={t('title')}
+        glyph={Clock}
+        finding={t('none')}
+        huntCount={huntCount}
+      />
     );
   }
 
@@ -35,6 +42,7 @@ export function HourChart({insights}: {insights: Insights}): ReactNode {
   return (
     <ChartCard
       title={t('title')}
+      glyph={Clock}
       finding={t('finding', {
         start: formatHour(peakHour),
         end: formatHour(peakHour + 1),
@@ -55,8 +63,9 @@ export function HourChart({insights}: {insights: Insights}): ReactNode {
           .join('. ')}
         bins={edges.slice(0, -1).map(hour => ({
           value: sightingCounts[hour],
-          valueLabel: formatCount(sightingCounts[hour]),
-          isHighlighted: hour === peakHour,
+          valueLabel:
+            hour === peakHour ? formatCount(sightingCounts[hour]) : undefined,
+          color: hour < NOON_HOUR ? 'chart-am' : 'chart-pm',
         }))}
         edgeLabels={edges.map(hour =>
           hour % LABEL_INTERVAL_HOURS === 0 ? formatHour(hour) : null,

@@ -1,5 +1,7 @@
+import Eye from 'iconsax-react-nativejs/dist/cjs/Eye';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {PagedRows} from '../../../components/PagedRows';
 import {findBestGroup, getMaxSightingRate} from '../../../domain/huntCounts';
 import type {Insights} from '../../../domain/insights';
@@ -8,9 +10,13 @@ import {
   describeRate,
   describeSlotRates,
   describeSmallSamples,
+  formatHuntCount,
+  formatRate,
 } from '../../../i18n/huntCounts';
+import {BarFigure} from '../components/BarFigure';
 import {ChartCard} from '../components/ChartCard';
-import {SlotBars, SlotLegend} from '../components/SlotBars';
+import {SlotBar} from '../components/SlotBar';
+import {SlotLegend} from '../components/SlotLegend';
 import {StandRow} from '../components/StandRow';
 
 export interface StandChartProps {
@@ -30,6 +36,7 @@ export function StandRateChart({insights, season}: StandChartProps): ReactNode {
   return (
     <ChartCard
       title={t('title')}
+      glyph={Eye}
       legend={<SlotLegend />}
       finding={
         best && t(`finding.${best.key}`, {stand: getStandName(best.standId)})
@@ -44,7 +51,18 @@ export function StandRateChart({insights, season}: StandChartProps): ReactNode {
             standId={standId}
             season={season}
             description={describeSlotRates(slots)}>
-            <SlotBars slots={slots} maxRate={maxRate} />
+            {slots.map(group => (
+              <View key={group.key} className="flex-row items-center gap-2">
+                <View className="w-[58%]">
+                  <SlotBar group={group} bestGroup={best} maxRate={maxRate} />
+                </View>
+                <BarFigure
+                  value={formatRate(group)}
+                  basis={formatHuntCount(group.huntCount)}
+                  className="flex-1 flex-wrap"
+                />
+              </View>
+            ))}
           </StandRow>
         )}
       </PagedRows>

@@ -1,3 +1,4 @@
+import CloudSunny from 'iconsax-react-nativejs/dist/cjs/CloudSunny';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,8 +10,9 @@ import {TEMPERATURE_BAND_WIDTHS, type Insights} from '../../../domain/insights';
 import {useClub} from '../../../hooks/useClubRecords';
 import {formatRate} from '../../../i18n/huntCounts';
 import {getUnitSymbol} from '../../../i18n/units';
-import {Histogram} from '../components/Histogram';
 import {WeatherChartCard} from '../components/WeatherChartCard';
+import {Histogram} from '../plots/Histogram';
+import {getGroupMarkStyle} from '../plots/markStyles';
 
 const MIN_BIN_COUNT = 5;
 const MAX_LABEL_COUNT = 8;
@@ -45,7 +47,8 @@ export function TemperatureChart({insights}: {insights: Insights}): ReactNode {
 
   return (
     <WeatherChartCard
-      title={t('title')}
+      quantity="temperature"
+      glyph={CloudSunny}
       finding={best && t('finding', {band: formatBand(best.key)})}
       groups={bands}
       bestGroup={best}
@@ -55,11 +58,13 @@ export function TemperatureChart({insights}: {insights: Insights}): ReactNode {
         accessibilityLabel={t('chartLabel')}
         bins={edges.slice(0, -1).map(edge => {
           const band = bands.find(({key}) => key === edge);
-          return {
-            value: band ? getSightingRate(band) : 0,
-            valueLabel: band && formatRate(band),
-            isHighlighted: edge === best?.key,
-          };
+          return band
+            ? {
+                value: getSightingRate(band),
+                valueLabel: band === best ? formatRate(band) : undefined,
+                markStyle: getGroupMarkStyle(band, best),
+              }
+            : {value: 0};
         })}
         edgeLabels={edges.map((edge, index) =>
           index % labelInterval === 0 ? `${edge}°` : null,

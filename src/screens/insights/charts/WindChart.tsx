@@ -1,9 +1,10 @@
+import Wind from 'iconsax-react-nativejs/dist/cjs/Wind';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findBestGroup} from '../../../domain/huntCounts';
 import type {Insights} from '../../../domain/insights';
 import {WeatherChartCard} from '../components/WeatherChartCard';
-import {WindRose} from '../components/WindRose';
+import {WindRose} from '../plots/WindRose';
 
 export function WindChart({insights}: {insights: Insights}): ReactNode {
   const {t} = useTranslation();
@@ -11,7 +12,8 @@ export function WindChart({insights}: {insights: Insights}): ReactNode {
   const best = findBestGroup(windSectors);
   return (
     <WeatherChartCard
-      title={t('insights.wind.title')}
+      quantity="wind"
+      glyph={Wind}
       finding={
         best &&
         t('insights.wind.finding', {direction: t(`directions.${best.key}`)})
@@ -22,7 +24,7 @@ export function WindChart({insights}: {insights: Insights}): ReactNode {
       formatKey={sector => t('insights.wind.sector', {sector})}>
       <WindRose
         sectors={windSectors}
-        highlightedSector={best?.key}
+        bestSector={best}
         accessibilityLabel={t('insights.wind.chartLabel')}
       />
     </WeatherChartCard>

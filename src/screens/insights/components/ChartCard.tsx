@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {Icon, type Glyph} from '../../../components/Icon';
 
 interface ChartCardProps {
   title: string;
+  glyph: Glyph;
   /** The chart's conclusion, in one sentence. The default says that nothing was seen. */
   finding?: string;
   /** The figures that support `finding`. */
@@ -18,6 +20,7 @@ interface ChartCardProps {
 
 export function ChartCard({
   title,
+  glyph,
   finding,
   detail,
   legend,
@@ -38,7 +41,8 @@ export function ChartCard({
         aria-label={[title, heading, detail, footer]
           .filter(Boolean)
           .join('. ')}>
-        <View className="mb-0.5 flex-row items-center gap-3">
+        <View className="mb-1 flex-row items-center gap-2">
+          <Icon glyph={glyph} color="link" size={16} />
           <AppText variant="label" color="link" className="flex-1">
             {title}
           </AppText>

@@ -1,4 +1,5 @@
 import {useMemo, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {
   computeInsights,
   listSpeciesOptions,
@@ -13,7 +14,11 @@ import {TemperatureChart} from '../charts/TemperatureChart';
 import {WindChart} from '../charts/WindChart';
 import {SpeciesFilter} from './SpeciesFilter';
 import {SummaryLinks} from './SummaryLinks';
-import {TotalTiles} from './TotalTiles';
+import {TotalFigure} from './TotalFigure';
+
+// The tiles are equally wide until a figure needs more room.
+const TILE_CLASS =
+  'min-w-[29%] grow rounded-card border border-border bg-surface py-3 pl-4 pr-2';
 
 interface SeasonInsightsProps {
   season: number;
@@ -48,11 +53,15 @@ export function SeasonInsights({
           onChange={setSelectedKey}
         />
       )}
-      <TotalTiles
-        hunts={huntCount}
-        seen={sightingCount}
-        harvests={harvestCount}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <TotalFigure name="hunts" value={huntCount} className={TILE_CLASS} />
+        <TotalFigure name="seen" value={sightingCount} className={TILE_CLASS} />
+        <TotalFigure
+          name="harvests"
+          value={harvestCount}
+          className={TILE_CLASS}
+        />
+      </View>
       <StandRateChart insights={insights} season={season} />
       <WindChart insights={insights} />
       <TemperatureChart insights={insights} />

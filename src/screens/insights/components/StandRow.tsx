@@ -1,17 +1,19 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {Pressable} from 'react-native';
 import {ChevronRightGlyph} from '../../../components/glyphs';
 import {Icon} from '../../../components/Icon';
 import {useStandNames, useStandsById} from '../../../hooks/useClubRecords';
+import {BarTitle} from './BarTitle';
 
 interface StandRowProps {
   standId: string;
   season: number;
   /** The values of the bars, for screen readers. */
   description: string;
+  /** Follows the stand's name. */
+  figure?: ReactNode;
 }
 
 /** A stand's name over its bars. It opens the stand's summary. */
@@ -19,6 +21,7 @@ export function StandRow({
   standId,
   season,
   description,
+  figure,
   children,
 }: PropsWithChildren<StandRowProps>): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'insights'});
@@ -36,12 +39,10 @@ export function StandRow({
         )
       }
       className="min-h-touch active:opacity-70">
-      <View className="flex-row items-center gap-2">
-        <AppText numberOfLines={1} className="flex-1">
-          {label}
-        </AppText>
+      <BarTitle title={label}>
+        {figure}
         <Icon glyph={ChevronRightGlyph} color="muted" size={14} />
-      </View>
+      </BarTitle>
       {children}
     </Pressable>
   );

@@ -1,12 +1,14 @@
+import Pet from 'iconsax-react-nativejs/dist/cjs/Pet';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
 import {PagedRows} from '../../../components/PagedRows';
 import type {SeasonSummary} from '../../../domain/seasonSummary';
 import {formatCount} from '../../../i18n/huntCounts';
-import {Bar} from '../../insights/components/Bar';
+import {BarFigure} from '../../insights/components/BarFigure';
+import {BarTitle} from '../../insights/components/BarTitle';
 import {ChartCard} from '../../insights/components/ChartCard';
+import {Bar} from '../../insights/plots/Bar';
 
 /** `summary` must have a sighting. */
 export function SpeciesChart({summary}: {summary: SeasonSummary}): ReactNode {
@@ -14,13 +16,13 @@ export function SpeciesChart({summary}: {summary: SeasonSummary}): ReactNode {
     keyPrefix: 'seasonSummary.species',
   });
   const {species, totals} = summary;
-  const maxCount = species[0].sightingCount;
   return (
     <ChartCard
       title={t('title')}
+      glyph={Pet}
       finding={t('finding', {
         name: species[0].name,
-        sightingCount: maxCount,
+        sightingCount: species[0].sightingCount,
         total: totals.sightingCount,
       })}
       huntCount={totals.huntCount}>
@@ -31,10 +33,17 @@ export function SpeciesChart({summary}: {summary: SeasonSummary}): ReactNode {
             accessible
             role="img"
             aria-label={t('row', {name, sightingCount})}>
-            <AppText numberOfLines={1}>{name}</AppText>
-            <Bar value={sightingCount} maxValue={maxCount}>
-              {formatCount(sightingCount)}
-            </Bar>
+            <BarTitle title={name}>
+              <BarFigure
+                value={formatCount(sightingCount)}
+                basis={t('share', {
+                  percent: Math.round(
+                    (100 * sightingCount) / totals.sightingCount,
+                  ),
+                })}
+              />
+            </BarTitle>
+            <Bar value={sightingCount} maxValue={totals.sightingCount} />
           </View>
         )}
       </PagedRows>

@@ -1,16 +1,14 @@
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SectionHeader} from '../../../components/SectionHeader';
-import type {HuntLog} from '../../../domain/records';
-import {
-  computeSeasonSummary,
-  type SummarySubject,
+import type {
+  SeasonSummary,
+  SummarySubject,
 } from '../../../domain/seasonSummary';
-import {useClub} from '../../../hooks/useClubRecords';
+import {HourChart} from '../../insights/charts/HourChart';
 import {StandRateChart} from '../../insights/charts/StandRateChart';
 import {WindChart} from '../../insights/charts/WindChart';
-import {TotalTiles} from '../../insights/components/TotalTiles';
 import {PhotoStrip} from '../../photos/PhotoStrip';
 import {BestSlotChart} from './BestSlotChart';
 import {HarvestList} from './HarvestList';
@@ -19,45 +17,41 @@ import {SpeciesChart} from './SpeciesChart';
 interface SummaryCardsProps {
   subject: SummarySubject;
   season: number;
-  seasonLogs: HuntLog[];
+  summary: SeasonSummary;
 }
 
 export function SummaryCards({
   subject,
   season,
-  seasonLogs,
+  summary,
 }: SummaryCardsProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'seasonSummary'});
-  const {units, timezone} = useClub();
-  const summary = useMemo(
-    () => computeSeasonSummary(seasonLogs, {units, timezone}),
-    [seasonLogs, units, timezone],
-  );
-  const {huntCount, sightingCount, harvestCount} = summary.totals;
-
+  const {photos, harvests, totals} = summary;
+  const hasSightings = totals.sightingCount > 0;
   return (
     <>
-      <View className="gap-2">
-        <TotalTiles hunts={huntCount} hours={summary.durationHours} />
-        <TotalTiles seen={sightingCount} harvests={harvestCount} />
-      </View>
-      {summary.photos.length > 0 && (
+      {photos.length > 0 && (
         <>
           <SectionHeader title={t('photos')} />
-          <PhotoStrip photos={summary.photos} />
+          {/* Without a parent of its own, the list grows into the screen's unused height. */}
+          <View>
+            <PhotoStrip photos={photos} />
+          </View>
         </>
       )}
       <BestSlotChart summary={summary} />
-      {sightingCount > 0 && <SpeciesChart summary={summary} />}
-      {subject.standId ? (
-        <WindChart insights={summary} />
-      ) : (
-        <StandRateChart insights={summary} season={season} />
+      {hasSightings && <SpeciesChart summary={summary} />}
+      {subject.standId && hasSightings && (
+        <>
+          <WindChart insights={summary} />
+          <HourChart insights={summary} />
+        </>
       )}
-      {harvestCount > 0 && (
+      {subject.userId && <StandRateChart insights={summary} season={season} />}
+      {harvests.length > 0 && (
         <>
           <SectionHeader title={t('harvests')} />
-          <HarvestList subject={subject} harvests={summary.harvests} />
+          <HarvestList subject={subject} harvests={harvests} />
         </>
       )}
     </>

@@ -4,7 +4,7 @@ import {usePalette} from '../../../theme/ThemeScope';
 
 const FONT_SIZE = 12;
 
-interface ChartLabelProps {
+interface PlotLabelProps {
   x: number;
   y: number;
   isHighlighted?: boolean;
@@ -12,12 +12,12 @@ interface ChartLabelProps {
 }
 
 /** SVG text, centered on `x` and `y`. */
-export function ChartLabel({
+export function PlotLabel({
   x,
   y,
   isHighlighted = false,
   children,
-}: ChartLabelProps): ReactNode {
+}: PlotLabelProps): ReactNode {
   const palette = usePalette();
   return (
     <Text

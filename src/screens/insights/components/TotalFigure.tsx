@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {formatCount} from '../../../i18n/huntCounts';
+
+interface TotalFigureProps {
+  name: 'hunts' | 'hours' | 'seen' | 'harvests';
+  value: number;
+  className?: string;
+}
+
+export function TotalFigure({
+  name,
+  value,
+  className,
+}: TotalFigureProps): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'insights.totals'});
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${t(name)}: ${formatCount(value)}`}
+      className={className}>
+      <AppText variant="title">{formatCount(value)}</AppText>
+      <AppText variant="caption" color="muted">
+        {t(name)}
+      </AppText>
+    </View>
+  );
+}
