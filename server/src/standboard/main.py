@@ -47,8 +47,12 @@ def run_server(settings: Settings, host: str, port: int, worker_count: int) -> N
     # Fail in this process, because uvicorn restarts a worker that exits on an invalid setting.
     create_adapters(settings)
     configure_logging(settings.log_level)
+    run_workers("standboard.main:create_production_app", host, port, worker_count)
+
+
+def run_workers(app_factory_path: str, host: str, port: int, worker_count: int) -> None:
     uvicorn.run(
-        "standboard.main:create_production_app",
+        app_factory_path,
         factory=True,
         host=host,
         port=port,
