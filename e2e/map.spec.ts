@@ -110,6 +110,25 @@ test('with location denied, the locate button returns to the boundary', async ({
   await expect(outline).toBeInViewport({ratio: 1});
 });
 
+test('closing the Stand sheet restores the view that it panned', async ({
+  api,
+  launchDevice,
+}) => {
+  const {member} = await api.createClub();
+  const device = await launchDevice({user: member});
+  const readPinTop = async () =>
+    (await device.getPin('Stand 2').boundingBox())!.y;
+  await device.getButton(/^Best bets/).waitFor();
+  await device.waitForImages();
+  const initialTop = await readPinTop();
+  await device.getPin('Stand 2').click();
+  await expect.poll(readPinTop).toBeLessThan(initialTop - 100);
+
+  await device.closeSheet();
+
+  await expect.poll(readPinTop).toBeCloseTo(initialTop, -1);
+});
+
 test('markup in the names of a stand and a member stays text on the map', async ({
   api,
   launchDevice,

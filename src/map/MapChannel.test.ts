@@ -1,20 +1,9 @@
+import {buildMapState} from '../../test/mapBuilders';
 import {MapChannel} from './MapChannel';
-import type {MapCommand, MapState} from './messages';
+import type {MapCommand} from './messages';
 
-const STATE: MapState = {
-  theme: 'dark',
-  fontScale: 1,
-  insets: {top: 10, bottom: 20},
-  tilesets: [],
-  coverageLabel: 'Imagery',
-  boundary: null,
-  pins: [],
-  userPosition: null,
-  scentCone: null,
-  editableRing: null,
-  focusPoints: null,
-};
-const NIGHT_STATE: MapState = {...STATE, theme: 'night'};
+const STATE = buildMapState();
+const NIGHT_STATE = buildMapState({theme: 'night'});
 
 function createChannel() {
   const commands: MapCommand[] = [];
@@ -30,7 +19,7 @@ test('sends only the fields whose content has changed', () => {
   const {channel, commands} = createChannel();
   channel.handleReady();
 
-  channel.setState({...NIGHT_STATE, insets: {top: 10, bottom: 20}, pins: []});
+  channel.setState(NIGHT_STATE);
 
   expect(commands.slice(1)).toEqual([
     {type: 'setState', changes: {theme: 'night'}},

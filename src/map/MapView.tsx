@@ -24,8 +24,6 @@ export interface MapHandle {
   fitProperty(): void;
   changeZoom(delta: number): void;
   centerOn(position: Coordinates): void;
-  /** Pans just far enough to show `position` above a sheet that is `bottomInset` points high. */
-  revealPosition(position: Coordinates, bottomInset: number): void;
 }
 
 export interface MapViewProps
@@ -34,7 +32,11 @@ export interface MapViewProps
     Partial<
       Pick<
         MapState,
-        'scentCone' | 'userPosition' | 'editableRing' | 'focusPoints'
+        | 'scentCone'
+        | 'userPosition'
+        | 'editableRing'
+        | 'focusPoints'
+        | 'revealTarget'
       >
     > {
   ref?: Ref<MapHandle>;
@@ -54,6 +56,7 @@ export function MapView({
   userPosition = null,
   editableRing = null,
   focusPoints = null,
+  revealTarget = null,
   onPinPress,
   onMapPress,
   onPinDrag,
@@ -77,6 +80,7 @@ export function MapView({
     scentCone,
     editableRing,
     focusPoints,
+    revealTarget,
   };
   const frameRef = useRef<MapFrameHandle>(null);
   const [channel] = useState(
@@ -94,8 +98,6 @@ export function MapView({
       fitProperty: () => channel.moveCamera({type: 'fitProperty'}),
       changeZoom: delta => channel.moveCamera({type: 'changeZoom', delta}),
       centerOn: position => channel.moveCamera({type: 'centerOn', position}),
-      revealPosition: (position, bottomInset) =>
-        channel.moveCamera({type: 'revealPosition', position, bottomInset}),
     }),
     [channel],
   );

@@ -60,6 +60,12 @@ export interface EditableRing {
   labels: {vertex: string; midpoint: string; crossing: string};
 }
 
+/** A position that the map keeps above a sheet. The view pans back when the target is removed. */
+export interface RevealTarget {
+  position: Coordinates;
+  sheetHeight: number;
+}
+
 export interface MapState {
   theme: ThemeName;
   fontScale: number;
@@ -74,6 +80,7 @@ export interface MapState {
   editableRing: EditableRing | null;
   /** Replaces the boundary and the pins as the points that the map opens on and fits. */
   focusPoints: Coordinates[] | null;
+  revealTarget: RevealTarget | null;
 }
 
 /** A message from the app to the page. The first `setState` after `ready` holds the whole state. */
@@ -82,7 +89,6 @@ export type MapCommand =
   | {type: 'fitProperty'}
   | {type: 'changeZoom'; delta: number}
   | {type: 'centerOn'; position: Coordinates}
-  | {type: 'revealPosition'; position: Coordinates; bottomInset: number}
   | {type: 'resolveTile'; requestKey: string; result: TileResult}
   | {type: 'retryTiles'};
 

@@ -1,4 +1,4 @@
-import type {MapPin} from './messages';
+import {buildMapPin} from '../../test/mapBuilders';
 import {computePinDetails, getPinPriority} from './pinLayout';
 
 function buildMetrics(x: number, y: number) {
@@ -21,29 +21,29 @@ test.each([
   );
 });
 
-test('among over 150 pins, hides the covered dots that are hideable', () => {
-  const pins = Array.from({length: 150}, () => buildMetrics(0, 0));
+test('with over 20 covered discs, only pins that are not hideable keep theirs', () => {
+  const pins = Array.from({length: 22}, () => buildMetrics(0, 0));
 
   const details = computePinDetails([
+    {...buildMetrics(200, 0), isHideable: false},
+    buildMetrics(100, 0),
     ...pins,
-    buildMetrics(0, -25),
-    {...buildMetrics(0, 0), isHideable: false},
   ]);
 
-  expect(details.slice(-3)).toEqual(['hidden', 'dot', 'dot']);
+  expect(details.slice(0, 3)).toEqual(['label', 'dot', 'dot']);
+});
+
+test('among over 150 pins, hides the covered dots that are hideable', () => {
+  const fixedPin = {...buildMetrics(0, 0), isHideable: false};
+  const pins = Array.from({length: 150}, () => buildMetrics(100, 0));
+
+  const details = computePinDetails([fixedPin, fixedPin, ...pins]);
+
+  expect(details.slice(0, 4)).toEqual(['label', 'dot', 'dot', 'hidden']);
 });
 
 test('a stand that may be occupied outranks my booking', () => {
-  const pin: MapPin = {
-    id: '1',
-    lat: 0,
-    lng: 0,
-    label: 'Oak',
-    accessibilityLabel: 'Oak',
-    status: 'free',
-  };
-
-  expect(getPinPriority({...pin, mayBeOccupied: true})).toBeGreaterThan(
-    getPinPriority({...pin, status: 'mine'}),
+  expect(getPinPriority(buildMapPin({mayBeOccupied: true}))).toBeGreaterThan(
+    getPinPriority(buildMapPin({status: 'mine'})),
   );
 });

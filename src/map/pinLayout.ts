@@ -2,10 +2,12 @@ import type {MapPin} from './messages';
 
 // Slightly smaller than the drawn disc, so that discs may touch before one shrinks to a dot.
 const DISC_SIZE = 30;
-const DOT_SIZE = 10;
+const DOT_SIZE = 14;
 const LABEL_OFFSET = 20;
 // Above this count, covered dots are omitted, because each marker adds to every frame of a pinch.
 const MAX_UNCULLED_PIN_COUNT = 150;
+// Above this count of covered discs, the remaining ones would hide most of the dots between them.
+const MAX_COVERED_DISC_COUNT = 20;
 
 export type PinDetail = 'label' | 'disc' | 'dot' | 'hidden';
 
@@ -45,7 +47,8 @@ export function isHideablePin(pin: MapPin): boolean {
     pin.status === 'mine' ||
     pin.isPulsing ||
     pin.mayBeOccupied ||
-    pin.isSelected
+    pin.isSelected ||
+    pin.isDraggable
   );
 }
 
@@ -61,19 +64,33 @@ export function getPinPriority(pin: MapPin): number {
   return criteria.lastIndexOf(true) + 1;
 }
 
-/** Returns the most detail that each pin can show without overlap. Earlier `pins` take precedence. */
-export function computePinDetails(pins: PinMetrics[]): PinDetail[] {
+/** Returns a function that reserves a rectangle, unless it overlaps one that is reserved. */
+function createSpaceAllocator(): (rectangle: Rectangle) => boolean {
   const occupied: Rectangle[] = [];
-  const reserveSpace = (rectangle: Rectangle): boolean => {
+  return rectangle => {
     const isFree = !hasOverlap(rectangle, occupied);
     if (isFree) {
       occupied.push(rectangle);
     }
     return isFree;
   };
+}
+
+function countCoveredDiscs(pins: PinMetrics[]): number {
+  const reserveSpace = createSpaceAllocator();
+  return pins.filter(pin => !reserveSpace(buildSquare(pin, DISC_SIZE))).length;
+}
+
+/** Returns the most detail that each pin can show without overlap. Earlier `pins` take precedence. */
+export function computePinDetails(pins: PinMetrics[]): PinDetail[] {
+  const isDense = countCoveredDiscs(pins) > MAX_COVERED_DISC_COUNT;
+  const reserveSpace = createSpaceAllocator();
 
   // All discs are placed before any label, so a label never displaces a disc.
-  const hasDisc = pins.map(pin => reserveSpace(buildSquare(pin, DISC_SIZE)));
+  const hasDisc = pins.map(
+    pin =>
+      !(isDense && pin.isHideable) && reserveSpace(buildSquare(pin, DISC_SIZE)),
+  );
   return pins.map((pin, index) => {
     if (!hasDisc[index]) {
       const isHidden =

@@ -65,7 +65,7 @@ export function listTiles(range: TileRange): Tile[] {
   }));
 }
 
-export function deduplicateTiles(tiles: Tile[]): Tile[] {
+function deduplicateTiles(tiles: Tile[]): Tile[] {
   return [...new Map(tiles.map(tile => [getTileKey(tile), tile])).values()];
 }
 

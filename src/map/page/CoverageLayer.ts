@@ -3,7 +3,7 @@ import type {MapState, Tileset} from '../messages';
 import {getTilesetBounds} from './ImageryLayer';
 import {createButtonMarker, createElement} from './markers';
 
-// Beyond this many zoom levels below its own range, a tileset is a speck or is not drawn.
+// Beyond this many zoom levels below its own range, a tileset is too small to see or is not drawn.
 const MAX_VISIBLE_ZOOM_GAP = 3;
 
 /** Marks each tileset that cannot be seen at the current zoom with a button that zooms to it. */

@@ -36,7 +36,7 @@ const map = L.map(createElement('map', document.body), {
   inertia: isAnimated,
 });
 const attribution = createElement('attribution', document.body);
-const camera = new Camera(map, isAnimated ? {} : {animate: false});
+const camera = new Camera(map, isAnimated);
 const imageryLayer = new ImageryLayer().addTo(map);
 const coverageLayer = new CoverageLayer(map);
 const pinLayer = new PinLayer(map);
@@ -51,7 +51,7 @@ function updateAttribution(): void {
   attribution.textContent = imageryLayer.getVisibleAttribution();
 }
 
-const RENDERERS: Record<keyof MapState, () => void> = {
+const RENDERERS: Partial<Record<keyof MapState, () => void>> = {
   theme: () => {
     document.body.dataset.theme = state.theme;
     pinLayer.setLabelSize(state);
@@ -70,17 +70,15 @@ const RENDERERS: Record<keyof MapState, () => void> = {
   userPosition: () => setUserPosition(state.userPosition),
   scentCone: () => setScentCone(state.scentCone),
   editableRing: () => ringEditor.setRing(state.editableRing),
-  focusPoints: () => camera.maintainFit(state),
 };
 
 function applyChanges(changes: Partial<MapState>): void {
   state = {...state, ...changes};
-  if (changes.boundary) {
-    camera.resumeFit();
-  }
   // The view is set first, so that tiles are requested only for the final view.
-  camera.maintainFit(state);
-  (Object.keys(changes) as (keyof MapState)[]).forEach(key => RENDERERS[key]());
+  camera.setState(state, Boolean(changes.boundary));
+  (Object.keys(changes) as (keyof MapState)[]).forEach(key =>
+    RENDERERS[key]?.(),
+  );
 }
 
 function runCommand(command: MapCommand): void {
@@ -88,17 +86,11 @@ function runCommand(command: MapCommand): void {
     case 'setState':
       return applyChanges(command.changes);
     case 'fitProperty':
-      return camera.fitProperty(state);
+      return camera.fitProperty();
     case 'changeZoom':
-      return camera.changeZoom(command.delta, state);
+      return camera.changeZoom(command.delta);
     case 'centerOn':
-      return camera.centerOn(command.position, state);
-    case 'revealPosition':
-      return camera.revealPosition(
-        command.position,
-        command.bottomInset,
-        state,
-      );
+      return camera.centerOn(command.position);
     case 'resolveTile':
       return resolveTile(command.requestKey, command.result);
     case 'retryTiles':
@@ -110,9 +102,6 @@ new ResizeObserver(([{contentRect}]) => {
   // A screen that another covers may have no size. Its view is kept for when it returns.
   if (contentRect.height > 0) {
     map.invalidateSize();
-    if (state) {
-      camera.maintainFit(state);
-    }
   }
 }).observe(map.getContainer());
 

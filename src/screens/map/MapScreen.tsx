@@ -16,6 +16,9 @@ import {MapHeader} from './components/MapHeader';
 import {useLocateButton} from './hooks/useLocateButton';
 import {useStandPins} from './hooks/useStandPins';
 
+// The Stand sheet reports the height of its content, which is below the handle.
+const SHEET_HANDLE_HEIGHT = 24;
+
 export function MapScreen({
   navigation,
   route,
@@ -23,6 +26,7 @@ export function MapScreen({
   const mapRef = useRef<MapHandle>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
   const isFocused = useIsFocused();
   const dateSlot = useSelectedSlot();
   const standsById = useStandsById();
@@ -41,6 +45,7 @@ export function MapScreen({
         insets={{top: headerHeight, bottom: footerHeight}}
         scentCone={useScentCone(selectedStand ?? bookedStand, dateSlot)}
         userPosition={locateButton.userPosition}
+        revealTarget={selectedStand && {position: selectedStand, sheetHeight}}
         onPinPress={standId => navigation.setParams({standId})}
       />
       <StatusBarScrim />
@@ -66,7 +71,7 @@ export function MapScreen({
         <StandSheet
           stand={selectedStand}
           onHeightChange={height =>
-            mapRef.current?.revealPosition(selectedStand, height)
+            setSheetHeight(height + SHEET_HANDLE_HEIGHT)
           }
           onClose={() => navigation.setParams({standId: undefined})}
         />
