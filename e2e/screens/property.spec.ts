@@ -77,10 +77,10 @@ test('a new club, from the first-run guide to its boundary', async ({
   await inspectScreen(device, 'boundary-crossing');
 
   await getVertexHandle(device, 4).click();
-  await expect(device.getButton('Remove this corner')).toBeVisible();
+  await expect(device.getButton('Remove corner')).toBeVisible();
   await inspectScreen(device, 'boundary-corner-selected');
 
-  await device.getButton('Remove this corner').click();
+  await device.getButton('Remove corner').click();
   await device.getButton('Save boundary').click();
   await expect(device.getText('Done')).toBeVisible();
   await inspectScreen(device, 'setup-guide-boundary-saved');

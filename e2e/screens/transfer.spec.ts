@@ -86,7 +86,7 @@ test('the review of an imported file', async ({
   await expect(device.getText(/^This outline crosses itself/)).toBeVisible();
   await inspectScreen(device, 'import-boundary');
 
-  await device.page.getByRole('radio', {name: /^Left out/}).click();
+  await device.page.getByRole('radio', {name: '2 left out'}).click();
   await expect(device.getText('1 other area')).toBeVisible();
   await inspectScreen(device, 'import-omissions');
 });

@@ -7,7 +7,7 @@ import type {Polygon, Position} from 'geojson';
 import type {Coordinates, Schemas} from './records';
 
 export const MIN_VERTEX_COUNT = 3;
-export const MAX_VERTEX_COUNT = 2000;
+const MAX_VERTEX_COUNT = 2000;
 export const METERS_PER_YARD = 0.9144;
 // Equals the server's threshold. Collinear vertices leave a smaller area through rounding.
 const MIN_AREA_SQUARE_DEGREES = 1e-12;

@@ -94,22 +94,3 @@ export function MapEditor({
     </View>
   );
 }
-
-/** The heading of an editor's card. `children` are its trailing buttons. */
-export function EditorSummary({
-  title,
-  hint,
-  children,
-}: PropsWithChildren<{title: string; hint: string}>): ReactNode {
-  return (
-    <View className="flex-row items-center gap-2">
-      <View aria-live="polite" className="flex-1">
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
-      </View>
-      {children}
-    </View>
-  );
-}

@@ -71,6 +71,26 @@ test('adds a corner at the GPS position', async () => {
   ]);
 });
 
+test.each([
+  ['Remove corner', 3],
+  ['Keep it', 4],
+])(
+  '"%s" on a selected corner leaves %i corners to save',
+  async (buttonName, expectedCount) => {
+    const device = await renderEditor(SQUARE);
+    await emitMapEvents(device, {
+      type: 'ringEdit',
+      edit: {type: 'pressVertex', index: 1},
+    });
+
+    await pressButton(buttonName);
+
+    const {editableRing} = await readMapState(device);
+    expect(editableRing?.vertices).toHaveLength(expectedCount);
+    expect(screen.getByRole('button', {name: 'Save boundary'})).toBeEnabled();
+  },
+);
+
 test('a failed save keeps the ring', async () => {
   const {api} = await renderEditor(SQUARE);
   api.isUnavailable = true;

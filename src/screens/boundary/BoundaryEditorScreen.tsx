@@ -1,10 +1,7 @@
 import {useMemo, useReducer, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, type ButtonProps} from '../../components/Button';
-import {Notice} from '../../components/Notice';
-import {OfflineNotice} from '../../components/OfflineNotice';
 import {notifySuccess} from '../../components/Toast';
-import {findRingError, MIN_VERTEX_COUNT} from '../../domain/geometry';
+import {findRingError} from '../../domain/geometry';
 import type {Coordinates} from '../../domain/records';
 import {createRingDraft, reduceRingDraft} from '../../domain/ringDraft';
 import {useClubRequest} from '../../hooks/useClubMutations';
@@ -15,6 +12,7 @@ import type {MapHandle} from '../../map/MapView';
 import {useMutedPins} from '../../map/useMutedPins';
 import type {ScreenProps} from '../../navigation/stack';
 import {saveBoundary} from '../../services/clubs';
+import {DraftActions} from './components/DraftActions';
 import {DraftSummary} from './components/DraftSummary';
 
 export function BoundaryEditorScreen({
@@ -52,29 +50,6 @@ export function BoundaryEditorScreen({
     navigation.goBack();
   }
 
-  function getMainAction(): ButtonProps {
-    if (!isClosed) {
-      return {
-        label: t('close'),
-        isDisabled: vertices.length < MIN_VERTEX_COUNT,
-        onPress: () => dispatch({type: 'closeRing'}),
-      };
-    }
-    if (crossing) {
-      return {
-        label: t('showCrossing'),
-        onPress: () => mapRef.current?.centerOn(crossing),
-      };
-    }
-    return {
-      label: t('save'),
-      variant: 'accent',
-      isDisabled: error !== null,
-      isLoading: saveMutation.isPending,
-      onPress: () => saveMutation.mutate(vertices, {onSuccess: handleSaved}),
-    };
-  }
-
   return (
     <MapEditor
       mapRef={mapRef}
@@ -94,26 +69,16 @@ export function BoundaryEditorScreen({
       onRingEdit={dispatch}
       onLocate={position => setLocatedPosition(position)}
       onBack={navigation.goBack}>
-      <DraftSummary draft={draft} isValid={!error} onAction={dispatch} />
-      {error && <Notice tone="danger" message={t(`errors.${error.code}`)} />}
-      {!error && <OfflineNotice message={t('needsSignal')} />}
-      {!isClosed && locatedPosition && !vertices.includes(locatedPosition) && (
-        <Button
-          variant="secondary"
-          label={t('addLocatedVertex')}
-          onPress={() =>
-            dispatch({type: 'pressMap', position: locatedPosition})
-          }
-        />
-      )}
-      {selectedIndex !== null && (
-        <Button
-          variant="danger"
-          label={t('removeVertex')}
-          onPress={() => dispatch({type: 'removeSelectedVertex'})}
-        />
-      )}
-      <Button {...getMainAction()} />
+      <DraftSummary draft={draft} error={error} onAction={dispatch} />
+      <DraftActions
+        draft={draft}
+        error={error}
+        locatedPosition={locatedPosition}
+        isSaving={saveMutation.isPending}
+        onAction={dispatch}
+        onShowCrossing={position => mapRef.current?.centerOn(position)}
+        onSave={() => saveMutation.mutate(vertices, {onSuccess: handleSaved})}
+      />
     </MapEditor>
   );
 }

@@ -1,12 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {usePickDocument, usePreviewImport} from '../../hooks/useImports';
-import {FileErrorNotice} from './components/FileErrorNotice';
+import {ChooseFileFooter} from './components/ChooseFileFooter';
 import {ImportGuide} from './components/ImportGuide';
 import {ImportReview} from './components/ImportReview';
 
@@ -38,23 +36,13 @@ export function ImportScreen(): ReactNode {
     <Screen
       title={t('title')}
       footer={
-        <>
-          {preview.isError ? (
-            <FileErrorNotice
-              fileName={preview.variables.name}
-              error={preview.error}
-              onRetry={() => preview.mutate(preview.variables)}
-            />
-          ) : (
-            <OfflineNotice message={t('offline')} />
-          )}
-          <Button
-            label={t(preview.isError ? 'chooseAnother' : 'chooseFile')}
-            variant="accent"
-            isLoading={pickDocument.isPending}
-            onPress={pickDocument.mutate}
-          />
-        </>
+        <ChooseFileFooter
+          fileName={preview.variables?.name}
+          error={preview.error}
+          isChoosing={pickDocument.isPending}
+          onChooseFile={pickDocument.mutate}
+          onRetry={() => preview.isError && preview.mutate(preview.variables)}
+        />
       }>
       <ImportGuide />
     </Screen>

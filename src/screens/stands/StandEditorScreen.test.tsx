@@ -160,15 +160,24 @@ test('asks before discarding an edit', async () => {
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Second gate');
 });
 
-test('names the limit when the club has 1,000 stands', async () => {
-  const stands = Array.from({length: 1000}, (_, index) =>
-    buildStand({id: `stand-${index}`}),
-  );
+describe('with 1,000 stands', () => {
+  beforeEach(async () => {
+    const stands = Array.from({length: 1000}, (_, index) =>
+      buildStand({id: `stand-${index}`}),
+    );
+    await renderPropertyScreen(
+      await createSignedInDevice({stands}),
+      'StandEditor',
+    );
+  });
 
-  await renderPropertyScreen(
-    await createSignedInDevice({stands}),
-    'StandEditor',
-  );
+  test('names the limit', () => {
+    expect(screen.getByText(/up to 1,000 stands/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/up to 1,000 stands/)).toBeOnTheScreen();
+  test('leads to the stand list', async () => {
+    await pressButton('See all stands');
+
+    expect(await screen.findByLabelText('Search stands')).toBeOnTheScreen();
+  });
 });

@@ -67,8 +67,12 @@ export function StandEditorScreen({
         <EmptyState
           glyph={StandGlyph}
           title={t('limit.title')}
-          message={t('limit.message', {max: MAX_STAND_COUNT})}
-        />
+          message={t('limit.message', {max: MAX_STAND_COUNT})}>
+          <Button
+            label={t('limit.action')}
+            onPress={() => navigation.popTo('Stands')}
+          />
+        </EmptyState>
       </Screen>
     );
   }

@@ -7,15 +7,16 @@ import {IconButton} from '../../../components/IconButton';
 import {
   getRingAreaSquareMeters,
   MIN_VERTEX_COUNT,
+  type RingError,
 } from '../../../domain/geometry';
 import type {RingAction, RingDraft} from '../../../domain/ringDraft';
 import {useClub} from '../../../hooks/useClubRecords';
 import {formatArea} from '../../../i18n/measures';
-import {EditorSummary} from '../../../map/editor/MapEditor';
+import {EditorSummary} from '../../../map/editor/EditorSummary';
 
 interface DraftSummaryProps {
   draft: RingDraft;
-  isValid: boolean;
+  error: RingError | null;
   onAction(action: RingAction): void;
 }
 
@@ -35,19 +36,22 @@ function getStage({
 
 export function DraftSummary({
   draft,
-  isValid,
+  error,
   onAction,
 }: DraftSummaryProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'boundaryEditor'});
   const {units} = useClub();
   const {vertices, isClosed, undoStack} = draft;
   const title =
-    isClosed && isValid
+    isClosed && !error
       ? formatArea(getRingAreaSquareMeters(vertices), units)
       : t('vertexCount', {count: vertices.length});
 
   return (
-    <EditorSummary title={title} hint={t(`hints.${getStage(draft)}`)}>
+    <EditorSummary
+      title={title}
+      hint={t(`hints.${getStage(draft)}`)}
+      error={error ? t(`errors.${error.code}`) : undefined}>
       {isClosed && (
         <IconButton
           glyph={Trash}

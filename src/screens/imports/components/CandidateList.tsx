@@ -14,8 +14,11 @@ export function CandidateList({
   selection: ImportSelection;
 }): ReactNode {
   const {t} = useTranslation();
-  const {candidates, selectedCandidates, boundaryRing, editCandidates} =
+  const {candidates, selectedCandidates, selectedArea, editCandidates} =
     selection;
+  // A self-intersecting ring has no defined inside.
+  const boundaryRing =
+    selectedArea?.isValid === false ? null : selection.boundaryRing;
   const [editedCandidate, setEditedCandidate] = useState<StandCandidate | null>(
     null,
   );

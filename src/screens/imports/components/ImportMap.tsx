@@ -8,7 +8,7 @@ import type {MapPin} from '../../../map/messages';
 import {useAreaDescription} from '../hooks/useAreaDescription';
 import type {ImportSelection} from '../hooks/useImportSelection';
 
-const HEIGHT_RATIO = 0.31;
+const HEIGHT_RATIO = 0.27;
 const MAP_INSETS = {top: 0, bottom: 0};
 
 export function ImportMap({

@@ -79,7 +79,7 @@ export function ImportReview({
           label={t('tabs.label')}
           options={TABS.map(value => ({
             value,
-            label: t(`tabs.${value}`, {total: omissions.length}),
+            label: t(`tabs.${value}`, {count: omissions.length}),
           }))}
           value={tab}
           onChange={setTab}

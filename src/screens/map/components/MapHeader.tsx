@@ -11,7 +11,11 @@ import {FLOATING_SURFACE_CLASS} from '../../../components/FloatingCard';
 import {ChevronDownGlyph, PlusGlyph} from '../../../components/glyphs';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
-import {useClub, useIsAdmin} from '../../../hooks/useClubRecords';
+import {
+  useActiveStands,
+  useClub,
+  useIsAdmin,
+} from '../../../hooks/useClubRecords';
 import {toggleNightMode, useThemeStore} from '../../../store/themeStore';
 import {ActiveCheckInsChip} from '../../checkIn/ActiveCheckInsChip';
 import {ConditionChips} from '../../conditions/ConditionChips';
@@ -29,6 +33,7 @@ export function MapHeader({
   const navigation = useNavigation();
   const {name} = useClub();
   const isAdmin = useIsAdmin();
+  const hasStands = useActiveStands().length > 0;
   const isNightMode = useThemeStore(state => state.isNightMode);
   const {isCenteredOnUser, isLocating, toggleCenter} = locateButton;
 
@@ -67,11 +72,11 @@ export function MapHeader({
           onPress={toggleNightMode}
         />
       </View>
-      <SlotSelector />
+      {hasStands && <SlotSelector />}
       <View
         pointerEvents="box-none"
         className="mt-1 flex-row flex-wrap gap-x-1.5">
-        <ConditionChips />
+        {hasStands && <ConditionChips />}
         <ActiveCheckInsChip />
         <SyncBanner />
         <OfflineMapChip />

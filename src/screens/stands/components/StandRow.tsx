@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {PendingBadge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
@@ -60,10 +61,13 @@ export function StandRow({stand}: {stand: Stand}): ReactNode {
       trailing={isAdmin && <RestoreButton key={stand.id} stand={stand} />}
     />
   ) : (
-    <ListRow
-      {...content}
-      trailing={stand.isPending ? <PendingBadge /> : undefined}
-      onPress={openStand}
-    />
+    <>
+      <ListRow {...content} onPress={openStand} />
+      {stand.isPending && (
+        <View className="-mt-1 mb-2 ml-[52px] self-start">
+          <PendingBadge />
+        </View>
+      )}
+    </>
   );
 }
