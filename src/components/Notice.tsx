@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from './AppText';
+import {Chip} from './Chip';
 import {Icon, type Glyph} from './Icon';
 import {TONES, type Tone} from './tones';
 
@@ -35,6 +36,18 @@ export function Notice({
         </AppText>
         {children}
       </View>
+    </View>
+  );
+}
+
+/** A button inside a `Notice`, where link text would lack contrast on the tinted fill. */
+export function NoticeAction(props: {
+  label: string;
+  onPress(): void;
+}): ReactNode {
+  return (
+    <View className="mt-1.5 flex-row">
+      <Chip {...props} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Club} from '../domain/records';
 import type {Operation} from '../services/sync';
-import {countUnsentLogWork} from '../sync/logStorage';
+import {countUnsentLogWork, type UnsentLogWork} from '../sync/logStorage';
 import {isUnsent} from '../sync/Outbox';
 import type {SyncEngine} from '../sync/SyncEngine';
 import {useSyncManager} from './contexts';
@@ -10,12 +10,10 @@ import {useSyncManager} from './contexts';
 const REFRESH_INTERVAL_MS = 1000;
 
 /** What erasing one club from the phone would lose or leave open. */
-export interface UnfinishedWork {
+export interface UnfinishedWork extends UnsentLogWork {
   club: Club;
   isCheckedIn: boolean;
-  operationTypes: Operation['type'][];
-  photoCount: number;
-  draftCount: number;
+  unsentOperationTypes: Operation['type'][];
 }
 
 async function findUnfinishedWork(
@@ -27,15 +25,22 @@ async function findUnfinishedWork(
   if (!records) {
     return null;
   }
-  const operationTypes = outbox
+  const unsentOperationTypes = outbox
     .filter(isUnsent)
     .map(entry => entry.operation.type);
   const isCheckedIn = records.checkIns.some(
     ({userId, checkedOutAt}) =>
       userId === engine.scope.userId && checkedOutAt === null,
   );
-  return isCheckedIn || operationTypes.length + photoCount + draftCount > 0
-    ? {club: records.club, isCheckedIn, operationTypes, photoCount, draftCount}
+  return isCheckedIn ||
+    unsentOperationTypes.length + photoCount + draftCount > 0
+    ? {
+        club: records.club,
+        isCheckedIn,
+        unsentOperationTypes,
+        photoCount,
+        draftCount,
+      }
     : null;
 }
 

@@ -6,7 +6,7 @@ import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {useSyncManager} from '../../hooks/contexts';
-import {formatOperationCounts} from '../../i18n/operations';
+import {formatUnsentWork} from '../../i18n/operations';
 
 /** Tells the user that a club was erased from the phone, and what was never sent. */
 export function RemovalAlert(): ReactNode {
@@ -17,7 +17,7 @@ export function RemovalAlert(): ReactNode {
     return null;
   }
 
-  const unsentSummary = formatOperationCounts(notice.unsentOperationTypes);
+  const unsentSummary = formatUnsentWork(notice);
   const dismissNotice = (): Promise<void> => manager.dismissRemovalNotice();
 
   return (

@@ -2,9 +2,7 @@ import Bell from 'iconsax-react-nativejs/dist/cjs/Notification';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {LinkButton} from '../../../components/LinkButton';
-import {Notice} from '../../../components/Notice';
+import {Notice, NoticeAction} from '../../../components/Notice';
 import {useAdapters, useCurrentUser} from '../../../hooks/contexts';
 import {usePushStore} from '../../../store/pushStore';
 
@@ -24,12 +22,10 @@ export function PushStatusNotice(): ReactNode {
       title={t(`account.push.${status}`)}
       message={t(email ? 'account.push.byEmail' : 'account.push.inAppOnly')}>
       {isDenied && (
-        <View className="-mb-2 items-start">
-          <LinkButton
-            label={t('common.openSettings')}
-            onPress={openSystemSettings}
-          />
-        </View>
+        <NoticeAction
+          label={t('common.openSettings')}
+          onPress={openSystemSettings}
+        />
       )}
     </Notice>
   );

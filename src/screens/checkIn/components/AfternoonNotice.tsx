@@ -1,14 +1,13 @@
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice';
+import {Notice, NoticeAction} from '../../../components/Notice';
 import {isDue} from '../../../domain/checkIns';
 import type {CheckIn} from '../../../domain/records';
 import {useBookStand} from '../../../hooks/useBookings';
 import {useMemberNames} from '../../../hooks/useClubRecords';
 import {useCurrentSlot} from '../../../hooks/useClubTime';
 import {useSlotIndex} from '../../../hooks/useSlotIndex';
-import {NoticeAction} from './NoticeAction';
 
 /** Shown to a morning hunter who plans to stay past noon without holding the afternoon. */
 export function AfternoonNotice({checkIn}: {checkIn: CheckIn}): ReactNode {

@@ -1,10 +1,9 @@
 import Notification from 'iconsax-react-nativejs/dist/cjs/Notification';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice';
+import {Notice, NoticeAction} from '../../../components/Notice';
 import {useAdapters} from '../../../hooks/contexts';
 import {useReminderPermission} from '../../../hooks/useCheckOutReminder';
-import {NoticeAction} from './NoticeAction';
 
 export function ReminderPermissionNotice(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'checkIn.permission'});

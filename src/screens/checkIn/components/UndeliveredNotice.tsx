@@ -1,11 +1,10 @@
 import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice';
+import {Notice, NoticeAction} from '../../../components/Notice';
 import type {CheckIn} from '../../../domain/records';
 import {useIsUndelivered} from '../../../hooks/useCheckIns';
 import {useShareCheckIn} from '../hooks/useShareCheckIn';
-import {NoticeAction} from './NoticeAction';
 
 export function UndeliveredNotice({checkIn}: {checkIn: CheckIn}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'checkIn.undelivered'});

@@ -8,27 +8,25 @@ import {Sheet} from '../../../components/Sheet';
 import {useClub} from '../../../hooks/useClubRecords';
 import {useExitClub} from '../../../hooks/useClubs';
 import {useIsExporting} from '../../../hooks/useExports';
-import {useUnsentEntries} from '../../../hooks/useOutbox';
-import {useUnsentUploads} from '../../../hooks/usePhotoUploads';
+import {useUnfinishedWork} from '../../../hooks/useUnfinishedWork';
 import {getErrorMessage} from '../../../i18n/errorMessages';
 import {leaveClub} from '../../../services/members';
+import {UnsentWorkNotice} from '../../account/components/UnsentWorkNotice';
 import {OwnRecordsButton} from '../../exports/ExportButtons';
 
 export function LeaveClubSheet({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'club.leave'});
-  const {name: club} = useClub();
+  const {id: clubId, name: club} = useClub();
   const exit = useExitClub(leaveClub, t('success', {club}));
   const isExporting = useIsExporting();
-  const unsentCount = useUnsentEntries().length + useUnsentUploads().length;
+  const work = useUnfinishedWork().data?.find(row => row.club.id === clubId);
 
   return (
     <Sheet title={t('title', {club})} onClose={onClose}>
       <AppText color="muted" className="mb-2">
         {t('message')}
       </AppText>
-      {unsentCount > 0 && (
-        <Notice message={t('unsent', {count: unsentCount})} />
-      )}
+      {work && <UnsentWorkNotice work={work} />}
       {exit.error ? (
         <Notice tone="danger" message={getErrorMessage(exit.error)} />
       ) : (
