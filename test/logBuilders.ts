@@ -1,6 +1,8 @@
+import type {ClubTime} from '../src/domain/huntTimes';
 import {buildDraftFromLog, type LogDraft} from '../src/domain/logDrafts';
 import type {Weather} from '../src/domain/records';
-import {buildHuntLog} from './builders';
+import {getInstantMs} from '../src/domain/slots';
+import {buildClub, buildHuntLog, TODAY} from './builders';
 
 /** 38°F, partly cloudy, wind NW 7 mph, at 06:00 club time today. */
 export function buildWeather(fields: Partial<Weather> = {}): Weather {
@@ -18,6 +20,11 @@ export function buildWeather(fields: Partial<Weather> = {}): Weather {
     editedFields: [],
     ...fields,
   };
+}
+
+export function buildClubTime(time: string, date = TODAY): ClubTime {
+  const {timezone} = buildClub();
+  return {nowMs: getInstantMs(date, time, timezone), timezone};
 }
 
 export function buildLogDraft(fields: Partial<LogDraft> = {}): LogDraft {

@@ -1,17 +1,11 @@
 import {buildCheckIn, buildHuntLog, TODAY, TOMORROW} from '../../test/builders';
+import {buildClubTime} from '../../test/logBuilders';
 import {
   changeSlot,
   changeStartTime,
   getCheckInTimes,
   getDefaultHuntTimes,
 } from './huntTimes';
-
-function buildClubTime(time: string, date = TODAY) {
-  return {
-    nowMs: Date.parse(`${date}T${time}:00-05:00`),
-    timezone: 'America/New_York',
-  };
-}
 
 test.each([
   ['00:20', 'am', '00:00', '00:20'],

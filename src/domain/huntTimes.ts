@@ -20,7 +20,7 @@ const SLOT_START_TIMES = {am: '00:00', pm: '12:00'};
 const MAX_CHECK_IN_DURATION_MS = 18 * HOUR_MS;
 
 /** Returns the slot's typical hours, moved so that a slot in progress ends by `nowMs`. */
-function getTypicalTimes(
+export function getTypicalTimes(
   date: string,
   slot: Slot,
   {nowMs, timezone}: ClubTime,

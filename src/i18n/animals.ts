@@ -84,6 +84,13 @@ export function formatDistinctAnimal(
   return isAmbiguous ? `${name} (${animal.species})` : name;
 }
 
+/** "Doe" where hunters have a word for the sex, else "Female". */
+export function formatSex(animal: Animal): string {
+  return animal.sex !== 'unknown' && getFamily(animal.species)
+    ? formatAnimal(animal)
+    : t(`species.sexes.${animal.sex}`);
+}
+
 /** Returns what `formatAnimal` omits: "Whitetail" for a doe, "Male" for a male coyote. */
 function formatQualifier({species, sex}: Animal): string | null {
   if (sex === 'unknown') {

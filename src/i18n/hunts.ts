@@ -33,3 +33,8 @@ export function formatTimeRange({startTime, endTime}: HuntTimes): string {
 export function formatHuntSlot({date, slot}: HuntTimes, today: string): string {
   return joinDetails([formatHuntDate(date, today), t(`slots.short.${slot}`)]);
 }
+
+/** "Nov 11 · AM · 5:40 AM – 10:15 AM". */
+export function formatHuntTimes(times: HuntTimes, today: string): string {
+  return joinDetails([formatHuntSlot(times, today), formatTimeRange(times)]);
+}

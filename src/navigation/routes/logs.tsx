@@ -1,3 +1,4 @@
+import type {NewLogParams} from '../../domain/logDefaults';
 import type {Photo} from '../../domain/records';
 import {LogEditorScreen} from '../../screens/logEditor/LogEditorScreen';
 import {LogDetailScreen} from '../../screens/logs/LogDetailScreen';
@@ -6,7 +7,7 @@ import {Stack} from '../stack';
 
 export type LogParams = {
   /** `logId` is a log or a draft to edit. The other parameters fill in a new log. */
-  LogEditor: {logId?: string; standId?: string; checkInId?: string} | undefined;
+  LogEditor: ({logId?: string} & NewLogParams) | undefined;
   LogDetail: {logId: string};
   PhotoViewer: {photos: Photo[]; index: number};
 };

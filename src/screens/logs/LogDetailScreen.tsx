@@ -26,7 +26,7 @@ import {formatDate} from '../../i18n/dates';
 import {formatTimeRange, joinDetails} from '../../i18n/hunts';
 import type {ScreenProps} from '../../navigation/stack';
 import {LogRecords} from './components/LogRecords';
-import {WeatherCard} from './components/WeatherCard';
+import {LogWeather} from './components/LogWeather';
 
 export function LogDetailScreen({
   navigation,
@@ -112,7 +112,7 @@ export function LogDetailScreen({
         </View>
       </Card>
       <LogRecords log={log} />
-      <WeatherCard weather={log.weather} pendingText={t('weather.pending')} />
+      <LogWeather log={log} />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ import {useLogDrafts, useUpdateTally} from '../../hooks/useLogDrafts';
 import {useSaveLog} from '../../hooks/useLogMutations';
 import {useLogs} from '../../hooks/useLogs';
 import {summarizeSightings} from '../../i18n/animals';
-import {formatHuntSlot, formatTimeRange, joinDetails} from '../../i18n/hunts';
+import {formatHuntTimes} from '../../i18n/hunts';
 
 interface LogOfferSheetProps {
   checkIn: CheckIn;
@@ -84,10 +84,7 @@ export function LogOfferSheet({
       <ListCard>
         <ListRow
           title={getStandName(draft.standId)}
-          subtitle={joinDetails([
-            formatHuntSlot(draft, today),
-            formatTimeRange(draft),
-          ])}
+          subtitle={formatHuntTimes(draft, today)}
           leading={<Avatar glyph={StandGlyph} />}
         />
         {hasAnimals && (

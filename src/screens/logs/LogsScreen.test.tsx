@@ -55,7 +55,7 @@ test.each([
 test('the feed mounts a bounded number of rows for 20,000 logs', async () => {
   await renderFeed({logs: Array.from({length: 20_000}, () => buildHuntLog())});
 
-  expect(screen.getByText('20000 hunts')).toBeOnTheScreen();
+  expect(screen.getByText('20,000 hunts')).toBeOnTheScreen();
   expect(screen.getAllByText('Nothing seen').length).toBeLessThan(30);
 });
 

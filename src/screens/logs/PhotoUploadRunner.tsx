@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
 import {useSyncManager} from '../../hooks/contexts';
 import {usePhotoUploader} from '../../hooks/usePhotoUploads';
-import {SyncEngine} from '../../sync/SyncEngine';
+import type {SyncEngine} from '../../sync/SyncEngine';
 
 function ClubUploadRunner({engine}: {engine: SyncEngine}): ReactNode {
   usePhotoUploader(engine);

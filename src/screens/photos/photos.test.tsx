@@ -15,7 +15,6 @@ const PICKED_PHOTO = {
 
 async function pickPhotos({adapters}: TestDevice, result: PhotoPickerResult) {
   adapters.photoPicker.result = result;
-  await pressButton('Add photos');
   await pressButton('Choose from library');
 }
 
@@ -28,7 +27,7 @@ test('a log takes at most 10 photos', async () => {
   });
 
   expect(await screen.findByText('10 of 10')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Add photos'})).toBeDisabled();
+  expect(screen.getByRole('button', {name: 'Take a photo'})).toBeDisabled();
 });
 
 test('a photo over 12 MB is left out and the others are kept', async () => {

@@ -11,7 +11,7 @@ import {SegmentedControl} from '../../../components/SegmentedControl';
 import {SEXES} from '../../../domain/animals';
 import {suggestSpecies} from '../../../domain/species';
 import {useLoggedSpecies} from '../../../hooks/useLogIndexes';
-import {listCommonSpecies} from '../../../i18n/animals';
+import {formatSex, listCommonSpecies} from '../../../i18n/animals';
 import type {AnimalValues} from '../../../validation/animal';
 import {TimeField} from './PickerField';
 
@@ -37,6 +37,7 @@ export function AnimalFields({defaultTime}: {defaultTime: string}): ReactNode {
           name="species"
           label={t('logEditor.species')}
           autoCorrect={false}
+          selectTextOnFocus
           returnKeyType="done"
         />
         <ScrollView
@@ -59,7 +60,7 @@ export function AnimalFields({defaultTime}: {defaultTime: string}): ReactNode {
         label={t('logEditor.sex')}
         options={SEXES.map(value => ({
           value,
-          label: t(`species.sexes.${value}`),
+          label: formatSex({species: species.value, sex: value}),
         }))}
         value={sex.value}
         onChange={sex.onChange}

@@ -9,6 +9,7 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {upsertRows} from '../../../domain/collections';
 import {MAX_HARVEST_COUNT} from '../../../domain/logs';
 import type {Harvest} from '../../../domain/records';
+import {useUsualAnimals} from '../../../hooks/useLogIndexes';
 import {HarvestRow} from '../../logs/components/HarvestRow';
 import {HarvestSheet} from './HarvestSheet';
 
@@ -25,6 +26,7 @@ export function HarvestsCard({
 }: HarvestsCardProps): ReactNode {
   const {t} = useTranslation();
   const [openHarvest, setOpenHarvest] = useState<Harvest | null>(null);
+  const [{species: usualSpecies}] = useUsualAnimals();
   const isFull = harvests.length >= MAX_HARVEST_COUNT;
 
   function applyHarvests(nextHarvests: Harvest[]): void {
@@ -39,7 +41,7 @@ export function HarvestsCard({
           label={t('logEditor.addHarvest')}
           isDisabled={isFull}
           onPress={() =>
-            setOpenHarvest({id: generateUuid(), species: '', sex: 'unknown'})
+            setOpenHarvest({id: generateUuid(), species: usualSpecies, sex: 'unknown'})
           }
         />
       </SectionHeader>
@@ -66,7 +68,7 @@ export function HarvestsCard({
           defaultTime={defaultTime}
           onSave={harvest => applyHarvests(upsertRows(harvests, [harvest]))}
           onRemove={
-            openHarvest.species
+            harvests.some(({id}) => id === openHarvest.id)
               ? () =>
                   applyHarvests(
                     harvests.filter(({id}) => id !== openHarvest.id),

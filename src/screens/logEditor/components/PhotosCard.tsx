@@ -1,14 +1,13 @@
 import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
-import Gallery from 'iconsax-react-nativejs/dist/cjs/Gallery';
-import {useState, type ReactNode} from 'react';
+import GalleryAdd from 'iconsax-react-nativejs/dist/cjs/GalleryAdd';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {LinkButton} from '../../../components/LinkButton';
+import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
-import {OptionSheet} from '../../../components/OptionSheet';
 import {upsertRows} from '../../../domain/collections';
 import type {LogDraft} from '../../../domain/logDrafts';
 import {MAX_PHOTO_COUNT} from '../../../domain/logs';
@@ -21,6 +20,11 @@ import type {PhotoSource} from '../../../platform/files';
 import {confirmPhotoRemoval} from '../../photos/confirmPhotoRemoval';
 import {PhotoGrid} from '../../photos/PhotoGrid';
 
+const SOURCES = [
+  {source: 'camera', glyph: Camera},
+  {source: 'library', glyph: GalleryAdd},
+] as const;
+
 interface PhotosCardProps {
   draft: LogDraft;
   onChange(fields: Partial<LogDraft>): void;
@@ -29,7 +33,6 @@ interface PhotosCardProps {
 export function PhotosCard({draft, onChange}: PhotosCardProps): ReactNode {
   const {t} = useTranslation();
   const {openSystemSettings} = useAdapters();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const pickMutation = usePickPhotos();
   const failure = pickMutation.data?.failure;
   const {addedPhotos, removedPhotoIds} = draft;
@@ -60,20 +63,19 @@ export function PhotosCard({draft, onChange}: PhotosCardProps): ReactNode {
 
   return (
     <Card>
-      <View className="-my-2 min-h-touch flex-row items-center gap-2">
+      <View className="-my-1 flex-row items-center gap-2">
         <AppText role="heading" variant="heading">
           {t('logs.sections.photos')}
         </AppText>
         <AppText variant="caption" color="muted" className="flex-1">
           {t('photos.usage', {used: photos.length, max: MAX_PHOTO_COUNT})}
         </AppText>
-        <LinkButton
-          label={t(pickMutation.isPending ? 'photos.adding' : 'photos.add')}
-          isDisabled={
-            pickMutation.isPending || photos.length >= MAX_PHOTO_COUNT
-          }
-          onPress={() => setIsMenuOpen(true)}
-        />
+{SOURCES.map(({source, glyph}) => (
+<IconButton key={source} glyph={glyph} label={t(`photos.${source}`)}
+ isLoading={pickMutation.isPending && pickMutation.variables.source === source}
+ isDisabled={pickMutation.isPending || photos.length >= MAX_PHOTO_COUNT}
+ onPress={() => addPhotos(source)} />
+))}
       </View>
       {photos.length > 0 && (
         <PhotoGrid
@@ -87,17 +89,6 @@ export function PhotosCard({draft, onChange}: PhotosCardProps): ReactNode {
           label={t('common.openSettings')}
           variant="secondary"
           onPress={openSystemSettings}
-        />
-      )}
-      {isMenuOpen && (
-        <OptionSheet<PhotoSource>
-          title={t('photos.add')}
-          options={[
-            {value: 'camera', label: t('photos.camera'), glyph: Camera},
-            {value: 'library', label: t('photos.library'), glyph: Gallery},
-          ]}
-          onSelect={addPhotos}
-          onClose={() => setIsMenuOpen(false)}
         />
       )}
     </Card>

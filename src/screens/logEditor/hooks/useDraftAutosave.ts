@@ -5,6 +5,7 @@ import {notifySuccess} from '../../../components/Toast';
 import type {LogDraft} from '../../../domain/logDrafts';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useStoreDraft} from '../../../hooks/useLogDrafts';
+import {useIsPickingPhotos} from '../../../hooks/usePhotos';
 
 /**
  * Stores each change to `draft`, so that leaving the editor or quitting the app loses nothing.
@@ -14,7 +15,7 @@ export function useDraftAutosave(draft: LogDraft): () => void {
   const {t} = useTranslation('translation', {keyPrefix: 'logEditor'});
   const navigation = useNavigation();
   const {mutate: storeDraft, isError, isSuccess} = useStoreDraft();
-  const allowRemoval = useDiscardGuard(isError);
+  const allowRemoval = useDiscardGuard(useIsPickingPhotos() || isError);
   const isClosedRef = useRef(false);
 
   // The form mutates its values in place, so a change shows only in their serialization.
