@@ -1,6 +1,8 @@
-import sharp from 'sharp';
+import {splitIntoChunks} from '../src/domain/collections';
 import type {Device} from './support/Device';
 import {expect, test} from './support/fixtures';
+import {buildHuntSave} from './support/hunts';
+import {buildJpeg, openEditor, openLog, pickPhotos, saveLog} from './support/logActions';
 
 const FIXED_WEATHER = {
   tempC: 3.3,
@@ -9,34 +11,9 @@ const FIXED_WEATHER = {
   windSpeedMs: 3.1,
 };
 
-async function openEditor(device: Device) {
-  await device.getPin('Stand 1').click();
-  await device.getButton('Log hunt').click();
-}
-
 async function addPhoto(device: Device) {
-  const buffer = await sharp({
-    create: {width: 3000, height: 1500, channels: 3, background: 'olive'},
-  })
-    .jpeg()
-    .toBuffer();
-  await device.getButton('Add photos').click();
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.getButton('Choose from library').click();
-  await (
-    await fileChooser
-  ).setFiles({name: 'buck.jpg', mimeType: 'image/jpeg', buffer});
+  await pickPhotos(device, [await buildJpeg()]);
   await expect(device.getText('1 of 10')).toBeVisible();
-}
-
-async function saveLog(device: Device) {
-  await device.getButton('Save log').click();
-  await expect(device.getButton('Save log')).toBeHidden();
-}
-
-async function openLog(device: Device, summary: RegExp) {
-  await device.openTab('Logs');
-  await device.getButton(summary).click();
 }
 
 test.beforeEach(({api}) =>
