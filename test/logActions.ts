@@ -34,10 +34,10 @@ export async function fillField(label: string, text: string) {
 
 /** Presses a button that saves a log, and returns the log that the API then has. */
 export async function submitLog({api}: TestDevice, buttonName = 'Save log') {
-  const operationCount = api.appliedOperations.length;
+  const previousLogs = api.records.logs;
   await pressButton(buttonName);
   await waitFor(() => {
-    expect(api.appliedOperations.length).toBeGreaterThan(operationCount);
+    expect(api.records.logs).not.toBe(previousLogs);
     expect(screen.queryAllByLabelText(buttonName).length).toBe(0);
   });
   return api.records.logs.at(-1)!;

@@ -1,7 +1,7 @@
 /** An animal is a species and a sex. Hunters have their own word for some: a doe, a gobbler. */
 
 import {groupBy} from './collections';
-import {MAX_ANIMAL_COUNT, MAX_SIGHTING_ROW_COUNT} from './logs';
+import {MAX_ANIMAL_COUNT, MAX_SIGHTING_ROW_COUNT} from './logLimits';
 import type {Sighting} from './records';
 import {getSpeciesKey} from './species';
 

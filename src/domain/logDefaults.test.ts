@@ -30,7 +30,15 @@ function buildDraft(
   return buildNewDraft(
     'new-id',
     params,
-    {userId: USER_ID, checkIns: [], bookings: [], logs: [], drafts: [], activeStands: [], ...records},
+    {
+      userId: USER_ID,
+      checkIns: [],
+      bookings: [],
+      logs: [],
+      drafts: [],
+      activeStands: [],
+      ...records,
+    },
     buildClubTime(time, date),
   );
 }
@@ -55,7 +63,10 @@ describe('a new log', () => {
     ['09:00', STAND_ID, 'am'],
     ['21:00', OTHER_STAND_ID, 'pm'],
   ])('at %s takes the booking of %s in slot %s', (time, standId, slot) => {
-    expect(buildDraft({bookings: BOOKINGS}, {time})).toMatchObject({standId, slot});
+    expect(buildDraft({bookings: BOOKINGS}, {time})).toMatchObject({
+      standId,
+      slot,
+    });
   });
 
   test("in the evening falls back on the morning's booking", () => {
@@ -79,7 +90,9 @@ describe('a new log', () => {
   test('for one stand ignores the records of other stands', () => {
     const records = {checkIns: [CHECK_IN], bookings: BOOKINGS};
 
-    expect(buildDraft(records, {params: {standId: 'stand-3'}}).standId).toBe('stand-3');
+    expect(buildDraft(records, {params: {standId: 'stand-3'}}).standId).toBe(
+      'stand-3',
+    );
   });
 });
 

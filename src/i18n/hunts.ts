@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 import type {HuntTimes} from '../domain/huntTimes';
 import {formatDate, formatTimeOfDay} from './dates';
+import {preventLineBreaks} from './nonBreaking';
 
 /** Joins the parts that are present: "Nov 11 · AM". */
 export function joinDetails(
@@ -21,11 +22,18 @@ export function formatHuntDate(date: string, today: string): string {
     : t('logs.dateWithYear', {date: monthDay, year});
 }
 
-/** "5:40 AM – 10:15 AM", or "9:00 PM – 1:00 AM next day". */
+/** "5:40 – 10:15 AM", or "9:00 PM – 1:00 AM next day". */
 export function formatTimeRange({startTime, endTime}: HuntTimes): string {
-  return t(endTime < startTime ? 'logs.overnightRange' : 'logs.timeRange', {
-    start: formatTimeOfDay(startTime),
-    end: formatTimeOfDay(endTime),
+  const [start, end] = [startTime, endTime].map(time =>
+    preventLineBreaks(formatTimeOfDay(time)),
+  );
+  if (endTime < startTime) {
+    return t('logs.overnightRange', {start, end});
+  }
+  const [startDigits, startPeriod] = start.split(/\s/);
+  return t('logs.timeRange', {
+    start: end.endsWith(startPeriod) ? startDigits : start,
+    end,
   });
 }
 
@@ -34,7 +42,7 @@ export function formatHuntSlot({date, slot}: HuntTimes, today: string): string {
   return joinDetails([formatHuntDate(date, today), t(`slots.short.${slot}`)]);
 }
 
-/** "Nov 11 · AM · 5:40 AM – 10:15 AM". */
+/** "Nov 11 · AM · 5:40 – 10:15 AM". */
 export function formatHuntTimes(times: HuntTimes, today: string): string {
   return joinDetails([formatHuntSlot(times, today), formatTimeRange(times)]);
 }

@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {z} from 'zod';
 import {SEXES} from '../domain/animals';
-import {MAX_ANIMAL_COUNT} from '../domain/logs';
+import {MAX_ANIMAL_COUNT} from '../domain/logLimits';
 import type {Harvest, Units} from '../domain/records';
 import {normalizeSpecies} from '../domain/species';
 import {convertToStoredUnits} from '../domain/units';

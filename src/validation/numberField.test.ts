@@ -28,7 +28,7 @@ test.each(['abc', '1e2', '1.2.3', '-41', '1201'])(
   'refuses %p and names the range',
   text => {
     expect(field.safeParse(text).error?.issues[0].message).toBe(
-      'Enter a number from -40 to 1200.',
+      'Enter a number from -40 to 1,200.',
     );
   },
 );

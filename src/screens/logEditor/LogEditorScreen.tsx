@@ -19,7 +19,7 @@ import {useDiscardDraft, useLogDrafts} from '../../hooks/useLogDrafts';
 import {useLog} from '../../hooks/useLogIndexes';
 import {useSaveLog} from '../../hooks/useLogMutations';
 import {useLogs} from '../../hooks/useLogs';
-import {useIsPickingPhotos} from '../../hooks/usePhotos';
+import {useIsPickingPhotos} from '../../hooks/usePickPhotos';
 import type {LogParams} from '../../navigation/routes/logs';
 import type {ScreenProps} from '../../navigation/stack';
 import {buildHuntLogSchema} from '../../validation/huntLog';

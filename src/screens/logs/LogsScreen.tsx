@@ -11,13 +11,11 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card, CardSegment} from '../../components/Card';
+import {CardSegment} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {PlusGlyph} from '../../components/glyphs';
 import {useTabBarInset} from '../../components/insets';
-import {ProgressBar} from '../../components/ProgressBar';
 import {TabScreen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {
@@ -28,11 +26,11 @@ import {
 } from '../../domain/logs';
 import {useClub, useSyncState} from '../../hooks/useClubRecords';
 import {useSortedLogs} from '../../hooks/useLogIndexes';
-import {SyncBanner} from '../sync/SyncBanner';
-import {DraftList} from './components/DraftList';
+import {FeedHeader} from './components/FeedHeader';
 import {FilterBar} from './components/FilterBar';
 import {LogRow} from './components/LogRow';
 import {MonthHeader} from './components/MonthHeader';
+import {SeasonFilter} from './components/SeasonFilter';
 
 // The floating button's height and its gap from the last row.
 const BUTTON_CLEARANCE = 64;
@@ -56,13 +54,16 @@ export function LogsScreen(): ReactNode {
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const logs = useSortedLogs();
   const {seasonStart} = useClub();
-  const historyProgress = useSyncState(state => state.historyProgress);
+  const isLoading =
+    useSyncState(state => state.historyProgress !== null) || !logs;
   const tabBarInset = useTabBarInset();
   const items = useMemo(
     () => buildFeedItems(filterLogs(logs ?? [], filters, seasonStart)),
     [logs, filters, seasonStart],
   );
   const hasLogs = logs !== null && logs.length > 0;
+  // An empty state has its own button.
+  const hasFloatingButton = hasLogs ? items.length > 0 : isLoading;
   const openEditor = (): void => navigation.navigate('LogEditor');
 
   function applyFilters(nextFilters: LogFilters): void {
@@ -81,20 +82,25 @@ export function LogsScreen(): ReactNode {
         </EmptyState>
       );
     }
-    return logs && historyProgress === null ? (
+    return isLoading ? (
+      <Skeleton rowCount={6} />
+    ) : (
       <EmptyState
         glyph={Book}
         title={t('empty.title')}
         message={t('empty.message')}>
         <Button label={t('logHunt')} variant="accent" onPress={openEditor} />
       </EmptyState>
-    ) : (
-      <Skeleton rowCount={6} />
     );
   }
 
   return (
-    <TabScreen title={t('title')} isScrollable={false}>
+    <TabScreen
+      title={t('title')}
+      action={
+        hasLogs && <SeasonFilter filters={filters} onChange={applyFilters} />
+      }
+      isScrollable={false}>
       {hasLogs && <FilterBar filters={filters} onChange={applyFilters} />}
       <FlashList
         ref={listRef}
@@ -104,26 +110,12 @@ export function LogsScreen(): ReactNode {
         renderItem={renderFeedItem}
         contentContainerStyle={{paddingBottom: tabBarInset + BUTTON_CLEARANCE}}
         maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={
-          <View className="gap-3 px-gutter pt-1">
-            <SyncBanner />
-            {historyProgress !== null && (
-              <Card>
-                <AppText variant="label">{t('loadingHistory')}</AppText>
-                <ProgressBar
-                  label={t('loadingHistory')}
-                  progress={historyProgress}
-                />
-              </Card>
-            )}
-            <DraftList />
-          </View>
-        }
+        ListHeaderComponent={FeedHeader}
         ListEmptyComponent={
           <View className="px-gutter pt-3">{renderEmptyState()}</View>
         }
       />
-      {hasLogs && (
+      {hasFloatingButton && (
         <View className="absolute right-gutter" style={{bottom: tabBarInset}}>
           <Button
             label={t('logHunt')}

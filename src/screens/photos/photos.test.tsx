@@ -53,7 +53,7 @@ test('a denied permission offers the system settings', async () => {
   expect(device.adapters.openSystemSettings).toHaveBeenCalled();
 });
 
-test('a failed photo is listed as pending work and can be retried', async () => {
+test('a failed photo can be retried from the list of pending work', async () => {
   const device = await renderEditor();
   const handleUpload = jest
     .fn()

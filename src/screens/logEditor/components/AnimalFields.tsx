@@ -13,7 +13,7 @@ import {suggestSpecies} from '../../../domain/species';
 import {useLoggedSpecies} from '../../../hooks/useLogIndexes';
 import {formatSex, listCommonSpecies} from '../../../i18n/animals';
 import type {AnimalValues} from '../../../validation/animal';
-import {TimeField} from './PickerField';
+import {TimeField} from './TimeField';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -31,7 +31,7 @@ export function AnimalFields({defaultTime}: {defaultTime: string}): ReactNode {
 
   return (
     <>
-      <View>
+      <View className="gap-1">
         <FormTextField
           control={control}
           name="species"

@@ -7,7 +7,7 @@ import {LinkButton} from '../../../components/LinkButton';
 import {Notice} from '../../../components/Notice';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {upsertRows} from '../../../domain/collections';
-import {MAX_HARVEST_COUNT} from '../../../domain/logs';
+import {MAX_HARVEST_COUNT} from '../../../domain/logLimits';
 import type {Harvest} from '../../../domain/records';
 import {useUsualAnimals} from '../../../hooks/useLogIndexes';
 import {HarvestRow} from '../../logs/components/HarvestRow';
@@ -41,7 +41,11 @@ export function HarvestsCard({
           label={t('logEditor.addHarvest')}
           isDisabled={isFull}
           onPress={() =>
-            setOpenHarvest({id: generateUuid(), species: usualSpecies, sex: 'unknown'})
+            setOpenHarvest({
+              id: generateUuid(),
+              species: usualSpecies,
+              sex: 'unknown',
+            })
           }
         />
       </SectionHeader>

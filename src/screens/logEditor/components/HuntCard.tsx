@@ -12,7 +12,11 @@ import {HuntFields, type HuntFieldsProps} from './HuntFields';
 import {StandChips} from './StandChips';
 
 /** The stand, date, slot and times. They fold into a summary, because they are usually right. */
-export function HuntCard({draft, error, onChange}: HuntFieldsProps & {error?: string}): ReactNode {
+export function HuntCard({
+  draft,
+  error,
+  onChange,
+}: HuntFieldsProps & {error?: string}): ReactNode {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const getStandName = useStandNames();
@@ -20,8 +24,8 @@ export function HuntCard({draft, error, onChange}: HuntFieldsProps & {error?: st
   const hasStands = useClubRecords('stands').length > 0;
 
   if (!hasStands) {
- return <Notice message={t('logEditor.noStands')} />;
-}
+    return <Notice message={t('logEditor.noStands')} />;
+  }
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -41,7 +45,9 @@ export function HuntCard({draft, error, onChange}: HuntFieldsProps & {error?: st
         />
       </View>
       {isExpanded && <HuntFields draft={draft} onChange={onChange} />}
-      {!isExpanded && draft.standId === '' && <StandChips onSelect={standId => onChange({standId})} />}
+      {!isExpanded && draft.standId === '' && (
+        <StandChips onSelect={standId => onChange({standId})} />
+      )}
       {error && <Notice tone="danger" message={error} />}
     </Card>
   );

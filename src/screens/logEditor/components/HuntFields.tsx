@@ -10,7 +10,9 @@ import {useClub} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs, useToday} from '../../../hooks/useClubTime';
 import {useStandOptions} from '../../../hooks/useStandOptions';
 import {formatHuntDate} from '../../../i18n/hunts';
-import {OptionField, PickerField, TimeField} from './PickerField';
+import {OptionField} from './OptionField';
+import {PickerField} from './PickerField';
+import {TimeField} from './TimeField';
 
 export interface HuntFieldsProps {
   draft: LogDraft;
@@ -26,13 +28,13 @@ export function HuntFields({draft, onChange}: HuntFieldsProps): ReactNode {
 
   return (
     <>
-        <OptionField
-          label={t('logEditor.stand')}
-          placeholder={t('logEditor.chooseStand')}
-          options={standOptions}
-          value={draft.standId}
-          onChange={standId => onChange({standId})}
-        />
+      <OptionField
+        label={t('logEditor.stand')}
+        placeholder={t('logEditor.chooseStand')}
+        options={standOptions}
+        value={draft.standId}
+        onChange={standId => onChange({standId})}
+      />
       <View className="flex-row items-end gap-3">
         <PickerField
           label={t('logEditor.date')}
@@ -80,4 +82,3 @@ export function HuntFields({draft, onChange}: HuntFieldsProps): ReactNode {
     </>
   );
 }
-

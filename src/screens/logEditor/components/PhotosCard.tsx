@@ -10,11 +10,11 @@ import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
 import {upsertRows} from '../../../domain/collections';
 import type {LogDraft} from '../../../domain/logDrafts';
-import {MAX_PHOTO_COUNT} from '../../../domain/logs';
+import {MAX_PHOTO_COUNT} from '../../../domain/logLimits';
 import type {Photo} from '../../../domain/records';
 import {useAdapters} from '../../../hooks/contexts';
 import {useLog} from '../../../hooks/useLogIndexes';
-import {usePickPhotos} from '../../../hooks/usePhotos';
+import {usePickPhotos} from '../../../hooks/usePickPhotos';
 import {useLogPhotos} from '../../../hooks/usePhotoUploads';
 import type {PhotoSource} from '../../../platform/files';
 import {confirmPhotoRemoval} from '../../photos/confirmPhotoRemoval';
@@ -70,12 +70,20 @@ export function PhotosCard({draft, onChange}: PhotosCardProps): ReactNode {
         <AppText variant="caption" color="muted" className="flex-1">
           {t('photos.usage', {used: photos.length, max: MAX_PHOTO_COUNT})}
         </AppText>
-{SOURCES.map(({source, glyph}) => (
-<IconButton key={source} glyph={glyph} label={t(`photos.${source}`)}
- isLoading={pickMutation.isPending && pickMutation.variables.source === source}
- isDisabled={pickMutation.isPending || photos.length >= MAX_PHOTO_COUNT}
- onPress={() => addPhotos(source)} />
-))}
+        {SOURCES.map(({source, glyph}) => (
+          <IconButton
+            key={source}
+            glyph={glyph}
+            label={t(`photos.${source}`)}
+            isLoading={
+              pickMutation.isPending && pickMutation.variables.source === source
+            }
+            isDisabled={
+              pickMutation.isPending || photos.length >= MAX_PHOTO_COUNT
+            }
+            onPress={() => addPhotos(source)}
+          />
+        ))}
       </View>
       {photos.length > 0 && (
         <PhotoGrid

@@ -6,7 +6,7 @@ import {requestConfirmation} from '../../../components/Confirmation';
 import {MinusGlyph, PlusGlyph} from '../../../components/glyphs';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
-import {MAX_ANIMAL_COUNT} from '../../../domain/logs';
+import {MAX_ANIMAL_COUNT} from '../../../domain/logLimits';
 import type {Sighting} from '../../../domain/records';
 import {formatAnimal, formatSightingDetails} from '../../../i18n/animals';
 

@@ -15,7 +15,7 @@ import {
   type Animal,
 } from '../../../domain/animals';
 import {upsertRows} from '../../../domain/collections';
-import {MAX_SIGHTING_ROW_COUNT} from '../../../domain/logs';
+import {MAX_SIGHTING_ROW_COUNT} from '../../../domain/logLimits';
 import type {Sighting} from '../../../domain/records';
 import {useUsualAnimals} from '../../../hooks/useLogIndexes';
 import {formatDistinctAnimal} from '../../../i18n/animals';

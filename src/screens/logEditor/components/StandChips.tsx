@@ -10,7 +10,7 @@ import {useActiveStands} from '../../../hooks/useClubRecords';
 import {useSortedLogs} from '../../../hooks/useLogIndexes';
 import {useStandOptions} from '../../../hooks/useStandOptions';
 
-const MAX_CHIP_COUNT = 5;
+const MAX_CHIP_COUNT = 6;
 
 export function StandChips({
   onSelect,
@@ -20,18 +20,21 @@ export function StandChips({
   const {t} = useTranslation('translation', {keyPrefix: 'logEditor'});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = useStandOptions();
+  const activeStands = useActiveStands();
+  const hasOverflow =
+    options.length > Math.min(activeStands.length, MAX_CHIP_COUNT);
   const stands = sortStandsByLastHunt(
-    useActiveStands(),
+    activeStands,
     useSortedLogs() ?? [],
     useCurrentUser().id,
-  ).slice(0, MAX_CHIP_COUNT);
+  ).slice(0, hasOverflow ? MAX_CHIP_COUNT - 1 : MAX_CHIP_COUNT);
 
   return (
     <View className="flex-row flex-wrap gap-2">
       {stands.map(({id, name}) => (
         <Chip key={id} label={name} onPress={() => onSelect(id)} />
       ))}
-      {options.length > stands.length && (
+      {hasOverflow && (
         <Chip
           label={t('otherStand')}
           trailingGlyph={ChevronDownGlyph}

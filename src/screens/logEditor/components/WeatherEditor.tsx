@@ -44,7 +44,8 @@ export function WeatherEditor({
         }
         footerAction={
           <LinkButton
-            label={t(weather ? 'edit' : 'enter')}
+            label={t(weather ? 'editShort' : 'enter')}
+            accessibilityLabel={t(weather ? 'edit' : 'enter')}
             onPress={() => setIsSheetOpen(true)}
           />
         }

@@ -21,7 +21,7 @@ import {
   buildWeatherValues,
 } from '../../../validation/weather';
 import {FormSheet} from './FormSheet';
-import {OptionField} from './PickerField';
+import {OptionField} from './OptionField';
 
 interface WeatherSheetProps {
   weather: Weather;

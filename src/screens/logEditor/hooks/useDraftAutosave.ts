@@ -5,7 +5,7 @@ import {notifySuccess} from '../../../components/Toast';
 import type {LogDraft} from '../../../domain/logDrafts';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useStoreDraft} from '../../../hooks/useLogDrafts';
-import {useIsPickingPhotos} from '../../../hooks/usePhotos';
+import {useIsPickingPhotos} from '../../../hooks/usePickPhotos';
 
 /**
  * Stores each change to `draft`, so that leaving the editor or quitting the app loses nothing.

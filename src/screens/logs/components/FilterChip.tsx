@@ -5,22 +5,25 @@ import {ChevronDownGlyph} from '../../../components/glyphs';
 import {OptionSheet, type Option} from '../../../components/OptionSheet';
 import type {LogFilters} from '../../../domain/logs';
 
-interface FilterChipProps<Value> {
-  name: keyof LogFilters;
-  options: Option<Value>[];
-  /** Undefined matches every log. */
-  value: Value | undefined;
-  onChange(value: Value | undefined): void;
+export interface FilterProps {
+  filters: LogFilters;
+  onChange(filters: LogFilters): void;
 }
 
-export function FilterChip<Value>({
+interface FilterChipProps extends FilterProps {
+  name: keyof LogFilters;
+  options: Option<string | number>[];
+}
+
+export function FilterChip({
   name,
   options,
-  value,
+  filters,
   onChange,
-}: FilterChipProps<Value>): ReactNode {
+}: FilterChipProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'logs.filters'});
   const [isOpen, setIsOpen] = useState(false);
+  const value = filters[name];
   const title = t(`${name}.title`);
   const anyOption = {value: undefined, label: t(`${name}.any`)};
   const selectedLabel = options.find(option => option.value === value)?.label;
@@ -34,11 +37,11 @@ export function FilterChip<Value>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <OptionSheet<Value | undefined>
+        <OptionSheet
           title={title}
           options={[anyOption, ...options]}
           selectedValue={value}
-          onSelect={onChange}
+          onSelect={selection => onChange({...filters, [name]: selection})}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -11,6 +11,7 @@ import {useLogPhotos} from '../../../hooks/usePhotoUploads';
 import {summarizeSightings} from '../../../i18n/animals';
 import {formatDate} from '../../../i18n/dates';
 import {joinDetails} from '../../../i18n/hunts';
+import {preventLineBreaks} from '../../../i18n/nonBreaking';
 import {PhotoThumbnail} from '../../photos/PhotoThumbnail';
 import {HarvestBadge} from './HarvestBadge';
 
@@ -22,7 +23,7 @@ export function LogRow({log}: {log: HuntLog}): ReactNode {
   const author =
     memberName === t('common.formerMember')
       ? memberName
-      : abbreviateName(memberName);
+      : preventLineBreaks(abbreviateName(memberName));
   const [photo] = useLogPhotos(log);
   const hasHarvest = log.harvests.length > 0;
 

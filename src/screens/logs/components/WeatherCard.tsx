@@ -27,23 +27,23 @@ interface WeatherCardProps {
 function WeatherMeasures({weather}: {weather: Weather}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'weather'});
   const {units} = useClub();
-  const formatPercent = (value: number | null = null): string | null =>
-    value === null ? null : t('percent', {value: Math.round(value)});
+  const {pressureHpa, humidityPct = null} = weather;
   const measures = [
     {label: t('wind'), text: formatWind(weather, units)},
     {
       label: t('pressure'),
-      text: weather.pressureHpa
-        ? formatQuantity('pressure', weather.pressureHpa, units)
-        : null,
+      text: pressureHpa && formatQuantity('pressure', pressureHpa, units),
     },
-    {label: t('humidity'), text: formatPercent(weather.humidityPct)},
-    {label: t('cloud'), text: formatPercent(weather.cloudPct)},
+    {
+      label: t('humidity'),
+      text:
+        humidityPct !== null && t('percent', {value: Math.round(humidityPct)}),
+    },
   ].filter(measure => measure.text);
 
   return (
     measures.length > 0 && (
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
         {measures.map(({label, text}) => (
           <View key={label} accessible className="grow">
             <AppText variant="strong">{text}</AppText>
@@ -67,6 +67,7 @@ export function WeatherCard({
   const {units, timezone} = useClub();
   const {
     tempC = null,
+    cloudPct = null,
     symbol,
     sourceTime,
     approximate,
@@ -77,7 +78,8 @@ export function WeatherCard({
     tempC !== null && formatQuantity('temperature', tempC, units),
     formatWeatherSymbol(symbol),
   ]);
-  const credit = joinDetails([
+  const footnote = joinDetails([
+    cloudPct !== null && t('cloudCover', {value: Math.round(cloudPct)}),
     attribution,
     editedFields.length > 0 && t('edited'),
   ]);
@@ -110,15 +112,15 @@ export function WeatherCard({
             {describeSource()}
           </AppText>
         </View>
-        {action}
+        <View className="-mr-2">{action}</View>
       </View>
       {weather && <WeatherMeasures weather={weather} />}
-      {credit || footerAction ? (
-        <View className="-my-3 min-h-touch flex-row items-center gap-3">
+      {footnote || footerAction ? (
+        <View className="flex-row items-center gap-3">
           <AppText variant="caption" color="muted" className="flex-1">
-            {credit}
+            {footnote}
           </AppText>
-          {footerAction}
+          <View className="-my-3">{footerAction}</View>
         </View>
       ) : null}
     </Card>
