@@ -2,7 +2,13 @@ import {splitIntoChunks} from '../src/domain/collections';
 import type {Device} from './support/Device';
 import {expect, test} from './support/fixtures';
 import {buildHuntSave} from './support/hunts';
-import {buildJpeg, openEditor, openLog, pickPhotos, saveLog} from './support/logActions';
+import {
+  buildJpeg,
+  openEditor,
+  openLog,
+  pickPhotos,
+  saveLog,
+} from './support/logActions';
 
 const FIXED_WEATHER = {
   tempC: 3.3,
@@ -129,4 +135,39 @@ test("another member's photo stays viewable offline once it was seen", async ({
   await device.restart();
 
   await expectFullSizePhoto();
+});
+
+test("a new member's map is usable while the history loads", async ({
+  api,
+  launchDevice,
+}) => {
+  const {clubId, owner, stands} = await api.createClub();
+  const saves = Array.from({length: 550}, () =>
+    buildHuntSave({standId: stands[0].id}),
+  );
+  for (const batch of splitIntoChunks(saves, 50)) {
+    await api.applyOperations(owner, batch);
+  }
+  const member = await api.addMember(clubId, 'Kit Rowe');
+  const device = await launchDevice();
+  const laterPages = /logsSince=[1-9]/;
+  await device.page.route(laterPages, () => {});
+
+  await device.page.goto(
+    `${device.page.url()}&${new URLSearchParams({login: member.user.email!, clubId})}`,
+  );
+
+  await device.getPin('Stand 2').click();
+  await expect(device.getButton('Book this morning')).toBeEnabled();
+  await device.closeSheet();
+  await device.openTab('Logs');
+  const progressBar = device.page.getByRole('progressbar', {
+    name: /past hunts/,
+  });
+  await expect(progressBar).toBeVisible();
+
+  await device.page.unroute(laterPages);
+
+  await expect(device.getText('550 hunts')).toBeVisible();
+  await expect(progressBar).toBeHidden();
 });

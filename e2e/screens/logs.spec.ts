@@ -3,12 +3,19 @@ import type {Locator} from '@playwright/test';
 import type {Device} from '../support/Device';
 import {buildHuntSave} from '../support/hunts';
 import {buildJpeg, openLog, pickPhotos, saveLog} from '../support/logActions';
-import {START_TIME, TODAY} from '../support/TestApi';
+import {
+  START_TIME,
+  TODAY,
+  type TestApi,
+  type TestMember,
+} from '../support/TestApi';
 import {expect, test} from './support/fixtures';
 
 const MID_MORNING = `${TODAY}T10:15:00-05:00`;
-const LONG_STAND_NAME = 'The old ladder behind the second gate past the beaver dam';
-const LONG_SPECIES = 'Piebald fox squirrel, the one that lives in the white oak';
+const LONG_STAND_NAME =
+  'The old ladder behind the second gate past the beaver dam';
+const LONG_SPECIES =
+  'Piebald fox squirrel, the one that lives in the white oak';
 const SENTENCE = 'Came out of the cedars and fed along the creek. ';
 
 function scrollToCenter(locator: Locator) {
@@ -20,7 +27,25 @@ async function selectOption(device: Device, field: RegExp, option: string) {
   await device.getButton(option).click();
 }
 
-test('the feed, a log and its photos in a busy club', async ({api, launchDevice, inspectScreen}) => {
+function startCheckIn(
+  api: TestApi,
+  member: TestMember,
+  standId: string,
+  startedAt: string,
+) {
+  return api.applyOperations(member, [
+    {
+      type: 'checkIn.start',
+      payload: {id: randomUUID(), standId, date: TODAY, slot: 'am', startedAt},
+    },
+  ]);
+}
+
+test('the feed, a log and its photos in a busy club', async ({
+  api,
+  launchDevice,
+  inspectScreen,
+}) => {
   const {owner} = await api.createDemoClub();
   const device = await launchDevice({user: owner});
   await device.openTab('Logs');
@@ -32,24 +57,47 @@ test('the feed, a log and its photos in a busy club', async ({api, launchDevice,
   await inspectScreen(device, 'logs-filter');
 
   await device.closeSheet();
-  await device.getButton(/-point/).first().click();
+  await device
+    .getButton(/-point/)
+    .first()
+    .click();
   await expect(device.getText('Hunt log')).toBeVisible();
   await inspectScreen(device, 'log-detail');
 
   await device.getButton(/^Photo 1 of/).click();
-  await expect(device.page.getByRole('img', {name: 'Photo', exact: true}).first()).toBeVisible();
+  await expect(
+    device.page.getByRole('img', {name: 'Photo', exact: true}).first(),
+  ).toBeVisible();
   await inspectScreen(device, 'log-photo-viewer');
 
   await device.getButton('Close').click();
   await device.getButton('Delete log').click();
   await expect(device.getSheet('Delete this log?')).toBeVisible();
   await inspectScreen(device, 'log-delete');
+
+  await device.closeSheet();
+  await device.getButton('Back').click();
+  await device.goOffline();
+  await selectOption(device, /^Season:/, '2025–26');
+  await device
+    .getButton(/-point/)
+    .first()
+    .click();
+  await device.getButton(/^Photo 1 of/).click();
+  await expect(device.getText(/isn't on your phone/).first()).toBeVisible();
+  await inspectScreen(device, 'log-photo-viewer-offline');
 });
 
-test('the log editor and its sheets', async ({api, launchDevice, inspectScreen}) => {
+test('the log editor and its sheets', async ({
+  api,
+  launchDevice,
+  inspectScreen,
+}) => {
   await api.setClock(MID_MORNING);
   const {clubId} = await api.createDemoClub();
-  const device = await launchDevice({user: await api.addMember(clubId, 'Kit Rowe')});
+  const device = await launchDevice({
+    user: await api.addMember(clubId, 'Kit Rowe'),
+  });
   await device.openTab('Logs');
   await device.getButton('Log hunt').click();
   await expect(device.getText('Which stand?')).toBeVisible();
@@ -81,7 +129,11 @@ test('the log editor and its sheets', async ({api, launchDevice, inspectScreen})
   await inspectScreen(device, 'log-editor-sighting-invalid');
 });
 
-test('a first log without signal, and a photo that fails', async ({api, launchDevice, inspectScreen}) => {
+test('a first log without signal, and a photo that fails', async ({
+  api,
+  launchDevice,
+  inspectScreen,
+}) => {
   await api.setClock(MID_MORNING);
   const {member} = await api.createClub();
   const device = await launchDevice({user: member});
@@ -94,9 +146,12 @@ test('a first log without signal, and a photo that fails', async ({api, launchDe
   await device.getButton('Stand 1').click();
   await pickPhotos(device, [await buildJpeg(), await buildJpeg('peru')]);
   await expect(device.getText('2 of 10')).toBeVisible();
-  await pickPhotos(device, [Buffer.from('not an image')]);
-  await scrollToCenter(device.getText(/^That file couldn't be read/));
-  await inspectScreen(device, 'log-editor-photos');
+  await device.page.evaluate(() => {
+    window.adapters.photoPicker.pickPhotos = async () => ({status: 'denied'});
+  });
+  await device.getButton('Take a photo').click();
+  await scrollToCenter(device.getText(/^The camera is off/));
+  await inspectScreen(device, 'log-editor-camera-denied');
 
   await scrollToCenter(device.getText('Will fill when online'));
   await inspectScreen(device, 'log-editor-offline');
@@ -121,11 +176,13 @@ test('a first log without signal, and a photo that fails', async ({api, launchDe
   await inspectScreen(device, 'log-detail-photos-failed');
 });
 
-test('a tally and the offer at check-out', async ({api, launchDevice, inspectScreen}) => {
+test('a tally and the offer at check-out', async ({
+  api,
+  launchDevice,
+  inspectScreen,
+}) => {
   const {member, stands} = await api.createClub();
-  await api.applyOperations(member, [
-    {type: 'checkIn.start', payload: {id: randomUUID(), standId: stands[0].id, date: TODAY, slot: 'am', startedAt: START_TIME}},
-  ]);
+  await startCheckIn(api, member, stands[0].id, START_TIME);
   await api.setClock(MID_MORNING);
   const device = await launchDevice({user: member});
   await device.getButton(/On stand until/).click();
@@ -137,14 +194,30 @@ test('a tally and the offer at check-out', async ({api, launchDevice, inspectScr
   await device.getButton('Check out').click();
   await expect(device.getSheet('How was the hunt?')).toBeVisible();
   await inspectScreen(device, 'log-offer');
+
+  await saveLog(device);
+  await startCheckIn(api, member, stands[1].id, MID_MORNING);
+  await device.getButton('Check out').click();
+  await expect(device.getButton('Saw nothing')).toBeVisible();
+  await inspectScreen(device, 'log-offer-empty');
 });
 
-test('a log at its limits, and a rejected edit', async ({api, launchDevice, inspectScreen}) => {
+test('a log at its limits, and a rejected edit', async ({
+  api,
+  launchDevice,
+  inspectScreen,
+}) => {
   const {clubId, owner, stands} = await api.createClub();
-  const author = await api.addMember(clubId, 'Bartholomew Montgomery-Fitzgerald III');
+  const author = await api.addMember(
+    clubId,
+    'Bartholomew Montgomery-Fitzgerald III',
+  );
   const logId = randomUUID();
   await api.applyOperations(owner, [
-    {type: 'stand.save', payload: {...stands[0], name: LONG_STAND_NAME, updatedAt: MID_MORNING}},
+    {
+      type: 'stand.save',
+      payload: {...stands[0], name: LONG_STAND_NAME, updatedAt: MID_MORNING},
+    },
   ]);
   await api.applyOperations(author, [
     buildHuntSave({
@@ -179,19 +252,29 @@ test('a log at its limits, and a rejected edit', async ({api, launchDevice, insp
   await inspectScreen(device, 'log-detail-long-text');
 
   await device.getButton('Edit log').click();
-  await scrollToCenter(device.getButton('Add other'));
+  await scrollToCenter(device.getButton(/, one more$/).first());
   await inspectScreen(device, 'log-editor-long-text');
 
   await device.goOffline();
   await saveLog(device);
-  await api.applyOperations(owner, [{type: 'log.delete', payload: {id: logId}}]);
+  await api.applyOperations(owner, [
+    {type: 'log.delete', payload: {id: logId}},
+  ]);
   await device.goOnline();
   await expect(device.getButton('Open the draft')).toBeVisible();
-  await expect(device.getText('This log is gone')).toBeVisible();
   await inspectScreen(device, 'log-rejected');
+
+  await device.closeSheet();
+  await expect(device.getButton('Open the draft')).toBeHidden();
+  await expect(device.getText('This log is gone')).toBeVisible();
+  await inspectScreen(device, 'log-detail-deleted');
 });
 
-test('the feed while the history loads', async ({api, launchDevice, inspectScreen}) => {
+test('the feed while the history loads', async ({
+  api,
+  launchDevice,
+  inspectScreen,
+}) => {
   const {member} = await api.createClub();
   const device = await launchDevice({user: member});
   await expect(device.getPin('Stand 1')).toBeVisible();
@@ -200,12 +283,20 @@ test('the feed while the history loads', async ({api, launchDevice, inspectScree
   await device.page.route('**/changes?*', async route => {
     if (!route.request().url().includes('since=1000')) {
       await route.fulfill({
-        json: {...changes, epoch: 'new-epoch', cursor: 1000, logsCursor: 400, hasMore: true},
+        json: {
+          ...changes,
+          epoch: 'new-epoch',
+          cursor: 1000,
+          logsCursor: 400,
+          hasMore: true,
+        },
       });
     }
   });
   await device.restart();
   await device.openTab('Logs');
-  await expect(device.page.getByRole('progressbar', {name: /past hunts/})).toBeVisible();
+  await expect(
+    device.page.getByRole('progressbar', {name: /past hunts/}),
+  ).toBeVisible();
   await inspectScreen(device, 'logs-loading');
 });

@@ -14,8 +14,14 @@ export function buildJpeg(color = 'olive') {
 export async function pickPhotos(device: Device, buffers: Buffer[]) {
   const fileChooser = device.page.waitForEvent('filechooser');
   await device.getButton('Choose from library').click();
-  await (await fileChooser).setFiles(
-    buffers.map(buffer => ({name: 'photo.jpg', mimeType: 'image/jpeg', buffer})),
+  await (
+    await fileChooser
+  ).setFiles(
+    buffers.map(buffer => ({
+      name: 'photo.jpg',
+      mimeType: 'image/jpeg',
+      buffer,
+    })),
   );
 }
 
