@@ -91,6 +91,11 @@ test('a morning from check-in to the reminder', async ({
   await setClubTime(api, device, '12:20');
   await expect(device.getSheet('Are you back?')).toBeVisible();
   await inspectScreen(device, 'check-in-reminder');
+
+  await device.getButton('Not now').click();
+  await device.getButton(/Was due back/).click();
+  await expect(device.getText('Never checked out')).toBeVisible();
+  await inspectScreen(device, 'check-in-past-due');
 });
 
 test('a check-in that is blocked, moved offline and rejected', async ({
@@ -110,12 +115,12 @@ test('a check-in that is blocked, moved offline and rejected', async ({
   await expect(device.getText(/is on this stand$/)).toBeVisible();
   await inspectScreen(device, 'check-in-blocked');
 
-  await device.getButton(/Change$/).click();
+  await device.getButton('Choose another stand').click();
   await expect(device.getSheet('Choose a stand')).toBeVisible();
   await inspectScreen(device, 'check-in-stand-list');
 
   await device.getButton(/^The old ladder/).click();
-  await expect(device.getText('Another hunter nearby')).toBeVisible();
+  await expect(device.getText(/^Another hunter nearby/)).toBeVisible();
   await inspectScreen(device, 'check-in-nearby-location-denied');
 
   await device.goOffline();
@@ -137,12 +142,12 @@ test('a check-in that is blocked, moved offline and rejected', async ({
   await inspectScreen(device, 'check-in-rejected');
 });
 
-test('a check-out with no signal', async ({
+test('a check-out with no signal, and a reminder tapped after it', async ({
   api,
   launchDevice,
   inspectScreen,
 }) => {
-  const {member, stands} = await api.createClub();
+  const {clubId, member, stands} = await api.createClub();
   await createCheckIn(api, member, stands[0].id);
   const device = await launchDevice({user: member});
   await device.getPin('Stand 1').waitFor();
@@ -159,6 +164,14 @@ test('a check-out with no signal', async ({
   await device.getButton(/^Who's out/).click();
   await expect(device.getText('Everyone is back')).toBeVisible();
   await inspectScreen(device, 'whos-out-empty-offline');
+
+  await setClubTime(api, device, '12:05');
+  await device.page.evaluate(
+    target => window.adapters.push.emitOpen({target}),
+    {screen: 'checkIn', clubId},
+  );
+  await expect(device.getButton('Choose a stand')).toBeVisible();
+  await inspectScreen(device, 'check-in-empty');
 });
 
 test("Who's out on a busy morning, and with hunters overdue", async ({

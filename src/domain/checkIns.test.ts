@@ -9,6 +9,7 @@ import {getInstant} from '../../test/clubTime';
 import {
   getCheckInStatus,
   getHeadCount,
+  getReminderTimeMs,
   listBookingsWithoutCheckIn,
   listCheckInSlots,
 } from './checkIns';
@@ -55,6 +56,19 @@ test.each([
     expected,
   );
 });
+
+test.each([
+  [null, '12:00'],
+  ['09:30', '12:00'],
+  ['12:05', '12:20'],
+])(
+  'a check-in due at noon with checkedOutAt=%s is reminded at %s',
+  (time, expected) => {
+    const checkIn = buildCheckIn({checkedOutAt: time && getInstant(time)});
+
+    expect(getReminderTimeMs(checkIn)).toBe(Date.parse(getInstant(expected)));
+  },
+);
 
 describe('getHeadCount', () => {
   const booking = buildBooking({companions: ['Tim', 'Ava']});

@@ -10,6 +10,7 @@ import {
 } from './slots';
 
 export const ALERT_DELAY_MS = 30 * MINUTE_MS;
+const UNDELIVERED_REMINDER_DELAY_MS = 15 * MINUTE_MS;
 const EARLIEST_AFTERNOON_CHECK_IN_TIME = '11:00';
 
 export type CheckInStatus = 'onStand' | 'due' | 'overdue' | 'neverCheckedOut';
@@ -34,6 +35,20 @@ export function getCheckInStatus(
     return 'neverCheckedOut';
   }
   return isOverdue(checkIn, nowMs) ? 'overdue' : 'due';
+}
+
+/**
+ * Returns when to remind the hunter. A resolved `checkIn` has its check-out in the outbox, which is
+ * not sent in the background, so its reminder allows time to reach signal.
+ */
+export function getReminderTimeMs(checkIn: CheckIn): number {
+  const dueAtMs = Date.parse(checkIn.expectedCheckOutAt);
+  return checkIn.checkedOutAt === null
+    ? dueAtMs
+    : Math.max(
+        dueAtMs,
+        Date.parse(checkIn.checkedOutAt) + UNDELIVERED_REMINDER_DELAY_MS,
+      );
 }
 
 /** Returns the elapsed part of the planned time on stand, from 0 to 1. */

@@ -4,10 +4,9 @@ import {v4 as generateUuid} from 'uuid';
 import type {CheckIn, Coordinates} from '../domain/records';
 import {serializeInstant, type DateSlot} from '../domain/slots';
 import type {LocationProvider} from '../platform/device';
-import {setFollowUpCheckIn} from '../store/checkInFollowUpStore';
 import {buildUpdatedAt} from '../sync/operations';
 import {useAdapters, useSyncEngine} from './contexts';
-import {useOwnCheckIns} from './useCheckIns';
+import {useOwnCheckIns, useUnresolvedCheckIns} from './useCheckIns';
 
 // Leaves time for the permission check within the 3 s by which a fix may delay a check-in.
 const POSITION_TIMEOUT_MS = 2500;
@@ -59,27 +58,23 @@ export function useStartCheckIn(
   });
 }
 
-/** Ends all of the user's check-ins, because each one would otherwise go overdue. */
-export function useCheckOut(
+/** Ends all check-ins of the given `userId`, because each would otherwise go overdue. */
+export function useEndCheckIns(
   onSuccess?: () => void,
-): UseMutationResult<void, Error, CheckIn> {
+): UseMutationResult<void, Error, string> {
   const engine = useSyncEngine();
-  const ownCheckIns = useOwnCheckIns();
+  const checkIns = useUnresolvedCheckIns();
   return useMutation({
-    mutationFn: () => {
+    mutationFn: userId => {
       const endedAt = serializeInstant(engine.getTimeMs());
       return engine.enqueueOperations(
-        ownCheckIns.map(({id}) => ({
-          type: 'checkIn.end',
-          payload: {id, endedAt},
-        })),
+        checkIns
+          .filter(checkIn => checkIn.userId === userId)
+          .map(({id}) => ({type: 'checkIn.end', payload: {id, endedAt}})),
       );
     },
-    // The check-out unmounts the caller, so a callback passed to `mutate` would not run.
-    onSuccess: (_, checkIn) => {
-      onSuccess?.();
-      setFollowUpCheckIn(checkIn.id);
-    },
+    // Success unmounts the caller, so a callback passed to `mutate` would not run.
+    onSuccess,
   });
 }
 

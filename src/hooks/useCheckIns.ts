@@ -38,6 +38,25 @@ export function useOwnCheckIns(): CheckIn[] {
   return useUnresolvedCheckIns().filter(checkIn => checkIn.userId === userId);
 }
 
+/** Returns the user's check-in that has the earliest expected check-out time. */
+export function useNextDueCheckIn(): CheckIn | undefined {
+  return useOwnCheckIns()
+    .sort(
+      (first, second) =>
+        Date.parse(second.expectedCheckOutAt) -
+        Date.parse(first.expectedCheckOutAt),
+    )
+    .at(-1);
+}
+
+/** Returns the user's check-in whose check-out is still in the outbox. */
+export function usePendingCheckOut(): CheckIn | undefined {
+  const userId = useCurrentUser().id;
+  return useClubRecords('checkIns')
+    .filter(row => row.userId === userId && row.isPending && row.checkedOutAt)
+    .at(-1);
+}
+
 /** Returns the number of people who are out, companions included. */
 export function useHeadCount(): number {
   const checkIns = useUnresolvedCheckIns();

@@ -1,67 +1,52 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {CheckIn} from '../domain/records';
-import type {ReminderPermission} from '../platform/notifications';
+import {getReminderTimeMs} from '../domain/checkIns';
 import {useAdapters, useSyncEngine} from './contexts';
-import {useOwnCheckIns} from './useCheckIns';
-import {useStandNames, useSyncState} from './useClubRecords';
+import {useNextDueCheckIn, usePendingCheckOut} from './useCheckIns';
+import {useStandNames} from './useClubRecords';
+import {
+  REMINDER_PERMISSION_QUERY_KEY,
+  useReminderPermission,
+} from './useReminderPermission';
 
-const PERMISSION_QUERY_KEY = ['reminderPermission'];
+const SCREENS_BY_KIND = {due: 'checkIn', undelivered: 'map'} as const;
 
 interface ReminderRequest {
-  /** Undefined cancels the club's reminder. */
-  dueAt?: string;
+  kind: keyof typeof SCREENS_BY_KIND;
+  timeMs: number;
   standName?: string;
 }
 
-/** Read again whenever the app returns to the foreground, as it does from the system settings. */
-export function useReminderPermission(): ReminderPermission | undefined {
-  const {reminders} = useAdapters();
-  return useQuery({
-    queryKey: PERMISSION_QUERY_KEY,
-    queryFn: () => reminders.getPermission(),
-    enabled: useOwnCheckIns().length > 0,
-  }).data;
-}
-
-/** Returns the user's check-in that has the earliest expected check-out time. */
-export function useNextDueCheckIn(): CheckIn | undefined {
-  return useOwnCheckIns()
-    .sort(
-      (first, second) =>
-        Date.parse(second.expectedCheckOutAt) -
-        Date.parse(first.expectedCheckOutAt),
-    )
-    .at(-1);
-}
-
-function useReplaceReminder(): (request: ReminderRequest) => void {
-  const {t} = useTranslation('translation', {keyPrefix: 'checkIn.reminder'});
+/** Returns a function that replaces the club's reminder, or cancels it if passed null. */
+function useReplaceReminder(): (request: ReminderRequest | null) => void {
+  const {t} = useTranslation('translation', {keyPrefix: 'checkIn.reminders'});
   const {clock, reminders} = useAdapters();
   const queryClient = useQueryClient();
   const engine = useSyncEngine();
   const {clubId} = engine.scope;
   const id = `check-out-${clubId}`;
 
-  async function replaceReminder({
-    dueAt,
-    standName,
-  }: ReminderRequest): Promise<void> {
-    if (!dueAt) {
+  async function replaceReminder(
+    request: ReminderRequest | null,
+  ): Promise<void> {
+    if (!request) {
       return reminders.cancelReminder(id);
     }
-    const delayMs = Date.parse(dueAt) - engine.getTimeMs();
+    const {kind, timeMs, standName} = request;
+    const delayMs = timeMs - engine.getTimeMs();
     if (delayMs > 0) {
       await reminders.scheduleReminder({
         id,
         // The OS fires by the device's clock, which can differ from the corrected one.
         fireAtMs: clock.getTimeMs() + delayMs,
-        title: t('title'),
-        body: t('message', {stand: standName}),
-        data: {kind: 'check_out_reminder', target: {screen: 'checkIn', clubId}},
+        title: t(`${kind}.title`),
+        body: t(`${kind}.message`, {stand: standName}),
+        data: {target: {screen: SCREENS_BY_KIND[kind], clubId}},
       });
-      await queryClient.invalidateQueries({queryKey: PERMISSION_QUERY_KEY});
+      await queryClient.invalidateQueries({
+        queryKey: REMINDER_PERMISSION_QUERY_KEY,
+      });
     }
   }
 
@@ -69,18 +54,31 @@ function useReplaceReminder(): (request: ReminderRequest) => void {
   return useMutation({mutationFn: replaceReminder, scope: {id}}).mutate;
 }
 
-/** Keeps one local notification scheduled for the user's next check-out in this club. */
+/** Keeps one local notification scheduled until the user's check-out has reached the server. */
 export function useCheckOutReminder(): void {
+  const engine = useSyncEngine();
   const replaceReminder = useReplaceReminder();
-  const permission = useReminderPermission();
   const getStandName = useStandNames();
-  const isAccessLost = useSyncState(state => state.isAccessLost);
-  const checkIn = useNextDueCheckIn();
-  const dueAt = isAccessLost ? undefined : checkIn?.expectedCheckOutAt;
+  const pendingCheckOut = usePendingCheckOut();
+  const checkIn = useNextDueCheckIn() ?? pendingCheckOut;
+  const kind = checkIn?.checkedOutAt ? 'undelivered' : 'due';
+  const timeMs = checkIn && getReminderTimeMs(checkIn);
   const standName = checkIn && getStandName(checkIn.standId);
+  // A change schedules again, which can prompt. The default keeps a first `denied` from being one.
+  const permission = useReminderPermission() ?? 'denied';
 
-  // A reminder that was refused is scheduled again when `permission` changes.
   useEffect(() => {
-    replaceReminder({dueAt, standName});
-  }, [dueAt, permission, replaceReminder, standName]);
+    replaceReminder(timeMs === undefined ? null : {kind, timeMs, standName});
+  }, [kind, permission, replaceReminder, standName, timeMs]);
+
+  // Erasing the club can unmount this hook before it renders with `isAccessLost`.
+  useEffect(
+    () =>
+      engine.store.subscribe(({isAccessLost}) => {
+        if (isAccessLost) {
+          replaceReminder(null);
+        }
+      }),
+    [engine, replaceReminder],
+  );
 }

@@ -3,16 +3,13 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {CardSegment} from '../../components/Card';
 import {useBottomInset} from '../../components/insets';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useUnresolvedCheckIns} from '../../hooks/useCheckIns';
-import {BookingRow} from './components/BookingRow';
-import {CheckInRow} from './components/CheckInRow';
 import {CheckInSheet} from './components/CheckInSheet';
 import {HeadCountHeader} from './components/HeadCountHeader';
-import {OverdueRow} from './components/OverdueRow';
+import {ListItemCard} from './components/ListItemCard';
 import {useListItems} from './hooks/useListItems';
 
 export function ActiveCheckInsScreen(): ReactNode {
@@ -40,16 +37,7 @@ export function ActiveCheckInsScreen(): ReactNode {
                 <SectionHeader title={t(`sections.${item.section}`)} />
               </View>
             )}
-            <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-              {item.section === 'overdue' && <OverdueRow checkIn={item.row} />}
-              {item.section === 'out' && (
-                <CheckInRow
-                  checkIn={item.row}
-                  onPress={() => setOpenCheckInId(item.row.id)}
-                />
-              )}
-              {item.section === 'booked' && <BookingRow booking={item.row} />}
-            </CardSegment>
+            <ListItemCard item={item} onOpenCheckIn={setOpenCheckInId} />
           </View>
         )}
         ListFooterComponent={

@@ -14,7 +14,7 @@ import {useSelectedSlot, useToday} from '../../hooks/useClubTime';
 import {useSlotIndex} from '../../hooks/useSlotIndex';
 import {formatSlotPhrase} from '../../i18n/dates';
 import {CheckOutButton} from './components/CheckOutButton';
-import {StandCard} from './components/StandCard';
+import {MapStandCard} from './components/MapStandCard';
 import {UndeliveredCheckOutChip} from './components/UndeliveredCheckOutChip';
 
 function OnStandCard({checkIn}: {checkIn: CheckIn}): ReactNode {
@@ -22,13 +22,13 @@ function OnStandCard({checkIn}: {checkIn: CheckIn}): ReactNode {
   const navigation = useNavigation();
   const isUndelivered = useIsUndelivered(checkIn);
   return (
-    <StandCard
+    <MapStandCard
       standId={checkIn.standId}
       subtitle={useCheckOutTimeText(checkIn)}
       warning={isUndelivered ? t('checkIn.undelivered.title') : undefined}
       onPress={() => navigation.navigate('CheckIn')}>
       <CheckOutButton checkIn={checkIn} />
-    </StandCard>
+    </MapStandCard>
   );
 }
 
@@ -39,7 +39,7 @@ function BookingCard({booking}: {booking: Booking}): ReactNode {
   const {standId, date, slot, isPending} = booking;
   const canCheckIn = useCheckInSlots().includes(slot) && date === today;
   return (
-    <StandCard
+    <MapStandCard
       standId={standId}
       subtitle={t('checkIn.stand.mine', {
         when: formatSlotPhrase(booking, today),
@@ -57,7 +57,7 @@ function BookingCard({booking}: {booking: Booking}): ReactNode {
       ) : (
         !isPending && <Badge label={t('bookings.booked')} tone="mine" />
       )}
-    </StandCard>
+    </MapStandCard>
   );
 }
 

@@ -2,70 +2,58 @@ import Radar from 'iconsax-react-nativejs/dist/cjs/Radar2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';
-import {listNearbyHunters, type Occupant} from '../../domain/nearbyHunters';
 import type {Stand} from '../../domain/records';
-import {isSameSlot, type DateSlot} from '../../domain/slots';
-import {useCurrentUser} from '../../hooks/contexts';
-import {useUnresolvedCheckIns} from '../../hooks/useCheckIns';
-import {
-  useClub,
-  useClubRecords,
-  useMemberNames,
-} from '../../hooks/useClubRecords';
-import {useCurrentSlot} from '../../hooks/useClubTime';
+import type {DateSlot} from '../../domain/slots';
+import {useClub, useMemberNames} from '../../hooks/useClubRecords';
+import {useToday} from '../../hooks/useClubTime';
+import {useNearbyHunters} from '../../hooks/useNearbyHunters';
 import {useSlotIndex} from '../../hooks/useSlotIndex';
+import {formatSlotPhrase} from '../../i18n/dates';
 import {formatDistance} from '../../i18n/measures';
 
-function useOccupants(
-  dateSlot: DateSlot,
-): (standId: string) => Occupant | undefined {
-  const userId = useCurrentUser().id;
-  const slotIndex = useSlotIndex();
-  const checkIns = useUnresolvedCheckIns();
-  const isCurrentSlot = isSameSlot(dateSlot, useCurrentSlot());
-
-  return standId => {
-    const {holderId, openCheckIn} = slotIndex.getSlotStatus(standId, dateSlot);
-    if (holderId && holderId !== userId) {
-      return {userId: holderId, presence: openCheckIn ? 'checkedIn' : 'booked'};
-    }
-    const checkIn = checkIns.find(
-      row => row.standId === standId && row.userId !== userId,
-    );
-    return checkIn && isCurrentSlot
-      ? {userId: checkIn.userId, presence: 'unresolved'}
-      : undefined;
-  };
-}
-
-export function NearbyHuntersNotice({
-  stand,
-  dateSlot,
-}: {
+interface NearbyHuntersNoticeProps {
   stand: Stand;
   dateSlot: DateSlot;
-}): ReactNode {
+}
+
+function SlotNotice({stand, dateSlot}: NearbyHuntersNoticeProps): ReactNode {
   const {t} = useTranslation();
   const {units} = useClub();
   const getMemberName = useMemberNames();
-  const stands = useClubRecords('stands');
-  const lines = listNearbyHunters(stand, stands, useOccupants(dateSlot)).map(
-    hunter =>
-      t(`nearby.${hunter.presence}`, {
-        name: getMemberName(hunter.userId),
-        stand: hunter.stand.name,
-        direction: t(`directions.${hunter.direction}`),
-        distance: formatDistance(hunter.distanceMeters, units),
-      }),
+  const when = formatSlotPhrase(dateSlot, useToday());
+  const lines = useNearbyHunters(stand, dateSlot).map(hunter =>
+    t(`nearby.${hunter.presence}`, {
+      name: getMemberName(hunter.userId),
+      stand: hunter.stand.name,
+      direction: t(`directions.${hunter.direction}`),
+      distance: formatDistance(hunter.distanceMeters, units),
+    }),
   );
 
   return (
     lines.length > 0 && (
       <Notice
         glyph={Radar}
-        title={t('nearby.title', {count: lines.length})}
+        title={t('nearby.title', {count: lines.length, when})}
         message={lines.join('\n')}
       />
     )
+  );
+}
+
+/** For a morning, it also covers the afternoon if the user holds `stand` then. */
+export function NearbyHuntersNotice({
+  stand,
+  dateSlot,
+}: NearbyHuntersNoticeProps): ReactNode {
+  const afternoon: DateSlot = {date: dateSlot.date, slot: 'pm'};
+  const afternoonBooking = useSlotIndex().findOwnBooking(afternoon);
+  return (
+    <>
+      <SlotNotice stand={stand} dateSlot={dateSlot} />
+      {dateSlot.slot === 'am' && afternoonBooking?.standId === stand.id && (
+        <SlotNotice stand={stand} dateSlot={afternoon} />
+      )}
+    </>
   );
 }

@@ -5,20 +5,18 @@ import {Badge, PendingBadge} from '../../../components/Badge';
 import {ListRow} from '../../../components/ListRow';
 import type {Booking} from '../../../domain/records';
 import {useMemberNames, useStandNames} from '../../../hooks/useClubRecords';
+import {formatCompanions} from '../../../i18n/companions';
+import {joinDetails} from '../../../i18n/hunts';
 
 export function BookingRow({booking}: {booking: Booking}): ReactNode {
   const {t} = useTranslation();
   const name = useMemberNames()(booking.userId);
-  const names = booking.companions.join(', ');
-  const details = [
-    useStandNames()(booking.standId),
-    names && t('standSheet.withCompanions', {names}),
-  ].filter(Boolean);
+  const standName = useStandNames()(booking.standId);
 
   return (
     <ListRow
       title={name}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails([standName, formatCompanions(booking)])}
       leading={<Avatar name={name} />}
       trailing={
         booking.isPending ? (

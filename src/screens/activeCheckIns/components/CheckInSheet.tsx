@@ -5,7 +5,7 @@ import type {CheckIn} from '../../../domain/records';
 import {useMemberNames} from '../../../hooks/useClubRecords';
 import {CheckInActions} from './CheckInActions';
 import {CheckInDetails} from './CheckInDetails';
-import {CheckInSummary} from './CheckInRow';
+import {CheckInSummary} from './CheckInSummary';
 
 export function CheckInSheet({
   checkIn,

@@ -12,7 +12,7 @@ interface SectionItem<Section, Row> {
   isLast: boolean;
 }
 
-type ListItem =
+export type ListItem =
   SectionItem<'overdue' | 'out', CheckIn> | SectionItem<'booked', Booking>;
 
 function buildSection<Section extends string, Row>(

@@ -1,20 +1,22 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {StandGlyph} from '../../../components/glyphs';
 import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import type {Slot, Stand} from '../../../domain/records';
-import {useStartCheckIn} from '../../../hooks/useCheckInMutations';
+import type {Slot} from '../../../domain/records';
 import {useCheckInSlots} from '../../../hooks/useCheckIns';
 import {useActiveStands} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs, useToday} from '../../../hooks/useClubTime';
 import {useSlotIndex} from '../../../hooks/useSlotIndex';
-import {useMoveConfirmation} from '../hooks/useMoveConfirmation';
 import {NearbyHuntersNotice} from '../NearbyHuntersNotice';
 import {StandOccupancyNotice} from '../StandOccupancyNotice';
+import {CheckInButton} from './CheckInButton';
 import {CheckOutTimeCard} from './CheckOutTimeCard';
 import {LocationNotice} from './LocationNotice';
-import {StandSelector} from './StandSelector';
+import {SelectedStandCard} from './SelectedStandCard';
+import {StandOptionSheet} from './StandOptionSheet';
 import {StandTakenNotice} from './StandTakenNotice';
 
 interface Selection {
@@ -32,6 +34,7 @@ export function CheckInForm({
   onSelect,
 }: CheckInFormProps): ReactNode {
   const {t} = useTranslation();
+  const [isStandListOpen, setIsStandListOpen] = useState(false);
   const [pickedTimeMs, setPickedTimeMs] = useState<number | null>(null);
   const nowMs = useCurrentTimeMs();
   const slots = useCheckInSlots();
@@ -43,35 +46,27 @@ export function CheckInForm({
   const standId =
     selection.standId ?? slotIndex.findOwnBooking(dateSlot)?.standId;
   const stand = useActiveStands().find(({id}) => id === standId);
-  const availableStand =
-    stand && slotIndex.getSlotStatus(stand.id, dateSlot).kind !== 'booked'
-      ? stand
-      : undefined;
+  const isAvailable =
+    stand && slotIndex.getSlotStatus(stand.id, dateSlot).kind !== 'booked';
   const chosenCheckOutMs =
     pickedTimeMs !== null && pickedTimeMs > nowMs ? pickedTimeMs : null;
-  const confirmMove = useMoveConfirmation(dateSlot);
-  const {mutate: startCheckIn, isPending} = useStartCheckIn(() =>
-    onSelect({standId: undefined}),
+
+  const footer = isAvailable ? (
+    <CheckInButton
+      stand={stand}
+      dateSlot={dateSlot}
+      chosenCheckOutMs={chosenCheckOutMs}
+      onCheckedIn={() => onSelect({standId: undefined})}
+    />
+  ) : (
+    <Button
+      label={t(stand ? 'checkIn.stand.chooseAnother' : 'checkIn.stand.choose')}
+      onPress={() => setIsStandListOpen(true)}
+    />
   );
 
-  async function submitCheckIn(target: Stand): Promise<void> {
-    if (await confirmMove(target)) {
-      startCheckIn({...dateSlot, standId: target.id, chosenCheckOutMs});
-    }
-  }
-
   return (
-    <Screen
-      title={t('checkIn.title')}
-      footer={
-        <Button
-          label={t('checkIn.confirm')}
-          variant="accent"
-          isDisabled={!availableStand}
-          isLoading={isPending}
-          onPress={() => availableStand && submitCheckIn(availableStand)}
-        />
-      }>
+    <Screen title={t('checkIn.title')} footer={footer}>
       {slots.length > 1 && (
         <SegmentedControl
           label={t('checkIn.slot')}
@@ -83,30 +78,46 @@ export function CheckInForm({
           onChange={slot => onSelect({slot})}
         />
       )}
-      <StandSelector
-        stand={stand}
-        dateSlot={dateSlot}
-        onSelect={id => onSelect({standId: id})}
-      />
-      {stand && (
-        <StandTakenNotice
-          standId={stand.id}
-          dateSlot={dateSlot}
-          advice={t('checkIn.taken.chooseAnother')}
+      {stand ? (
+        <>
+          <SelectedStandCard
+            stand={stand}
+            dateSlot={dateSlot}
+            onPress={() => setIsStandListOpen(true)}
+          />
+          <StandTakenNotice
+            standId={stand.id}
+            dateSlot={dateSlot}
+            advice={t('checkIn.taken.blocked')}
+          />
+        </>
+      ) : (
+        <EmptyState
+          glyph={StandGlyph}
+          title={t('checkIn.empty.title')}
+          message={t('checkIn.empty.message')}
         />
       )}
-      {availableStand && (
+      {isAvailable && (
         <>
-          <StandOccupancyNotice stand={availableStand} dateSlot={dateSlot} />
-          <NearbyHuntersNotice stand={availableStand} dateSlot={dateSlot} />
+          <StandOccupancyNotice stand={stand} dateSlot={dateSlot} />
+          <NearbyHuntersNotice stand={stand} dateSlot={dateSlot} />
           <CheckOutTimeCard
-            standId={availableStand.id}
+            standId={stand.id}
             dateSlot={dateSlot}
             chosenMs={chosenCheckOutMs}
             onChange={setPickedTimeMs}
           />
           <LocationNotice />
         </>
+      )}
+      {isStandListOpen && (
+        <StandOptionSheet
+          dateSlot={dateSlot}
+          selectedStandId={stand?.id}
+          onSelect={id => onSelect({standId: id})}
+          onClose={() => setIsStandListOpen(false)}
+        />
       )}
     </Screen>
   );

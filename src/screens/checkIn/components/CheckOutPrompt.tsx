@@ -6,8 +6,8 @@ import {Card} from '../../../components/Card';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {Sheet} from '../../../components/Sheet';
 import {ALERT_DELAY_MS, isDue, isOverdue} from '../../../domain/checkIns';
+import {useNextDueCheckIn} from '../../../hooks/useCheckIns';
 import {useInstantText} from '../../../hooks/useCheckInText';
-import {useNextDueCheckIn} from '../../../hooks/useCheckOutReminder';
 import {useClub, useStandNames} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs} from '../../../hooks/useClubTime';
 import {openClub} from '../../../navigation/clubNavigation';
@@ -18,7 +18,7 @@ import {ExtensionChips} from './ExtensionChips';
 
 /** Asks once per launch and expected check-out time, from that time on. */
 export function CheckOutPrompt(): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'checkIn.reminder'});
+  const {t} = useTranslation('translation', {keyPrefix: 'checkIn.prompt'});
   const [dismissedDueAtMs, setDismissedDueAtMs] = useState<number>();
   const checkIn = useNextDueCheckIn();
   const nowMs = useCurrentTimeMs();
@@ -35,11 +35,15 @@ export function CheckOutPrompt(): ReactNode {
   return (
     dueAtMs !== dismissedDueAtMs && (
       <Sheet title={t('title')} isDismissible={false} onClose={dismissPrompt}>
+        <AppText>
+          {t('dueTime', {
+            stand: getStandName(checkIn.standId),
+            time: formatTime(dueAtMs),
+          })}
+        </AppText>
         <AppText color="muted">
           {t(isOverdue(checkIn, nowMs) ? 'overdue' : 'due', {
-            stand: getStandName(checkIn.standId),
             club: club.name,
-            time: formatTime(dueAtMs),
             alertTime: formatTime(dueAtMs + ALERT_DELAY_MS),
           })}
         </AppText>

@@ -5,7 +5,6 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {LinkButton} from '../../../components/LinkButton';
 import {ProgressBar} from '../../../components/ProgressBar';
-import {SectionHeader} from '../../../components/SectionHeader';
 import {getElapsedFraction} from '../../../domain/checkIns';
 import type {CheckIn} from '../../../domain/records';
 import {
@@ -23,32 +22,40 @@ export function OnStandSummary({checkIn}: {checkIn: CheckIn}): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const standName = useStandNames()(checkIn.standId);
   const startTime = useInstantText()(checkIn.startedAt);
+  const checkOutTimeText = useCheckOutTimeText(checkIn);
   const nowMs = useCurrentTimeMs();
 
   return (
     <Card>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <AppText role="heading" variant="subtitle" numberOfLines={2}>
-            {standName}
-          </AppText>
+      <View>
+        <AppText role="heading" variant="subtitle" numberOfLines={2}>
+          {standName}
+        </AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
           <AppText variant="caption" color="muted">
             {t('checkedInAt', {time: startTime})}
           </AppText>
+          <CheckInStatusBadge checkIn={checkIn} />
         </View>
-        <CheckInStatusBadge checkIn={checkIn} />
       </View>
       <ProgressBar
         label={t('elapsedTime')}
         progress={getElapsedFraction(checkIn, nowMs)}
       />
-      <SectionHeader title={useCheckOutTimeText(checkIn)}>
+      <View className="-my-1 flex-row items-center gap-3">
+        <AppText
+          role="heading"
+          variant="heading"
+          aria-live="polite"
+          className="flex-1">
+          {checkOutTimeText}
+        </AppText>
         <LinkButton
           label={t('time.change')}
           accessibilityLabel={t('time.changeLabel')}
           onPress={() => setIsSheetOpen(true)}
         />
-      </SectionHeader>
+      </View>
       <ExtensionChips checkIn={checkIn} />
       {isSheetOpen && (
         <CheckOutTimeSheet

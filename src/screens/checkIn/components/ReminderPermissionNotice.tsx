@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, NoticeAction} from '../../../components/Notice';
 import {useAdapters} from '../../../hooks/contexts';
-import {useReminderPermission} from '../../../hooks/useCheckOutReminder';
+import {useReminderPermission} from '../../../hooks/useReminderPermission';
 
 export function ReminderPermissionNotice(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'checkIn.permission'});

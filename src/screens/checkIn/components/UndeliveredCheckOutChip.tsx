@@ -2,21 +2,17 @@ import MessageText from 'iconsax-react-nativejs/dist/cjs/MessageText';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FloatingChip} from '../../../components/FloatingChip';
-import {useCurrentUser} from '../../../hooks/contexts';
-import {useIsUndelivered} from '../../../hooks/useCheckIns';
-import {useClubRecords} from '../../../hooks/useClubRecords';
+import {useIsUndelivered, usePendingCheckOut} from '../../../hooks/useCheckIns';
 import {UndeliveredSheet} from './UndeliveredSheet';
 
 export function UndeliveredCheckOutChip(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'checkIn.undelivered'});
   const [openCheckInId, setOpenCheckInId] = useState<string | null>(null);
-  const userId = useCurrentUser().id;
-  const checkIn = useClubRecords('checkIns')
-    .filter(row => row.userId === userId && row.isPending && row.checkedOutAt)
-    .at(-1);
+  const checkIn = usePendingCheckOut();
+  const isUndelivered = useIsUndelivered(checkIn);
 
   return (
-    useIsUndelivered(checkIn) &&
+    isUndelivered &&
     checkIn && (
       <>
         <FloatingChip

@@ -19,8 +19,9 @@ export function UndeliveredSheet({
   const shareCheckIn = useShareCheckIn(checkIn);
   return (
     <Sheet title={t('title')} onClose={onClose}>
+      <AppText>{t(checkIn.checkedOutAt ? 'checkOut' : 'extension')}</AppText>
       <AppText color="muted" className="mb-2">
-        {t(checkIn.checkedOutAt ? 'checkOut' : 'extension')}
+        {t('textHint')}
       </AppText>
       <Button
         label={t('sendText')}

@@ -4,7 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {FloatingCard} from '../../../components/FloatingCard';
 import {useStandNames} from '../../../hooks/useClubRecords';
 
-interface StandCardProps {
+interface MapStandCardProps {
   standId: string;
   subtitle: string;
   warning?: string;
@@ -12,13 +12,13 @@ interface StandCardProps {
 }
 
 /** The map's card for the user's own stand. `children` is its action. */
-export function StandCard({
+export function MapStandCard({
   standId,
   subtitle,
   warning,
   onPress,
   children,
-}: PropsWithChildren<StandCardProps>): ReactNode {
+}: PropsWithChildren<MapStandCardProps>): ReactNode {
   const standName = useStandNames()(standId);
   return (
     <FloatingCard className="flex-row items-center gap-2">
