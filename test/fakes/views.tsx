@@ -3,7 +3,6 @@ import {TextInput, View} from 'react-native';
 import {BufferedEmitter} from '../../src/platform/BufferedEmitter';
 import type {
   DateTimePickerProps,
-  MapFrameComponent,
   MapFrameProps,
 } from '../../src/platform/views';
 
@@ -19,7 +18,7 @@ export class FakeMapPage {
   }
 }
 
-export function createFakeMapFrame(page: FakeMapPage): MapFrameComponent {
+export function createFakeMapFrame(page: FakeMapPage) {
   return function FakeMapFrame({ref, title, onMessage}: MapFrameProps) {
     useImperativeHandle(
       ref,

@@ -1,3 +1,5 @@
+/* eslint-env jest */
+
 import {readFileSync} from 'node:fs';
 import postcss from 'postcss';
 import {Platform} from 'react-native';
@@ -6,7 +8,7 @@ import tailwind from 'tailwindcss';
 
 /** Resolves class names in the calling test file as a phone does. Jest otherwise ignores them. */
 export function enableNativeStyles() {
-  let css: string;
+  let css;
 
   beforeAll(async () => {
     process.env.NATIVEWIND_OS = Platform.OS;
