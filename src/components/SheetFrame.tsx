@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {NavigationContext} from '@react-navigation/native';
+import {NavigationContext, useIsFocused} from '@react-navigation/native';
 import {
   createContext,
   useCallback,
@@ -50,8 +50,7 @@ function SheetBackground(): ReactNode {
   );
 }
 
-/** A modal bottom sheet that is open while it is mounted. Its child is a bottom-sheet scrollable. */
-export function SheetFrame({
+function PresentedSheet({
   title,
   onClose,
   isDismissible = true,
@@ -130,4 +129,14 @@ export function SheetFrame({
       </Animated.View>
     </Portal>
   );
+}
+
+/**
+ * A modal bottom sheet that is open while it is mounted and its screen is focused.
+ * Its child is a bottom-sheet scrollable.
+ */
+export function SheetFrame(
+  props: PropsWithChildren<SheetFrameProps>,
+): ReactNode {
+  return useIsFocused() && <PresentedSheet {...props} />;
 }

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +21,6 @@ export function BookingsScreen(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'bookings'});
   const [openStandId, setOpenStandId] = useState<string | null>(null);
   const openStand = useStandsById().get(openStandId ?? '');
-  const isFocused = useIsFocused();
   const stands = useActiveStands();
   const slotIndex = useSlotIndex();
   const currentSlot = useCurrentSlot();
@@ -69,7 +67,7 @@ export function BookingsScreen(): ReactNode {
           </View>
         )}
       />
-      {openStand && isFocused && (
+      {openStand && (
         <StandSheet stand={openStand} onClose={() => setOpenStandId(null)} />
       )}
     </TabScreen>
