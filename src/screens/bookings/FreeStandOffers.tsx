@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {Fragment, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
@@ -14,6 +14,7 @@ import {useBookStand, type BookingRequest} from '../../hooks/useBookings';
 import {useActiveStands} from '../../hooks/useClubRecords';
 import {useCurrentSlot} from '../../hooks/useClubTime';
 import {useSlotIndex} from '../../hooks/useSlotIndex';
+import {NearbyHuntersNotice} from '../checkIn/NearbyHuntersNotice';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
@@ -60,25 +61,27 @@ export function FreeStandOffers({
     <>
       <SectionHeader title={t('bookings.offers.title')} />
       <View>
-        {freeStands.slice(0, rowCount).map(({id, name, type}) => (
-          <ListRow
-            key={id}
-            title={name}
-            subtitle={t(`standTypes.${type}`)}
-            leading={<Avatar glyph={StandGlyph} tone="free" />}
-            trailing={
-              <Chip
-                label={actionLabel}
-                accessibilityLabel={`${actionLabel}: ${name}`}
-                onPress={() =>
-                  bookStand(
-                    {standId: id, date, slot, movedBooking},
-                    {onSuccess: () => onBooked(id)},
-                  )
-                }
-              />
-            }
-          />
+        {freeStands.slice(0, rowCount).map(stand => (
+          <Fragment key={stand.id}>
+            <ListRow
+              title={stand.name}
+              subtitle={t(`standTypes.${stand.type}`)}
+              leading={<Avatar glyph={StandGlyph} tone="free" />}
+              trailing={
+                <Chip
+                  label={actionLabel}
+                  accessibilityLabel={`${actionLabel}: ${stand.name}`}
+                  onPress={() =>
+                    bookStand(
+                      {standId: stand.id, date, slot, movedBooking},
+                      {onSuccess: () => onBooked(stand.id)},
+                    )
+                  }
+                />
+              }
+            />
+            <NearbyHuntersNotice stand={stand} dateSlot={firstSlot} />
+          </Fragment>
         ))}
         {freeStands.length > rowCount && (
           <LinkButton
