@@ -24,6 +24,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   return (
     <TextField
       {...fieldProps}
+      inputRef={field.ref}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

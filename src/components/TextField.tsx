@@ -16,6 +16,7 @@ export interface TextFieldProps extends TextInputProps {
   glyph?: Glyph;
   error?: string;
   hint?: string;
+  inputRef?(input: unknown): void;
 }
 
 export function TextField({
@@ -24,6 +25,7 @@ export function TextField({
   glyph,
   error,
   hint,
+  inputRef,
   onBlur,
   className = '',
   ...inputProps
@@ -47,6 +49,7 @@ export function TextField({
           <Icon glyph={glyph} color="muted" size={20} variant="Linear" />
         )}
         <Input
+          ref={inputRef}
           aria-label={label}
           keyboardAppearance={theme === 'light' ? 'light' : 'dark'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,7 +1,7 @@
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Warning from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type {ReactNode} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, Pressable} from 'react-native';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import type {ColorToken} from '../theme/palettes';
 import {AppText} from './AppText';
@@ -18,12 +18,15 @@ function ToastCard({
   color: ColorToken;
 }): ReactNode {
   return (
-    <View className="mx-4 min-h-control flex-row items-center gap-2.5 self-stretch rounded-card border border-border bg-surface px-4 py-2.5">
+    <Pressable
+      accessible={false}
+      onPress={() => Toast.hide()}
+      className="mx-4 min-h-control flex-row items-center gap-2.5 self-stretch rounded-card border border-border bg-surface px-4 py-2.5">
       <Icon glyph={glyph} color={color} />
       <AppText variant="label" className="flex-1">
         {message}
       </AppText>
-    </View>
+    </Pressable>
   );
 }
 
