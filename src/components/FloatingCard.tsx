@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
 
 /** The surface of every control that is drawn over the map. */
-export const FLOATING_SURFACE_CLASS = 'border border-border bg-background/95';
+export const FLOATING_SURFACE_CLASS = 'border border-border bg-surface/95';
 
 export function FloatingCard({className = '', ...props}: ViewProps): ReactNode {
   return (

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import type {Stand} from '../../../domain/records';
+import {useOwnCheckIns} from '../../../hooks/useCheckIns';
 
 const ROUTE_NAMES = ['CheckIn', 'LogEditor', 'SeasonSummary'] as const;
 
@@ -16,15 +17,18 @@ export function StandActions({
 }): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standSheet.actions'});
   const navigation = useNavigation();
+  const isCheckedIn = useOwnCheckIns().some(
+    ({standId}) => standId === stand.id,
+  );
   const routeNames = ROUTE_NAMES.filter(
-    name => name !== 'CheckIn' || !stand.archived,
+    name => name !== 'CheckIn' || isCheckedIn || !stand.archived,
   );
   return (
     <View className="flex-row flex-wrap gap-2">
       {routeNames.map(name => (
         <Button
           key={name}
-          label={t(name)}
+          label={t(name === 'CheckIn' && isCheckedIn ? 'checkedIn' : name)}
           variant="secondary"
           className="grow"
           onPress={() => {
