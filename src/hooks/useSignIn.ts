@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {AppState} from 'react-native';
 import type {Schemas} from '../domain/records';
 import {
   createAppleNonce,
@@ -102,7 +103,10 @@ export function useTokenRevocation(): void {
   useEffect(() => {
     const attemptRevocation = (): Promise<void> => revokeEndedSession(adapters);
     attemptRevocation();
-    const timer = setInterval(attemptRevocation, RETRY_INTERVAL_MS);
+    const timer = setInterval(
+      () => AppState.currentState !== 'background' && attemptRevocation(),
+      RETRY_INTERVAL_MS,
+    );
     const unsubscribe = adapters.network.subscribe(attemptRevocation);
     return () => {
       clearInterval(timer);

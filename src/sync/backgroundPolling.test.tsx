@@ -3,6 +3,7 @@ import axios from 'axios';
 import {AppState, type AppStateStatus} from 'react-native';
 import {USER_ID} from '../../test/builders';
 import {
+  createDevice,
   createSignedInDevice,
   renderApp,
   type TestDevice,
@@ -64,6 +65,17 @@ describe('in the background', () => {
     const device = await createSignedInDevice();
     await device.adapters.storage.removeItem(getSelectionKey(USER_ID));
     const requestPaths = await launchIntoBackground(device, 'Create club');
+
+    await advanceTime(BACKGROUND_DURATION_MS);
+
+    expect(requestPaths).toEqual([]);
+  });
+
+  test('a failed token revocation is not retried', async () => {
+    const device = createDevice();
+    await device.adapters.tokenStore.writeToken('ended-token');
+    device.api.isUnavailable = true;
+    const requestPaths = await launchIntoBackground(device, 'Standboard');
 
     await advanceTime(BACKGROUND_DURATION_MS);
 
