@@ -1,5 +1,5 @@
 import {t} from 'i18next';
-import {getSeasonRange} from '../domain/seasons';
+import {formatSeason, getSeasonRange} from '../domain/seasons';
 import {addDays} from '../domain/slots';
 import {formatDate} from './dates';
 
@@ -17,4 +17,18 @@ export function formatSeasonRange(season: number, seasonStart: string): string {
     firstDate: formatDateWithYear(startDate),
     lastDate: formatDateWithYear(addDays(endDate, -1)),
   });
+}
+
+export function describeEmptySeason(
+  season: number,
+  seasonStart: string,
+): {title: string; message: string} {
+  return {
+    title: t('insights.emptySeason.title', {
+      season: formatSeason(season, seasonStart),
+    }),
+    message: t('insights.emptySeason.message', {
+      range: formatSeasonRange(season, seasonStart),
+    }),
+  };
 }

@@ -1,4 +1,4 @@
-import Star from 'iconsax-react-nativejs/dist/cjs/MagicStar';
+import Ranking from 'iconsax-react-nativejs/dist/cjs/Ranking';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
@@ -26,7 +26,7 @@ export function BestBetsCard(): ReactNode {
     <>
       <FloatingCard>
         <ListRow
-          leading={<Avatar glyph={Star} tone="accent" />}
+          leading={<Avatar glyph={Ranking} tone="accent" />}
           title={t('title')}
           subtitle={t('freeStands', {count: freeStands.length, when})}
           onPress={() => setIsOpen(true)}

@@ -8,7 +8,7 @@ import {useClub} from '../../hooks/useClubRecords';
 import {useCurrentTimeMs, useSelectedSlot} from '../../hooks/useClubTime';
 import {useForecast, useSlotForecast} from '../../hooks/useForecast';
 import {useSunTimes} from '../../hooks/useSunTimes';
-import {formatAge, formatInstant} from '../../i18n/dates';
+import {formatInstant} from '../../i18n/dates';
 import {formatWind} from '../../i18n/weather';
 import {BestBetsSheet} from './BestBetsSheet';
 import {ConditionsSheet} from './ConditionsSheet';
@@ -22,9 +22,9 @@ function WindChip({onPress}: {onPress(): void}): ReactNode {
   if (!forecast || !wind) {
     return null;
   }
-  const ageMs = nowMs - Date.parse(forecast.fetchedAt);
-  const isStale = ageMs >= DAY_MS;
-  const label = isStale ? t('staleWind', {wind, age: formatAge(ageMs)}) : wind;
+  const ageDays = Math.floor((nowMs - Date.parse(forecast.fetchedAt)) / DAY_MS);
+  const isStale = ageDays > 0;
+  const label = isStale ? t('staleWind', {wind, count: ageDays}) : wind;
   return (
     <FloatingChip
       glyph={Wind}

@@ -1,4 +1,4 @@
-import Star from 'iconsax-react-nativejs/dist/cjs/MagicStar';
+import Ranking from 'iconsax-react-nativejs/dist/cjs/Ranking';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -28,7 +28,7 @@ export function ConditionsSheet({
       {hasStands && (
         <Button
           label={t('bestBets.open')}
-          glyph={Star}
+          glyph={Ranking}
           onPress={onOpenBestBets}
         />
       )}

@@ -6,11 +6,13 @@ import {
   buildSighting,
   buildStand,
   OTHER_STAND_ID,
+  OTHER_USER_ID,
 } from '../../../test/builders';
 import {buildHunts} from '../../../test/insightBuilders';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
 import {openTab, pressButton} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';
+import type {Changes} from '../../services/sync';
 
 async function renderInsights(records: Partial<ClubRecords>) {
   const device = await createSignedInDevice(records);
@@ -193,6 +195,35 @@ test('a chart of 150 stands starts with the best 5 and shows more on request', a
   expect(initialRows).toHaveLength(5);
   expect(initialRows[0]).toHaveAccessibleName(/^Stand 149\./);
   expect(screen.getAllByLabelText(/^Stand \d+\. Morning/)).toHaveLength(30);
+});
+
+test("the member picker shows each member's hunts in the season", async () => {
+  await renderInsights({
+    logs: [
+      ...buildHunts([1, 2, 3]),
+      ...buildHunts([1, 1], {userId: OTHER_USER_ID}),
+    ],
+  });
+
+  await pressButton('By member');
+
+  expect(
+    await screen.findByRole('button', {name: 'Dale Walker'}),
+  ).toHaveTextContent(/2 hunts$/);
+});
+
+test('the figures carry a warning until the log history has arrived', async () => {
+  const device = await createSignedInDevice({logs: buildHunts([1, 2, 3])});
+  const buildChanges = device.api.routes['GET /changes'];
+  device.api.routes['GET /changes'] = request => {
+    device.api.isUnavailable = true;
+    return {...(buildChanges(request) as Changes), hasMore: true};
+  };
+  renderApp(device);
+
+  await openTab('Insights');
+
+  expect(await screen.findByText(/these numbers may change/)).toBeOnTheScreen();
 });
 
 test('Insights works after an offline start', async () => {

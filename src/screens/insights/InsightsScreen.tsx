@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import Chart from 'iconsax-react-nativejs/dist/cjs/Chart2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,9 +9,11 @@ import {TabScreen} from '../../components/Screen';
 import {SeasonChip} from '../../components/SeasonChip';
 import {Skeleton} from '../../components/Skeleton';
 import {MIN_INSIGHT_LOG_COUNT} from '../../domain/insights';
+import {useClub} from '../../hooks/useClubRecords';
 import {useLogs} from '../../hooks/useLogs';
 import {useSeasonFilter} from '../../hooks/useSeasons';
-import {EmptySeason} from './components/EmptySeason';
+import {describeEmptySeason} from '../../i18n/seasons';
+import {EmptySeasonAction} from './components/EmptySeasonAction';
 import {HistoryNotice} from './components/HistoryNotice';
 import {SeasonInsights} from './components/SeasonInsights';
 
@@ -34,6 +37,7 @@ function TooFewLogsState({logCount}: {logCount: number}): ReactNode {
 
 export function InsightsScreen(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'insights'});
+  const {seasonStart} = useClub();
   const logs = useLogs();
   const {season, seasonLogs, selectSeason} = useSeasonFilter(logs);
 
@@ -53,11 +57,11 @@ export function InsightsScreen(): ReactNode {
       {seasonLogs.length > 0 ? (
         <SeasonInsights season={season} seasonLogs={seasonLogs} />
       ) : (
-        <EmptySeason
-          season={season}
-          logs={logs}
-          onChangeSeason={selectSeason}
-        />
+        <EmptyState
+          glyph={Calendar}
+          {...describeEmptySeason(season, seasonStart)}>
+          <EmptySeasonAction logs={logs} onChangeSeason={selectSeason} />
+        </EmptyState>
       )}
     </TabScreen>
   );

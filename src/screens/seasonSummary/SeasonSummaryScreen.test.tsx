@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   buildHarvest,
   buildMember,
@@ -11,10 +11,9 @@ import {
 } from '../../../test/builders';
 import {buildHunts} from '../../../test/insightBuilders';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
-import {openTab, pressButton} from '../../../test/userActions';
+import {openScreen, openTab, pressButton} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';
 import type {SummarySubject} from '../../domain/seasonSummary';
-import {navigationRef} from '../../navigation/clubNavigation';
 
 const LOGS = [
   ...buildHunts([1, 0]),
@@ -33,8 +32,7 @@ async function renderSummary(
   records: Partial<ClubRecords>,
 ) {
   renderApp(await createSignedInDevice(records));
-  await screen.findByRole('tab', {name: 'Insights'});
-  await act(async () => navigationRef.navigate('SeasonSummary', subject));
+  await openScreen('SeasonSummary', subject);
 }
 
 describe('entry points', () => {
@@ -68,7 +66,7 @@ test("a stand's totals count every member's hunts there", async () => {
 
   expect(await screen.findByLabelText('Hunts: 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Seen: 5')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Harvests: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Harvest: 1')).toBeOnTheScreen();
 });
 
 test("a member's species count only their own sightings", async () => {

@@ -11,8 +11,8 @@ import {useClub} from '../../hooks/useClubRecords';
 import {useLogs} from '../../hooks/useLogs';
 import {useSeasonFilter} from '../../hooks/useSeasons';
 import type {ScreenProps} from '../../navigation/stack';
-import {EmptySeason} from '../insights/components/EmptySeason';
 import {HistoryNotice} from '../insights/components/HistoryNotice';
+import {EmptySummary} from './components/EmptySummary';
 import {SubjectCard} from './components/SubjectCard';
 import {SummaryCards} from './components/SummaryCards';
 import {SummaryTotals} from './components/SummaryTotals';
@@ -43,17 +43,17 @@ export function SeasonSummaryScreen({
         subject={params}
         action={<SeasonChip season={season} onChange={selectSeason} />}>
         {summary && <SummaryTotals summary={summary} />}
+        {logs && !summary && (
+          <EmptySummary
+            season={season}
+            logs={logs}
+            subject={params}
+            onChangeSeason={selectSeason}
+          />
+        )}
       </SubjectCard>
       <HistoryNotice />
       {!logs && <Skeleton />}
-      {logs && !summary && (
-        <EmptySeason
-          season={season}
-          logs={logs}
-          subject={params}
-          onChangeSeason={selectSeason}
-        />
-      )}
       {summary && (
         <SummaryCards subject={params} season={season} summary={summary} />
       )}

@@ -51,9 +51,30 @@ export function ForecastCard({dateSlot}: {dateSlot: DateSlot}): ReactNode {
     return <Skeleton rowCount={2} />;
   }
 
+  const errorMessage = error ? getErrorMessage(error) : undefined;
+  const refreshButton = (
+    <LinkButton
+      label={t('refresh')}
+      isDisabled={isFetching}
+      onPress={refetch}
+    />
+  );
+  if (!forecast) {
+    return (
+      <ListCard>
+        <ListRow
+          leading={<Avatar glyph={CloudCross} />}
+          title={t('noForecast')}
+          subtitle={errorMessage}
+        />
+        {refreshButton}
+      </ListCard>
+    );
+  }
+
   return (
     <ListCard>
-      {forecast && step ? (
+      {step ? (
         <>
           <StepSummary step={step} />
           <HourlyForecast steps={forecast.steps} selectedStep={step} />
@@ -61,31 +82,27 @@ export function ForecastCard({dateSlot}: {dateSlot: DateSlot}): ReactNode {
       ) : (
         <ListRow
           leading={<Avatar glyph={CloudCross} />}
-          title={t(forecast ? 'beyondForecast' : 'noForecast')}
+          title={t('beyondForecast')}
         />
       )}
       <View className="flex-row items-center gap-3 py-1">
         <View className="flex-1">
-          {forecast && (
-            <AppText variant="caption" color="muted">
-              {t('source', {
-                age: formatAge(nowMs - Date.parse(forecast.fetchedAt)),
-                attribution: forecast.attribution,
-              })}
-            </AppText>
-          )}
-          {error && (
-            <AppText variant="caption" color="warning">
-              {getErrorMessage(error)}
-            </AppText>
-          )}
+          <AppText variant="caption">
+            {t('updated', {
+              age: formatAge(nowMs - Date.parse(forecast.fetchedAt)),
+            })}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {forecast.attribution}
+          </AppText>
         </View>
-        <LinkButton
-          label={t('refresh')}
-          isDisabled={isFetching}
-          onPress={refetch}
-        />
+        {refreshButton}
       </View>
+      {errorMessage && (
+        <AppText variant="caption" color="warning" className="pb-2">
+          {errorMessage}
+        </AppText>
+      )}
     </ListCard>
   );
 }

@@ -26,6 +26,7 @@ export function HourChart({insights}: {insights: Insights}): ReactNode {
         title={t('title')}
         glyph={Clock}
         finding={t('none')}
+        detail={t('noneHint')}
         huntCount={huntCount}
       />
     );

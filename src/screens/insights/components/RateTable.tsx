@@ -53,9 +53,9 @@ export function RateTable<Key extends string | number>({
           color="muted"
           cells={[
             '',
-            t('insights.totals.seen'),
-            t('insights.totals.hunts'),
-            t('insights.perHunt'),
+            t('insights.table.seen'),
+            t('insights.table.hunts'),
+            t('insights.table.perHunt'),
           ]}
         />
       </View>
@@ -64,7 +64,7 @@ export function RateTable<Key extends string | number>({
           key={group.key}
           accessible
           role="group"
-          aria-label={t('insights.weather.row', {
+          aria-label={t('insights.table.row', {
             group: formatKey(group.key),
             sightingCount: group.sightingCount,
             rate: describeRate(group),

@@ -67,7 +67,7 @@ export function SeasonInsights({
       <TemperatureChart insights={insights} />
       <HourChart insights={insights} />
       <HarvestChart insights={insights} season={season} />
-      <SummaryLinks season={season} />
+      <SummaryLinks season={season} seasonLogs={seasonLogs} />
     </>
   );
 }

@@ -8,13 +8,24 @@ import {StandGlyph} from '../../../components/glyphs';
 import {ListRow} from '../../../components/ListRow';
 import {OptionSheet, type Option} from '../../../components/OptionSheet';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {groupBy} from '../../../domain/collections';
 import {isActiveMember} from '../../../domain/members';
+import type {HuntLog} from '../../../domain/records';
 import type {SummarySubject} from '../../../domain/seasonSummary';
 import {sortStandsByName} from '../../../domain/stands';
 import {useCurrentUser} from '../../../hooks/contexts';
 import {useClubRecords, useMemberNames} from '../../../hooks/useClubRecords';
+import {formatHuntCount} from '../../../i18n/huntCounts';
 
-export function SummaryLinks({season}: {season: number}): ReactNode {
+interface SummaryLinksProps {
+  season: number;
+  seasonLogs: HuntLog[];
+}
+
+export function SummaryLinks({
+  season,
+  seasonLogs,
+}: SummaryLinksProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'insights'});
   const navigation = useNavigation();
   const [openPicker, setOpenPicker] = useState<'member' | 'stand'>();
@@ -28,10 +39,16 @@ export function SummaryLinks({season}: {season: number}): ReactNode {
   }
 
   function listOptions(): Option<SummarySubject>[] {
+    const logsBySubjectId = groupBy(seasonLogs, log =>
+      openPicker === 'stand' ? log.standId : log.userId,
+    );
+    const describeHunts = (subjectId: string): string =>
+      formatHuntCount(logsBySubjectId.get(subjectId)?.length ?? 0);
     if (openPicker === 'stand') {
       return sortStandsByName(stands).map(({id, name, archived}) => ({
         value: {standId: id},
         label: archived ? t('archivedStand', {name}) : name,
+        description: describeHunts(id),
       }));
     }
     return members
@@ -39,6 +56,7 @@ export function SummaryLinks({season}: {season: number}): ReactNode {
       .map(member => ({
         value: {userId: member.userId},
         label: getMemberName(member.userId),
+        description: describeHunts(member.userId),
       }))
       .sort((first, second) => first.label.localeCompare(second.label));
   }

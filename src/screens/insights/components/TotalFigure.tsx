@@ -16,15 +16,16 @@ export function TotalFigure({
   className,
 }: TotalFigureProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'insights.totals'});
+  const label = t(name, {count: value});
   return (
     <View
       accessible
       role="group"
-      aria-label={`${t(name)}: ${formatCount(value)}`}
+      aria-label={`${label}: ${formatCount(value)}`}
       className={className}>
       <AppText variant="title">{formatCount(value)}</AppText>
       <AppText variant="caption" color="muted">
-        {t(name)}
+        {label}
       </AppText>
     </View>
   );

@@ -28,17 +28,16 @@ export function WeatherChartCard<Key extends string | number>({
   formatKey,
   children,
 }: PropsWithChildren<WeatherChartCardProps<Key>>): ReactNode {
-  const {t} = useTranslation('translation', {
-    keyPrefix: `insights.${quantity}`,
-  });
+  const {t} = useTranslation('translation', {keyPrefix: 'insights'});
   const {huntCount} = sumCounts(groups);
   const omittedCount = totalHuntCount - huntCount;
   if (huntCount === 0) {
     return (
       <ChartCard
-        title={t('title')}
+        title={t(`${quantity}.title`)}
         glyph={glyph}
-        finding={t('none')}
+        finding={t(`${quantity}.none`)}
+        detail={t('noWeatherHint')}
         huntCount={totalHuntCount}
       />
     );
@@ -46,13 +45,13 @@ export function WeatherChartCard<Key extends string | number>({
 
   return (
     <ChartCard
-      title={t('title')}
+      title={t(`${quantity}.title`)}
       glyph={glyph}
       finding={finding}
       detail={bestGroup && describeRate(bestGroup)}
       huntCount={huntCount}
       footnotes={[
-        omittedCount > 0 && t('omitted', {count: omittedCount}),
+        omittedCount > 0 && t(`${quantity}.omitted`, {count: omittedCount}),
         describeSmallSamples(groups, bestGroup),
       ]}>
       {children}
