@@ -63,3 +63,14 @@ async def test_statement_counts_are_independent_of_row_count(engine, context, cl
 
     assert counts == expected_counts
     assert counts["GET /health"] == 1
+
+
+async def test_statement_count_of_club_list_is_independent_of_club_count(engine, owner):
+    with record_statements(engine) as initial_statements:
+        (await owner.get("/clubs")).raise_for_status()
+    await owner.create_club("North Farm")
+
+    with record_statements(engine) as statements:
+        (await owner.get("/clubs")).raise_for_status()
+
+    assert len(statements) == len(initial_statements)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any, ClassVar, Literal
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Table, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -31,6 +31,11 @@ class Base(DeclarativeBase):
         datetime: DateTime(timezone=True),
         Literal: Enum(native_enum=False, length=32),
     }
+
+
+def get_table(model: type[Base]) -> Table:
+    """Use this for a frequent INSERT or UPDATE: the ORM rebuilds one on a model at each call."""
+    return Base.metadata.tables[model.__tablename__]
 
 
 def build_driver_url(database_url: str) -> URL:

@@ -16,12 +16,14 @@ from standboard.unlock.router import router as unlock_router
 from standboard.users.router import router as users_router
 from standboard.weather.router import router as weather_router
 
+# A request tries the routers in order, so the most frequent routes come first.
 ROUTERS = [
+    health_router,
+    sync_router,
     apple_router,
     auth_router,
     clubs_router,
     exports_router,
-    health_router,
     imports_router,
     invites_router,
     live_router,
@@ -29,7 +31,6 @@ ROUTERS = [
     notifications_router,
     photos_router,
     stands_router,
-    sync_router,
     tiles_router,
     unlock_router,
     users_router,

@@ -1,7 +1,10 @@
 import pytest
+from sqlalchemy import select
 
+from standboard.notifications.models import Notification
 from tests.support.builders import build_booking, build_check_in
 from tests.support.check_ins import list_notification_kinds
+from tests.support.clubs import remove_member
 from tests.support.notifications import deliver_notifications, register_device, set_club_preferences
 
 
@@ -18,6 +21,16 @@ async def test_booking_notifies_only_other_followers(owner, admin, member, stand
 
     kinds = [await list_notification_kinds(actor) for actor in (owner, admin, member)]
     assert kinds == [[], ["booking_taken"], []]
+
+
+async def test_booking_does_not_notify_removed_follower(context, owner, member, stand):
+    await set_club_preferences(member, bookingAlerts=True)
+    await remove_member(owner, member)
+
+    await owner.apply_operation("booking.create", build_booking(stand))
+
+    async with context.session_factory() as session:
+        assert list(await session.scalars(select(Notification.kind))) == []
 
 
 async def test_conflict_pushes_stand_taken(context, adapters, owner, stand, booking):

@@ -115,6 +115,26 @@ async def test_write_blocked_by_removal_is_refused(context, engine, owner, membe
     assert await list_confirmed_bookings(owner) == []
 
 
+async def test_blocked_write_is_refused_after_sign_out(context, engine, owner, stand):
+    operation = build_operation("booking.create", build_booking(stand))
+
+    async with lock_club(context, owner.club_id):
+        request = asyncio.create_task(owner.post_operations([operation]))
+        await wait_for_blocked_backends(engine, 1)
+        await owner.delete("/auth/tokens/current")
+
+    assert (await request).status_code == 401
+
+
+async def test_write_with_unknown_token_does_not_wait_for_club_lock(context, owner):
+    owner.headers["Authorization"] = "Bearer unknown"
+
+    async with lock_club(context, owner.club_id), asyncio.timeout(TIMEOUT_SECONDS):
+        response = await owner.post_operations([])
+
+    assert response.status_code == 401
+
+
 async def test_club_lock_does_not_block_another_club(context, owner, non_member):
     async with lock_club(context, owner.club_id), asyncio.timeout(TIMEOUT_SECONDS):
         result = await non_member.send_operation("stand.save", build_stand())

@@ -27,6 +27,14 @@ async def test_replay_returns_stored_rejection(owner, member, stand):
     assert response.json()["results"][0]["errorCode"] == "stand_taken"
 
 
+async def test_rejected_operation_repeated_in_one_batch_is_rejected_twice(owner):
+    operation = build_operation("booking.create", build_booking(build_stand()))
+
+    response = await owner.post_operations([operation, operation])
+
+    assert [result["errorCode"] for result in response.json()["results"]] == ["not_found"] * 2
+
+
 async def test_replay_leaves_club_version_unchanged(owner):
     operation = build_operation("stand.save", build_stand())
     await owner.post_operations([operation])

@@ -3,13 +3,16 @@ import secrets
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.auth.models import BearerToken
 from standboard.errors import UnauthorizedError
 
 TOKEN_BYTE_COUNT = 32
+
+IS_CALLER_TOKEN = BearerToken.token_hash == bindparam("token_hash")
+USER_ID_QUERY = select(BearerToken.user_id).where(IS_CALLER_TOKEN)
 
 
 class InvalidTokenError(UnauthorizedError):
@@ -29,9 +32,7 @@ def issue_token(session: AsyncSession, user_id: UUID, now: datetime) -> str:
 
 async def authenticate_token(session: AsyncSession, token_hash: bytes) -> UUID:
     """Return the id of the token's user."""
-    user_id = await session.scalar(
-        select(BearerToken.user_id).where(BearerToken.token_hash == token_hash)
-    )
+    user_id = await session.scalar(USER_ID_QUERY, {"token_hash": token_hash})
     if user_id is None:
         raise InvalidTokenError
     return user_id

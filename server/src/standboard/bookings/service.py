@@ -3,7 +3,7 @@ from standboard.bookings.models import Booking, BookingStatus
 from standboard.bookings.rules import (
     StandTakenError,
     get_editable_booking,
-    is_replay,
+    require_replay,
     validate_booking,
 )
 from standboard.bookings.schemas import (
@@ -11,15 +11,13 @@ from standboard.bookings.schemas import (
     BookingCompanionsPayload,
     BookingPayload,
 )
+from standboard.bookings.slot_state import SlotState, read_slot_state
 from standboard.clubs.writes import MemberWrite
 from standboard.errors import ConflictError, InvalidInputError
 from standboard.notifications.events import (
-    FOLLOWS_BOOKING_ALERTS,
     build_booking_event,
-    notify_members,
     notify_user,
 )
-from standboard.stands.service import get_stand
 
 
 async def create_booking(write: MemberWrite, payload: BookingPayload) -> None:
@@ -54,52 +52,48 @@ async def save_bookings(
     write: MemberWrite, payloads: list[BookingPayload], *, allow_move: bool
 ) -> None:
     """Confirm all of `payloads`, which share one stand and date, or store all as rejected."""
-    stored_ids = [payload.id for payload in payloads if await is_replay(write, payload.id)]
+    states = {payload.id: await read_slot_state(write, payload) for payload in payloads}
+    stored_ids = [booking_id for booking_id, state in states.items() if state.is_booking_id_used]
+    for booking_id in stored_ids:
+        await require_replay(write, booking_id)
     if len(stored_ids) == len(payloads):
         return
     if stored_ids:
         raise InvalidInputError(f"id={stored_ids[0]} is already in use", code="invalid_operation")
 
-    stand = await get_stand(write.session, write.club.id, payloads[0].stand_id)
     try:
-        own_bookings = [
-            await validate_booking(write, stand, payload, allow_move=allow_move)
-            for payload in payloads
-        ]
+        for payload in payloads:
+            validate_booking(write, states[payload.id], payload, allow_move=allow_move)
     except ConflictError as error:
-        for booking in add_bookings(write, payloads, "rejected"):
+        for payload in payloads:
+            booking = add_booking(write, payload, "rejected")
             if isinstance(error, StandTakenError) and booking.slot == error.slot:
                 notify_user(write, build_booking_event("stand_taken", booking), write.user_id)
         raise
-    await confirm_bookings(write, payloads, [booking for booking in own_bookings if booking])
+    for payload in payloads:
+        await confirm_booking(write, states[payload.id], payload)
 
 
-async def confirm_bookings(
-    write: MemberWrite, payloads: list[BookingPayload], replaced_bookings: list[Booking]
-) -> None:
-    """Cancel `replaced_bookings` and insert the validated `payloads`."""
-    if replaced_bookings:
-        await cancel_bookings(write, replaced_bookings, write.user_id)
+async def confirm_booking(write: MemberWrite, state: SlotState, payload: BookingPayload) -> None:
+    """Insert the validated `payload`, and cancel the member's other booking in its slot."""
+    if state.own_booking is not None:
+        await cancel_bookings(write, [state.own_booking], write.user_id)
         # Release the unique index entries before the insert.
         await write.session.flush()
-    for booking in add_bookings(write, payloads, "confirmed"):
-        event = build_booking_event("booking_taken", booking, write.user_id)
-        await notify_members(write, event, FOLLOWS_BOOKING_ALERTS)
+    booking = add_booking(write, payload, "confirmed")
+    event = build_booking_event("booking_taken", booking, write.user_id)
+    for follower_id in state.follower_ids:
+        notify_user(write, event, follower_id)
 
 
-def add_bookings(
-    write: MemberWrite, payloads: list[BookingPayload], status: BookingStatus
-) -> list[Booking]:
-    bookings = [
-        Booking(
-            **payload.model_dump(),
-            club_id=write.club.id,
-            user_id=write.user_id,
-            status=status,
-            created_at=write.now,
-            version=write.version,
-        )
-        for payload in payloads
-    ]
-    write.session.add_all(bookings)
-    return bookings
+def add_booking(write: MemberWrite, payload: BookingPayload, status: BookingStatus) -> Booking:
+    booking = Booking(
+        **payload.model_dump(),
+        club_id=write.club.id,
+        user_id=write.user_id,
+        status=status,
+        created_at=write.now,
+        version=write.version,
+    )
+    write.session.add(booking)
+    return booking

@@ -6,10 +6,10 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import and_, func, or_, select
 
-from standboard.bookings.models import Booking
 from standboard.bookings.rules import StandTakenError, require_available_slot, validate_booking
 from standboard.bookings.schemas import BookingPayload
-from standboard.bookings.service import confirm_bookings
+from standboard.bookings.service import confirm_booking
+from standboard.bookings.slot_state import read_slot_state
 from standboard.check_ins.closing import find_afternoon_stands, move_to_afternoon
 from standboard.check_ins.deadlines import (
     choose_check_out_time,
@@ -44,7 +44,7 @@ async def start_check_in(write: MemberWrite, payload: CheckInStartPayload) -> No
         await reject_if_superseded(write, check_in, payload)
         if payload.expected_check_out_at is not None:
             choose_check_out_time(check_in, payload.expected_check_out_at, write.now)
-        await reserve_stand(write, stand, check_in, payload)
+        await reserve_stand(write, check_in, payload)
     except ConflictError as error:
         # An offline hunter did not see the rejection, and may be on the stand.
         if write.now - check_in.started_at > MAX_ONLINE_DELAY or check_in.closes_at <= write.now:
@@ -102,7 +102,7 @@ async def reject_if_superseded(
 
 
 async def reserve_stand(
-    write: MemberWrite, stand: Stand, check_in: CheckIn, payload: CheckInStartPayload
+    write: MemberWrite, check_in: CheckIn, payload: CheckInStartPayload
 ) -> None:
     """Raise if the stand is unavailable. Book it, unless the member holds it or the slot ended."""
     min_time = get_earliest_check_in_time(check_in.date, check_in.slot, write.club.timezone)
@@ -112,19 +112,25 @@ async def reserve_stand(
             code="slot_not_started",
         )
 
-    booking = BookingPayload(id=uuid4(), stand_id=stand.id, date=check_in.date, slot=check_in.slot)
+    booking = BookingPayload(
+        id=payload.booking_id or uuid4(),
+        stand_id=check_in.stand_id,
+        date=check_in.date,
+        slot=check_in.slot,
+    )
+    state = await read_slot_state(write, booking)
     if check_in.closes_at <= write.now:
-        await require_available_slot(write, booking)
+        require_available_slot(state, booking)
         return
 
-    own_booking = await validate_booking(write, stand, booking, allow_move=True)
-    if own_booking is not None:
-        if own_booking.stand_id == stand.id:
+    validate_booking(write, state, booking, allow_move=True)
+    if state.own_booking is not None:
+        if state.own_booking.stand_id == check_in.stand_id:
             return
-        booking.companions = own_booking.companions
-    if payload.booking_id and await write.session.get(Booking, payload.booking_id) is None:
-        booking.id = payload.booking_id
-    await confirm_bookings(write, [booking], [own_booking] if own_booking else [])
+        booking.companions = state.own_booking.companions
+    if state.is_booking_id_used:
+        booking.id = uuid4()
+    await confirm_booking(write, state, booking)
 
 
 def notify_conflict(write: MemberWrite, check_in: CheckIn, holder_id: UUID) -> None:

@@ -1,15 +1,16 @@
-"""The membership check for reads."""
+"""The token and membership check of reads and writes."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, any_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.auth.models import BearerToken
-from standboard.auth.tokens import InvalidTokenError
+from standboard.auth.tokens import IS_CALLER_TOKEN, InvalidTokenError
 from standboard.clubs.models import Club, Membership, Role
-from standboard.clubs.writes import ClubNotFoundError
+from standboard.clubs.writes import ClubNotFoundError, MemberWrite, build_lock_statement
 
 IS_ACTIVE_MEMBERSHIP = and_(
     Membership.user_id == BearerToken.user_id, Membership.removed_at.is_(None)
@@ -22,7 +23,16 @@ ACCESS_QUERY = (
     .select_from(BearerToken)
     .outerjoin(Membership, and_(IS_ACTIVE_MEMBERSHIP, Membership.club_id == bindparam("club_id")))
     .outerjoin(Club, IS_ACTIVE_CLUB)
-    .where(BearerToken.token_hash == bindparam("token_hash"))
+    .where(IS_CALLER_TOKEN)
+)
+# A request with an unknown token takes no lock.
+MEMBER_LOCK_STATEMENT = build_lock_statement(exists().where(IS_CALLER_TOKEN))
+VERSIONS_BY_TOKEN_QUERY = (
+    select(BearerToken.token_hash, Club.id, Club.change_version)
+    .select_from(BearerToken)
+    .outerjoin(Membership, IS_ACTIVE_MEMBERSHIP)
+    .outerjoin(Club, IS_ACTIVE_CLUB)
+    .where(BearerToken.token_hash == any_(bindparam("token_hashes")))
 )
 
 
@@ -46,17 +56,24 @@ async def require_membership(session: AsyncSession, token_hash: bytes, club_id: 
     return ClubAccess(club_id, row.user_id, row.role, row.epoch, row.change_version)
 
 
+async def begin_member_write(
+    session: AsyncSession, token_hash: bytes, club_id: UUID, now: datetime
+) -> MemberWrite:
+    club = await session.scalar(
+        MEMBER_LOCK_STATEMENT, {"token_hash": token_hash, "club_id": club_id}
+    )
+    # This statement runs after the lock is acquired, so it sees a concurrent removal.
+    access = await require_membership(session, token_hash, club_id)
+    if club is None:
+        raise ClubNotFoundError
+    return MemberWrite(session, club, now, access.user_id, access.role)
+
+
 async def read_versions_by_token(
     session: AsyncSession, token_hashes: set[bytes]
 ) -> dict[bytes, dict[UUID, int]]:
     """Map each valid token to the version of every club that its user may read."""
-    rows = await session.execute(
-        select(BearerToken.token_hash, Club.id, Club.change_version)
-        .select_from(BearerToken)
-        .outerjoin(Membership, IS_ACTIVE_MEMBERSHIP)
-        .outerjoin(Club, IS_ACTIVE_CLUB)
-        .where(BearerToken.token_hash.in_(token_hashes))
-    )
+    rows = await session.execute(VERSIONS_BY_TOKEN_QUERY, {"token_hashes": list(token_hashes)})
     versions_by_token: dict[bytes, dict[UUID, int]] = {}
     for token_hash, club_id, version in rows:
         versions_by_club = versions_by_token.setdefault(token_hash, {})

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from fastapi import Depends, Path
 
-from standboard.auth.dependencies import CurrentUserId, TokenHash
-from standboard.clubs.access import ClubAccess, require_membership
-from standboard.clubs.writes import ADMIN_ROLES, MemberWrite, begin_member_write, require_role
+from standboard.auth.dependencies import TokenHash
+from standboard.clubs.access import ClubAccess, begin_member_write, require_membership
+from standboard.clubs.writes import ADMIN_ROLES, MemberWrite, require_role
 from standboard.dependencies import CurrentTime, Session
 
 ClubId = Annotated[UUID, Path(alias="clubId")]
@@ -31,9 +31,9 @@ ReadAsAdmin = Annotated[ClubAccess, Depends(authorize_admin_read)]
 
 
 async def authorize_member_write(
-    club_id: ClubId, user_id: CurrentUserId, session: Session, now: CurrentTime
+    club_id: ClubId, token_hash: TokenHash, session: Session, now: CurrentTime
 ) -> MemberWrite:
-    return await begin_member_write(session, club_id, user_id, now)
+    return await begin_member_write(session, token_hash, club_id, now)
 
 
 WriteAsMember = Annotated[MemberWrite, Depends(authorize_member_write)]

@@ -1,13 +1,14 @@
-"""The start of every write to a club: lock the club row, then check membership."""
+"""The club row lock with which every write to a club starts."""
 
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, cast, func, select, update
+from sqlalchemy import ColumnElement, Executable, Text, bindparam, cast, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from standboard.clubs.models import Club, Membership, Role
+from standboard.clubs.models import Club, Role
+from standboard.database import get_table
 from standboard.errors import ForbiddenError, NotFoundError
 
 ADMIN_ROLES: tuple[Role, ...] = ("owner", "admin")
@@ -15,20 +16,21 @@ ADMIN_ROLES: tuple[Role, ...] = ("owner", "admin")
 # The PostgreSQL notification channel. Its payload is the id of a club that changed.
 CLUB_CHANGES_CHANNEL = "club_changes"
 
-# The increment locks the club row until commit, so commit order equals version order.
-# PostgreSQL delivers the notification on commit and discards it on rollback.
-LOCK_STATEMENT = (
-    update(Club)
-    .where(Club.id == bindparam("club_id"))
-    .values(change_version=Club.change_version + 1)
-    .returning(Club, func.pg_notify(CLUB_CHANGES_CHANNEL, cast(Club.id, Text)))
-    .execution_options(populate_existing=True, synchronize_session=False)
-)
-ROLE_QUERY = select(Membership.role).where(
-    Membership.club_id == bindparam("club_id"),
-    Membership.user_id == bindparam("user_id"),
-    Membership.removed_at.is_(None),
-)
+
+def build_lock_statement(*conditions: ColumnElement[bool]) -> Executable:
+    # The increment locks the club row until commit, so commit order equals version order.
+    # PostgreSQL delivers the notification on commit and discards it on rollback.
+    clubs = get_table(Club)
+    increment = (
+        update(clubs)
+        .where(clubs.c.id == bindparam("club_id"), *conditions)
+        .values(change_version=clubs.c.change_version + 1)
+        .returning(clubs, func.pg_notify(CLUB_CHANGES_CHANNEL, cast(clubs.c.id, Text)))
+    )
+    return select(Club).from_statement(increment).execution_options(populate_existing=True)
+
+
+LOCK_STATEMENT = build_lock_statement()
 
 
 class ClubNotFoundError(NotFoundError):
@@ -74,14 +76,3 @@ async def begin_club_write(session: AsyncSession, club_id: UUID, now: datetime) 
     if club is None:
         raise ClubNotFoundError
     return ClubWrite(session, club, now)
-
-
-async def begin_member_write(
-    session: AsyncSession, club_id: UUID, user_id: UUID, now: datetime
-) -> MemberWrite:
-    write = await begin_club_write(session, club_id, now)
-    # This statement runs after the lock is acquired, so it sees a concurrent removal.
-    role = await session.scalar(ROLE_QUERY, {"club_id": club_id, "user_id": user_id})
-    if role is None or write.club.deleted_at is not None:
-        raise ClubNotFoundError
-    return MemberWrite(session, write.club, now, user_id, role)

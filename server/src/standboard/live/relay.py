@@ -64,7 +64,8 @@ class VersionRelay:
         self._has_work.set()
 
     async def _refresh(self, subscriptions: set[Subscription]) -> None:
-        async with self._session_factory() as session:
+        # A rollback would make psycopg discard the connection's prepared statements.
+        async with self._session_factory.begin() as session:
             versions_by_token = await read_versions_by_token(
                 session, {subscription.token_hash for subscription in subscriptions}
             )

@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.bookings.models import Booking
@@ -23,6 +23,13 @@ from standboard.sync.versions import read_club_with_versions
 from standboard.users.models import User
 
 INITIAL_HISTORY = timedelta(days=7)
+
+# Built once, because every device of a club executes it after each booking.
+BOOKINGS_QUERY = select(Booking).where(
+    Booking.club_id == bindparam("club_id"),
+    Booking.version > bindparam("since"),
+    Booking.date >= bindparam("min_date"),
+)
 
 
 async def read_changes(
@@ -87,9 +94,6 @@ async def read_stands(session: AsyncSession, club_id: UUID, since: int) -> list[
 async def read_bookings(
     session: AsyncSession, club_id: UUID, since: int, min_date: date
 ) -> list[BookingResponse]:
-    bookings = await session.scalars(
-        select(Booking).where(
-            Booking.club_id == club_id, Booking.version > since, Booking.date >= min_date
-        )
-    )
+    parameters = {"club_id": club_id, "since": since, "min_date": min_date}
+    bookings = await session.scalars(BOOKINGS_QUERY, parameters)
     return [BookingResponse.model_validate(booking) for booking in bookings]

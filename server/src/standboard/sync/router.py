@@ -3,9 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from standboard.auth.dependencies import CurrentUserId, TokenHash
-from standboard.clubs.access import require_membership
-from standboard.clubs.writes import begin_member_write
+from standboard.auth.dependencies import TokenHash
+from standboard.clubs.access import begin_member_write, require_membership
 from standboard.dependencies import CurrentTime, Session
 from standboard.sync.changes import read_changes
 from standboard.sync.schemas import ChangesResponse, SyncRequest, SyncResponse
@@ -18,9 +17,9 @@ MAX_CURSOR = 2**53 - 1
 
 @router.post("/sync")
 async def sync_operations(
-    body: SyncRequest, user_id: CurrentUserId, session: Session, now: CurrentTime
+    body: SyncRequest, token_hash: TokenHash, session: Session, now: CurrentTime
 ) -> SyncResponse:
-    write = await begin_member_write(session, body.club_id, user_id, now)
+    write = await begin_member_write(session, token_hash, body.club_id, now)
     return SyncResponse(results=await apply_operations(write, body.operations))
 
 
