@@ -1,10 +1,13 @@
 from contextlib import contextmanager
+from threading import Event
 
 import pytest
+from fsspec.implementations.local import LocalFileSystem
 
 from standboard.photos.jobs import delete_unreferenced_files
 from standboard.scheduler import run_job
 from tests.support.logs import build_log, post_photo, pull_only_log, upload_photo
+from tests.support.polling import TIMEOUT_SECONDS
 from tests.support.responses import get_error
 
 
@@ -54,3 +57,14 @@ async def test_photo_deleted_during_outage_loses_its_files_afterwards(
     await run_job(delete_unreferenced_files, context)
 
     assert list(tmp_path.rglob("*.jpg")) == []
+
+
+async def test_unresponsive_store_times_out(member, log, monkeypatch):
+    may_respond = Event()
+    monkeypatch.setattr("standboard.photos.storage.TRANSFER_TIMEOUT_SECONDS", 0.05)
+    monkeypatch.setattr(LocalFileSystem, "pipe_file", lambda *_: may_respond.wait(TIMEOUT_SECONDS))
+
+    response = await post_photo(member, log)
+    may_respond.set()
+
+    assert get_error(response) == (503, "storage_unavailable")

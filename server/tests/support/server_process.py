@@ -13,7 +13,7 @@ from tempfile import NamedTemporaryFile, TemporaryDirectory
 from tests.support.polling import wait_until
 from tests.support.ports import find_free_port
 
-EXECUTABLE_PATH = Path(sys.executable).with_name("standboard")
+SERVE_COMMAND = [sys.executable, Path(sys.executable).with_name("standboard"), "serve"]
 
 
 @dataclass(frozen=True)
@@ -67,7 +67,7 @@ async def run_server_process(database_url, worker_count=1, **environment_overrid
     port = find_free_port()
     with TemporaryDirectory() as media_directory, NamedTemporaryFile() as output:
         process = await asyncio.create_subprocess_exec(
-            *[EXECUTABLE_PATH, "serve", f"--port={port}", f"--workers={worker_count}"],
+            *[*SERVE_COMMAND, f"--port={port}", f"--workers={worker_count}"],
             env=build_environment(database_url, Path(media_directory), **environment_overrides),
             stdout=output,
             stderr=output,

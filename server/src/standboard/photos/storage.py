@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import Callable, Iterable, Mapping
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from typing import Literal, TypeVar, get_args
 from uuid import UUID
@@ -13,6 +14,11 @@ from standboard.errors import ServiceUnavailableError
 
 PhotoSize = Literal["full", "thumbnail"]
 Result = TypeVar("Result")
+
+# s3fs retries an unresponsive server for minutes. Deletions run in jobs and have no timeout.
+TRANSFER_TIMEOUT_SECONDS = 15
+# Separate from the default executor, so that an unresponsive store cannot block tile reads.
+STORAGE_EXECUTOR = ThreadPoolExecutor(max_workers=16, thread_name_prefix="storage")
 
 logger = logging.getLogger(__name__)
 
@@ -26,7 +32,10 @@ def build_file_name(file_id: UUID, size: PhotoSize) -> str:
 
 
 async def run_in_club_directory(
-    media_url: str, club_id: UUID, operation: Callable[[AbstractFileSystem, str], Result]
+    media_url: str,
+    club_id: UUID,
+    operation: Callable[[AbstractFileSystem, str], Result],
+    timeout_seconds: float | None = None,
 ) -> Result:
     """Call `operation(filesystem, directory)` in a thread, because fsspec blocks."""
 
@@ -34,7 +43,8 @@ async def run_in_club_directory(
         return operation(*url_to_fs(f"{media_url.rstrip('/')}/clubs/{club_id}"))
 
     try:
-        return await asyncio.to_thread(run_operation)
+        async with asyncio.timeout(timeout_seconds):
+            return await asyncio.get_running_loop().run_in_executor(STORAGE_EXECUTOR, run_operation)
     # The backends share no base class: s3fs lets botocore's connection errors through.
     except Exception as error:
         logger.error("Photo storage unavailable: error=%r", error)
@@ -49,7 +59,7 @@ async def write_photo_files(
         for size, content in content_by_size.items():
             filesystem.pipe_file(f"{directory}/{build_file_name(file_id, size)}", content)
 
-    await run_in_club_directory(media_url, club_id, write_files)
+    await run_in_club_directory(media_url, club_id, write_files, TRANSFER_TIMEOUT_SECONDS)
 
 
 async def read_photo_file(
@@ -63,7 +73,7 @@ async def read_photo_file(
         except FileNotFoundError:
             return None
 
-    return await run_in_club_directory(media_url, club_id, read_file)
+    return await run_in_club_directory(media_url, club_id, read_file, TRANSFER_TIMEOUT_SECONDS)
 
 
 async def delete_photo_files(media_url: str, club_id: UUID, file_ids: Iterable[UUID]) -> None:
