@@ -9,7 +9,7 @@ import {useAdapters, useSyncEngine} from './contexts';
 import {useOwnCheckIns, useUnresolvedCheckIns} from './useCheckIns';
 
 // Leaves time for the permission check within the 3 s by which a fix may delay a check-in.
-const POSITION_TIMEOUT_MS = 2500;
+const POSITION_TIMEOUT_MS = 2000;
 
 interface CheckInRequest extends DateSlot {
   standId: string;

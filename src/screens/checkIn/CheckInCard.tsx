@@ -16,6 +16,7 @@ import {formatSlotPhrase} from '../../i18n/dates';
 import {CheckOutButton} from './components/CheckOutButton';
 import {MapStandCard} from './components/MapStandCard';
 import {UndeliveredCheckOutChip} from './components/UndeliveredCheckOutChip';
+import {useIsAllDay} from './hooks/useIsAllDay';
 
 function OnStandCard({checkIn}: {checkIn: CheckIn}): ReactNode {
   const {t} = useTranslation();
@@ -37,11 +38,12 @@ function BookingCard({booking}: {booking: Booking}): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const {standId, date, slot, isPending} = booking;
+  const isAllDay = useIsAllDay(standId, booking);
   const canCheckIn = useCheckInSlots().includes(slot) && date === today;
   return (
     <MapStandCard
       standId={standId}
-      subtitle={t('checkIn.stand.mine', {
+      subtitle={t(`checkIn.stand.${isAllDay ? 'allDay' : 'mine'}`, {
         when: formatSlotPhrase(booking, today),
       })}
       warning={isPending ? t('common.waitingToSync') : undefined}

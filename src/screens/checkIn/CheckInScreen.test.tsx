@@ -214,3 +214,11 @@ test('a check-in that cannot be stored is not shown as saved', async () => {
   expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
   expect(screen.queryByText(/^On stand/)).toBeNull();
 });
+
+test("the map's card names an all-day booking", async () => {
+  await renderAppAt('07:00', {
+    bookings: [buildBooking(), buildBooking({slot: 'pm'})],
+  });
+
+  expect(screen.getByText('Yours all day')).toBeOnTheScreen();
+});

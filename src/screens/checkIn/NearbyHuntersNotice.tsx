@@ -7,9 +7,9 @@ import type {DateSlot} from '../../domain/slots';
 import {useClub, useMemberNames} from '../../hooks/useClubRecords';
 import {useToday} from '../../hooks/useClubTime';
 import {useNearbyHunters} from '../../hooks/useNearbyHunters';
-import {useSlotIndex} from '../../hooks/useSlotIndex';
 import {formatSlotPhrase} from '../../i18n/dates';
 import {formatDistance} from '../../i18n/measures';
+import {useIsAllDay} from './hooks/useIsAllDay';
 
 interface NearbyHuntersNoticeProps {
   stand: Stand;
@@ -41,18 +41,19 @@ function SlotNotice({stand, dateSlot}: NearbyHuntersNoticeProps): ReactNode {
   );
 }
 
-/** For a morning, it also covers the afternoon if the user holds `stand` then. */
 export function NearbyHuntersNotice({
   stand,
   dateSlot,
 }: NearbyHuntersNoticeProps): ReactNode {
-  const afternoon: DateSlot = {date: dateSlot.date, slot: 'pm'};
-  const afternoonBooking = useSlotIndex().findOwnBooking(afternoon);
+  const isAllDay = useIsAllDay(stand.id, dateSlot);
   return (
     <>
       <SlotNotice stand={stand} dateSlot={dateSlot} />
-      {dateSlot.slot === 'am' && afternoonBooking?.standId === stand.id && (
-        <SlotNotice stand={stand} dateSlot={afternoon} />
+      {isAllDay && (
+        <SlotNotice
+          stand={stand}
+          dateSlot={{date: dateSlot.date, slot: 'pm'}}
+        />
       )}
     </>
   );

@@ -27,7 +27,7 @@ function OccupantNotice({
     time: useInstantText()(checkIn.expectedCheckOutAt),
   });
 
-  if (checkIn.endedAt !== null) {
+  if (checkIn.endedAt !== null && subject === 'other') {
     return <Notice glyph={Danger} title={t('title')} message={message} />;
   }
   // In the check-in's own slot, the stand already shows as taken.

@@ -21,9 +21,8 @@ export function HeadCountHeader(): ReactNode {
   const age = formatAge(useCurrentTimeMs() - syncedAtMs);
   const breakdown = [
     t('members', {count: hunterCount}),
-    headCount > hunterCount &&
-      t('companions', {count: headCount - hunterCount}),
-  ].filter(Boolean);
+    t('companions', {count: headCount - hunterCount}),
+  ].join(', ');
 
   return (
     <View className="gap-3 px-gutter pt-1">
@@ -40,7 +39,9 @@ export function HeadCountHeader(): ReactNode {
             <AppText role="heading" variant="title">
               {t('headCount', {count: headCount})}
             </AppText>
-            <AppText color="muted">{breakdown.join(', ')}</AppText>
+            {headCount > hunterCount && (
+              <AppText color="muted">{breakdown}</AppText>
+            )}
             <AppText variant="caption" color="muted">
               {t('updated', {age})}
             </AppText>

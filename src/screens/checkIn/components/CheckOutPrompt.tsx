@@ -8,7 +8,7 @@ import {Sheet} from '../../../components/Sheet';
 import {ALERT_DELAY_MS, isDue, isOverdue} from '../../../domain/checkIns';
 import {useNextDueCheckIn} from '../../../hooks/useCheckIns';
 import {useInstantText} from '../../../hooks/useCheckInText';
-import {useClub, useStandNames} from '../../../hooks/useClubRecords';
+import {useClub} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs} from '../../../hooks/useClubTime';
 import {openClub} from '../../../navigation/clubNavigation';
 import {setFollowUpCheckIn} from '../../../store/checkInFollowUpStore';
@@ -24,7 +24,6 @@ export function CheckOutPrompt(): ReactNode {
   const nowMs = useCurrentTimeMs();
   const club = useClub();
   const isClubSelected = useClubStore(state => state.clubId === club.id);
-  const getStandName = useStandNames();
   const formatTime = useInstantText();
 
   if (!checkIn || !isDue(checkIn, nowMs)) {
@@ -35,12 +34,7 @@ export function CheckOutPrompt(): ReactNode {
   return (
     dueAtMs !== dismissedDueAtMs && (
       <Sheet title={t('title')} isDismissible={false} onClose={dismissPrompt}>
-        <AppText>
-          {t('dueTime', {
-            stand: getStandName(checkIn.standId),
-            time: formatTime(dueAtMs),
-          })}
-        </AppText>
+        <AppText>{t('dueTime', {time: formatTime(dueAtMs)})}</AppText>
         <AppText color="muted">
           {t(isOverdue(checkIn, nowMs) ? 'overdue' : 'due', {
             club: club.name,

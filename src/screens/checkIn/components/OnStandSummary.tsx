@@ -27,7 +27,7 @@ export function OnStandSummary({checkIn}: {checkIn: CheckIn}): ReactNode {
 
   return (
     <Card>
-      <View>
+      <View className="gap-0.5">
         <AppText role="heading" variant="subtitle" numberOfLines={2}>
           {standName}
         </AppText>

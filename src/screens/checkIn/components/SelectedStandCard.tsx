@@ -10,6 +10,7 @@ import type {DateSlot} from '../../../domain/slots';
 import {useToday} from '../../../hooks/useClubTime';
 import {useSlotIndex} from '../../../hooks/useSlotIndex';
 import {formatSlotPhrase} from '../../../i18n/dates';
+import {useIsAllDay} from '../hooks/useIsAllDay';
 import {CompanionsRow} from './CompanionsRow';
 
 interface SelectedStandCardProps {
@@ -26,12 +27,17 @@ export function SelectedStandCard({
   const {t} = useTranslation('translation', {keyPrefix: 'checkIn.stand'});
   const {kind, booking} = useSlotIndex().getSlotStatus(stand.id, dateSlot);
   const when = formatSlotPhrase(dateSlot, useToday());
+  const subtitleKeys = {
+    free: 'walkUp',
+    booked: 'booked',
+    mine: useIsAllDay(stand.id, dateSlot) ? 'allDay' : 'mine',
+  } as const;
 
   return (
     <ListCard>
       <ListRow
         title={stand.name}
-        subtitle={t(kind === 'free' ? 'walkUp' : kind, {when})}
+        subtitle={t(subtitleKeys[kind], {when})}
         leading={<Avatar glyph={StandGlyph} tone={kind} />}
         trailing={
           <AppText variant="strong" color="link">
