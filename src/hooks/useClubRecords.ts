@@ -44,6 +44,10 @@ export function useIsAdmin(): boolean {
   return hasAdminRights(useClubRecords('role'));
 }
 
+export function useIsOwner(): boolean {
+  return useClubRecords('role') === 'owner';
+}
+
 /** Includes archived stands. */
 export function useStandsById(): Map<string, Stand> {
   return getStandsById(useClubRecords('stands'));

@@ -3,8 +3,6 @@ import {
   useQuery,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import type {Schemas} from '../domain/records';
 import {
   createAppleNonce,
@@ -13,12 +11,7 @@ import {
   fetchSignInMethods,
   requestSignInCode,
 } from '../services/auth';
-import {updateCurrentUser} from '../services/users';
-import {
-  revokeEndedSession,
-  startSession,
-  updateSessionUser,
-} from '../store/sessionStore';
+import {startSession} from '../store/sessionStore';
 import {useAdapters, useApiClient} from './contexts';
 
 const RETRY_INTERVAL_MS = 15_000;
@@ -81,36 +74,4 @@ export function useSignInWithApple(): UseMutationResult<void, Error, void> {
       await startSession(adapters, credentials, fullName);
     },
   });
-}
-
-export function useUpdateDisplayName(): UseMutationResult<
-  void,
-  Error,
-  Schemas['UserUpdateRequest']
-> {
-  const adapters = useAdapters();
-  const client = useApiClient();
-  return useMutation({
-    mutationFn: async request =>
-      updateSessionUser(adapters, await updateCurrentUser(client, request)),
-    meta: {hasInlineError: true},
-  });
-}
-
-/** Revokes the token of an ended session: at once, and again until the server responds. */
-export function useTokenRevocation(): void {
-  const adapters = useAdapters();
-  useEffect(() => {
-    const attemptRevocation = (): Promise<void> => revokeEndedSession(adapters);
-    attemptRevocation();
-    const timer = setInterval(
-      () => AppState.currentState !== 'background' && attemptRevocation(),
-      RETRY_INTERVAL_MS,
-    );
-    const unsubscribe = adapters.network.subscribe(attemptRevocation);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [adapters]);
 }

@@ -5,7 +5,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type {Club} from '../domain/records';
 import type {Billing, PurchaseResult} from '../platform/billing';
 import {isTransientError} from '../services/errors';
 import {
@@ -13,22 +12,16 @@ import {
   redeemTransaction,
   type UnlockOffer,
 } from '../services/unlock';
-import {
-  useAdapters,
-  useApiClient,
-  useSyncEngine,
-  useSyncManager,
-} from './contexts';
+import {useAdapters, useApiClient, useSyncEngine} from './contexts';
+import {RECOVERY_QUERY_KEY} from './usePurchaseRecovery';
 
 const OFFER_QUERY_KEY = ['unlockOffer'];
-const RECOVERY_QUERY_KEY = ['purchaseRecovery'];
-const RECOVERY_RETRY_INTERVAL_MS = 30_000;
 
 type UnlockAction = {type: 'purchase'; productId: string} | {type: 'restore'};
 type StoreResult = PurchaseResult | {status: 'not_found'};
 
 /** `unverified`: the store has charged, and the server has not received the transaction yet. */
-export type UnlockOutcome = StoreResult['status'] | 'unverified';
+type UnlockOutcome = StoreResult['status'] | 'unverified';
 
 async function requestTransaction(
   billing: Billing,
@@ -88,40 +81,5 @@ export function useUnlockClub(): UseMutationResult<
     // After `purchase_already_used`, the server offers the next product.
     onError: () => queryClient.invalidateQueries({queryKey: OFFER_QUERY_KEY}),
     meta: {hasInlineError: true},
-  });
-}
-
-/**
- * Redeems unfinished transactions. Redeeming is idempotent, so it runs as a query: at launch, on
- * foreground, on reconnection, and on an interval while `retryCount` transactions await the server.
- */
-export function usePurchaseRecovery(onUnlocked: (club: Club) => void): void {
-  const {billing} = useAdapters();
-  const client = useApiClient();
-  const manager = useSyncManager();
-
-  useQuery({
-    queryKey: RECOVERY_QUERY_KEY,
-    queryFn: async () => {
-      let retryCount = 0;
-      for (const transaction of await billing.listUnfinishedTransactions()) {
-        const {clubId} = transaction;
-        if (!clubId) {
-          continue;
-        }
-        try {
-          onUnlocked(
-            await redeemTransaction(client, billing, clubId, transaction),
-          );
-          manager.getEngine(clubId).sync();
-        } catch (error) {
-          // A refused transaction stays unfinished: it may belong to another user of this device.
-          retryCount += isTransientError(error) ? 1 : 0;
-        }
-      }
-      return {retryCount};
-    },
-    refetchInterval: ({state}) =>
-      state.data?.retryCount ? RECOVERY_RETRY_INTERVAL_MS : false,
   });
 }

@@ -109,7 +109,7 @@ test('SignInCode renders', async () => {
 
   await navigateTo('SignInCode', {email: 'sam@example.com'});
 
-  await expectRendered('Check your e-mail');
+  await expectRendered('Check your inbox');
 });
 
 test('DisplayName renders', async () => {

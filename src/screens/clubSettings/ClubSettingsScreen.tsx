@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
-import {useClubRecords, useIsAdmin} from '../../hooks/useClubRecords';
+import {useIsAdmin, useIsOwner} from '../../hooks/useClubRecords';
 import {GeneralSettings} from './components/GeneralSettings';
 import {OwnerSettings} from './components/OwnerSettings';
 import {PropertySettings} from './components/PropertySettings';
@@ -11,7 +11,7 @@ import {PropertySettings} from './components/PropertySettings';
 export function ClubSettingsScreen(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'clubSettings'});
   const isAdmin = useIsAdmin();
-  const isOwner = useClubRecords('role') === 'owner';
+  const isOwner = useIsOwner();
   return (
     <Screen title={t('title')}>
       {isAdmin ? (

@@ -45,13 +45,24 @@ export function DeleteClubScreen(): ReactNode {
     <Screen
       title={t('title')}
       footer={
-        <Button
-          label={t('confirm')}
-          variant="danger"
-          isLoading={deletion.isPending}
-          isDisabled={isExporting}
-          onPress={submitForm}
-        />
+        <>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('name')}
+            hint={club.name}
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+          <Button
+            label={t('confirm')}
+            variant="danger"
+            isLoading={deletion.isPending}
+            isDisabled={isExporting}
+            onPress={submitForm}
+          />
+        </>
       }>
       <OfflineNotice />
       {hunterIds.size > 0 && (
@@ -73,15 +84,6 @@ export function DeleteClubScreen(): ReactNode {
         {club.unlocked && <AppText color="muted">{t('unlockWarning')}</AppText>}
         <ClubArchiveButton club={club} />
       </Card>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('name')}
-        hint={club.name}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
     </Screen>
   );
 }

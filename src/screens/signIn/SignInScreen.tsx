@@ -6,11 +6,12 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {useBottomInset, useTopInset} from '../../components/insets';
 import {Notice} from '../../components/Notice';
+import {StatusBarScrim} from '../../components/StatusBarScrim';
 import {
   useIsAppleSignInOffered,
   useSignInWithApple,
-  useTokenRevocation,
 } from '../../hooks/useSignIn';
+import {useTokenRevocation} from '../../hooks/useSignOut';
 import {useInviteStore} from '../../store/inviteStore';
 import {useSessionStore} from '../../store/sessionStore';
 import {DawnScene} from './components/DawnScene';
@@ -70,6 +71,7 @@ export function SignInScreen(): ReactNode {
           </AppText>
         </View>
       </ScrollView>
+      <StatusBarScrim />
     </KeyboardAvoidingView>
   );
 }

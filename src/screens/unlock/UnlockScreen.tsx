@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {useAdapters} from '../../hooks/contexts';
-import {useClub, useClubRecords} from '../../hooks/useClubRecords';
+import {useClub, useIsOwner} from '../../hooks/useClubRecords';
 import type {ScreenProps} from '../../navigation/stack';
 import {PurchasePanel} from './components/PurchasePanel';
 import {UnlockBenefits} from './components/UnlockBenefits';
@@ -13,7 +13,7 @@ import {UnlockNotice} from './components/UnlockNotice';
 
 function UnlockFooter(): ReactNode {
   const {billing} = useAdapters();
-  if (useClubRecords('role') !== 'owner') {
+  if (!useIsOwner()) {
     return <UnlockNotice state="not_owner" />;
   }
   return billing.isAvailable ? (
@@ -24,21 +24,21 @@ function UnlockFooter(): ReactNode {
 }
 
 export function UnlockScreen({navigation}: ScreenProps<'Unlock'>): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'unlock'});
+  const {t} = useTranslation();
   const club = useClub();
 
   return club.unlocked ? (
     <Screen
-      title={t('title')}
-      footer={<Button label={t('done')} onPress={navigation.goBack} />}>
+      title={t('unlock.title')}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
       <EmptyState
         glyph={Unlock}
-        title={t('success', {club: club.name})}
-        message={t('successMessage')}
+        title={t('unlock.success', {club: club.name})}
+        message={t('unlock.successMessage')}
       />
     </Screen>
   ) : (
-    <Screen title={t('title')} footer={<UnlockFooter />}>
+    <Screen title={t('unlock.title')} footer={<UnlockFooter />}>
       <UnlockBenefits clubName={club.name} />
     </Screen>
   );

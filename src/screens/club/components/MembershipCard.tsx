@@ -10,8 +10,8 @@ import {ListRow} from '../../../components/ListRow';
 import {useOwnCheckIns} from '../../../hooks/useCheckIns';
 import {
   useClub,
-  useClubRecords,
   useIsOffline,
+  useIsOwner,
   useStandNames,
 } from '../../../hooks/useClubRecords';
 import {LeaveClubSheet} from './LeaveClubSheet';
@@ -22,7 +22,7 @@ export function MembershipCard(): ReactNode {
   const navigation = useNavigation();
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const club = useClub();
-  const isOwner = useClubRecords('role') === 'owner';
+  const isOwner = useIsOwner();
   const isOffline = useIsOffline();
   const checkIn = useOwnCheckIns().at(-1);
   const getStandName = useStandNames();
@@ -48,6 +48,7 @@ export function MembershipCard(): ReactNode {
           stand: getStandName(checkIn.standId),
         }),
         confirmLabel: t('leave.checkIn.confirm'),
+        cancelLabel: t('leave.checkIn.cancel'),
         isDestructive: false,
       }));
     setIsLeaveSheetOpen(canLeave);

@@ -28,6 +28,7 @@ export function GeneralSettings(): ReactNode {
   const club = useClub();
   const isAdmin = useIsAdmin();
   const update = useClubRequest(updateClub);
+  const pendingRequest = update.isPending ? update.variables : {};
   const closeSheet = (): void => setOpenSetting(null);
 
   function saveSettings(request: Schemas['ClubUpdateRequest']): void {
@@ -58,19 +59,20 @@ export function GeneralSettings(): ReactNode {
         <ListRow
           key={setting}
           title={t(setting)}
-          subtitle={text}
+          subtitle={setting in pendingRequest ? t('saving') : text}
           leading={<Avatar glyph={glyph} />}
           onPress={isAdmin ? () => setOpenSetting(setting) : undefined}
         />
       ))}
       <TimezoneRow
         timezone={club.timezone}
+        isSaving={'timezone' in pendingRequest}
         onChange={isAdmin ? timezone => saveSettings({timezone}) : undefined}
       />
       {openSetting === 'name' && (
         <RenameSheet
           initialName={club.name}
-          isSaving={update.isPending}
+          isSaving={'name' in pendingRequest}
           onSave={name => saveSettings({name})}
           onClose={closeSheet}
         />
@@ -78,7 +80,7 @@ export function GeneralSettings(): ReactNode {
       {openSetting === 'seasonStart' && (
         <SeasonStartSheet
           initialSeasonStart={club.seasonStart}
-          isSaving={update.isPending}
+          isSaving={'seasonStart' in pendingRequest}
           onSave={seasonStart => saveSettings({seasonStart})}
           onClose={closeSheet}
         />

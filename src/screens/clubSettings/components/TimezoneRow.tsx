@@ -8,18 +8,23 @@ import {formatTimezone, listTimezoneChoices} from '../../../domain/timezones';
 
 interface TimezoneRowProps {
   timezone: string;
+  isSaving?: boolean;
   /** Without it, the row is read-only. */
   onChange?(timezone: string): void;
 }
 
-export function TimezoneRow({timezone, onChange}: TimezoneRowProps): ReactNode {
+export function TimezoneRow({
+  timezone,
+  isSaving,
+  onChange,
+}: TimezoneRowProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'clubSettings'});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <ListRow
         title={t('timezone')}
-        subtitle={formatTimezone(timezone)}
+        subtitle={isSaving ? t('saving') : formatTimezone(timezone)}
         leading={<Avatar glyph={Global} />}
         onPress={onChange && (() => setIsSheetOpen(true))}
       />

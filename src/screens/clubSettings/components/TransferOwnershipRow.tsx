@@ -1,4 +1,4 @@
-import Crown from 'iconsax-react-nativejs/dist/cjs/Crown1';
+import Crown from 'iconsax-react-nativejs/dist/cjs/Crown';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../components/Avatar';

@@ -1,12 +1,14 @@
-import Link from 'iconsax-react-nativejs/dist/cjs/Link21';
+import Send from 'iconsax-react-nativejs/dist/cjs/Send2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar} from '../../../components/Avatar';
 import {ListCard} from '../../../components/Card';
 import {requestConfirmation} from '../../../components/Confirmation';
+import {IconButton} from '../../../components/IconButton';
 import {LinkButton} from '../../../components/LinkButton';
 import {ListRow} from '../../../components/ListRow';
+import {PagedRows} from '../../../components/PagedRows';
+import {SectionHeader} from '../../../components/SectionHeader';
 import {getWallClock} from '../../../domain/slots';
 import {
   useActiveInvites,
@@ -17,7 +19,6 @@ import {useCurrentTimeMs} from '../../../hooks/useClubTime';
 import {formatDate} from '../../../i18n/dates';
 import {revokeInvite, type Invite} from '../../../services/invites';
 import {useShareInvite} from '../hooks/useShareInvite';
-import {CollapsibleSection} from './CollapsibleSection';
 
 // Enough of the token to match a row with a link in a sent message.
 const TOKEN_SUFFIX_LENGTH = 4;
@@ -44,20 +45,19 @@ function InviteLinkRow({invite}: {invite: Invite}): ReactNode {
     <ListRow
       title={t('name', {suffix})}
       subtitle={t('expiry', {date: formatDate(expiry.date, 'monthDay')})}
-      leading={<Avatar glyph={Link} />}
       trailing={
-        <View className="flex-row gap-3">
-          <LinkButton
-            label={t('share')}
-            accessibilityLabel={t('shareFor', {suffix})}
-            onPress={() => shareInvite(invite)}
-          />
+        <View className="flex-row items-center gap-4">
           <LinkButton
             label={t('revoke')}
             accessibilityLabel={t('revokeFor', {suffix})}
             color="danger"
             isDisabled={revocation.isPending}
             onPress={confirmRevocation}
+          />
+          <IconButton
+            glyph={Send}
+            label={t('shareFor', {suffix})}
+            onPress={() => shareInvite(invite)}
           />
         </View>
       }
@@ -74,15 +74,14 @@ export function InviteLinks(): ReactNode {
   );
   return (
     invites.length > 0 && (
-      <CollapsibleSection title={t('title')} rows={invites}>
-        {visibleInvites => (
-          <ListCard>
-            {visibleInvites.map(invite => (
-              <InviteLinkRow key={invite.id} invite={invite} />
-            ))}
-          </ListCard>
-        )}
-      </CollapsibleSection>
+      <>
+        <SectionHeader title={t('title')} />
+        <ListCard>
+          <PagedRows rows={invites}>
+            {invite => <InviteLinkRow key={invite.id} invite={invite} />}
+          </PagedRows>
+        </ListCard>
+      </>
     )
   );
 }

@@ -1,4 +1,4 @@
-import ProfileAdd from 'iconsax-react-nativejs/dist/cjs/ProfileAdd';
+import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -36,7 +36,7 @@ export function MemberCounter(): ReactNode {
     <Card>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
-          <AppText variant="title">
+          <AppText variant={unlocked ? 'subtitle' : 'title'}>
             {unlocked
               ? t('unlimited')
               : t('counter', {total: memberCount, max: MAX_FREE_MEMBER_COUNT})}
@@ -50,7 +50,7 @@ export function MemberCounter(): ReactNode {
         <Button
           label={t('invite')}
           variant="accent"
-          glyph={ProfileAdd}
+          glyph={UserAdd}
           isLoading={creation.isPending}
           onPress={() => creation.mutate(undefined, {onSuccess: shareInvite})}
         />

@@ -7,7 +7,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
-import {useClubRecords} from '../../../hooks/useClubRecords';
+import {useIsOwner} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs} from '../../../hooks/useClubTime';
 import {formatAge} from '../../../i18n/dates';
 import {getErrorCodeMessage} from '../../../i18n/errorMessages';
@@ -17,7 +17,7 @@ import {useRequestDecision} from '../hooks/useRequestDecision';
 export function RequestCard({request}: {request: JoinRequest}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'members.requests'});
   const navigation = useNavigation();
-  const isOwner = useClubRecords('role') === 'owner';
+  const isOwner = useIsOwner();
   const age = formatAge(useCurrentTimeMs() - Date.parse(request.createdAt));
   const name = request.displayName ?? t('unnamed');
   const {pendingAction, isBlockedByCap, approveRequest, confirmDenial} =

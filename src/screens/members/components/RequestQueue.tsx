@@ -3,44 +3,44 @@ import {useTranslation} from 'react-i18next';
 import {ListCard} from '../../../components/Card';
 import {LinkButton} from '../../../components/LinkButton';
 import {ListRow} from '../../../components/ListRow';
+import {PagedRows} from '../../../components/PagedRows';
+import {SectionHeader} from '../../../components/SectionHeader';
 import {Skeleton} from '../../../components/Skeleton';
 import {usePendingJoinRequests} from '../../../hooks/useAdminLists';
 import {getErrorMessage} from '../../../i18n/errorMessages';
-import {CollapsibleSection} from './CollapsibleSection';
 import {RequestCard} from './RequestCard';
 
-export function RequestQueue(): ReactNode {
+function EmptyQueue({error}: {error: Error | null}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'members.requests'});
-  const {data, error, isPending, refetch} = usePendingJoinRequests();
-
-  function renderPlaceholder(): ReactNode {
-    if (isPending) {
-      return <Skeleton rowCount={1} />;
-    }
-    return (
-      <ListCard>
-        {error ? (
-          <ListRow
-            title={t('loadFailed')}
-            subtitle={getErrorMessage(error)}
-            trailing={<LinkButton label={t('retry')} onPress={refetch} />}
-          />
-        ) : (
-          <ListRow title={t('none')} subtitle={t('noneHint')} />
-        )}
-      </ListCard>
-    );
-  }
-
   return (
-    <CollapsibleSection title={t('title')} rows={data ?? []}>
-      {requests =>
-        requests.length === 0
-          ? renderPlaceholder()
-          : requests.map(request => (
-              <RequestCard key={request.id} request={request} />
-            ))
-      }
-    </CollapsibleSection>
+    <ListCard>
+      <ListRow
+        title={t(error ? 'loadFailed' : 'none')}
+        subtitle={error ? getErrorMessage(error) : t('noneHint')}
+      />
+    </ListCard>
+  );
+}
+
+/** The newest request comes first, so that the one that a notification names is on screen. */
+export function RequestQueue(): ReactNode {
+  const {t} = useTranslation();
+  const {
+    data: requests = [],
+    error,
+    isPending,
+    refetch,
+  } = usePendingJoinRequests();
+  return (
+    <>
+      <SectionHeader title={t('members.requests.title')}>
+        {error && <LinkButton label={t('common.retry')} onPress={refetch} />}
+      </SectionHeader>
+      {isPending && <Skeleton rowCount={1} />}
+      {!isPending && requests.length === 0 && <EmptyQueue error={error} />}
+      <PagedRows rows={[...requests].reverse()}>
+        {request => <RequestCard key={request.id} request={request} />}
+      </PagedRows>
+    </>
   );
 }

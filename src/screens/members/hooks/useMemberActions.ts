@@ -65,6 +65,7 @@ export function useMemberActions(): MemberActions {
           stand: getStandName(checkIn.standId),
         }),
         confirmLabel: t('removal.checkIn.confirm'),
+        cancelLabel: t('removal.checkIn.cancel'),
         isDestructive: false,
       })
     );

@@ -11,8 +11,9 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import {buildTreelinePath} from '../../../components/treeline';
+import {PALETTES} from '../../../theme/palettes';
 import {DAWN_SCENERY, NIGHT_SCENERY} from '../../../theme/scenery';
-import {usePalette, useThemeName} from '../../../theme/ThemeScope';
+import {useThemeName} from '../../../theme/ThemeScope';
 
 const WIDTH = 390;
 const HEIGHT = 560;
@@ -64,10 +65,11 @@ function BoxStand({color}: {color: string}): ReactNode {
   );
 }
 
-/** Fills its parent. A shorter parent crops the sky, so the ground always meets the form. */
+/** Fills its parent. A shorter parent crops the sky and keeps the ground. */
 export const DawnScene = memo((): ReactNode => {
-  const palette = usePalette();
-  const scenery = useThemeName() === 'night' ? NIGHT_SCENERY : DAWN_SCENERY;
+  const isNight = useThemeName() === 'night';
+  const palette = isNight ? PALETTES.night : PALETTES.dark;
+  const scenery = isNight ? NIGHT_SCENERY : DAWN_SCENERY;
   const skyId = useId();
   const glowId = useId();
   return (

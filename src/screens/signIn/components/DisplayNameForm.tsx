@@ -6,7 +6,7 @@ import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormTextField';
 import {Screen} from '../../../components/Screen';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
-import {useUpdateDisplayName} from '../../../hooks/useSignIn';
+import {useUpdateDisplayName} from '../../../hooks/useUpdateDisplayName';
 import {getErrorMessage} from '../../../i18n/errorMessages';
 import {displayNameSchema} from '../../../validation/displayName';
 import {StepHeading} from './StepHeading';

@@ -17,7 +17,7 @@ function PurchaseButton({
   isPurchasing,
   onPurchase,
 }: PurchaseButtonProps): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'unlock'});
+  const {t} = useTranslation();
   const {data: offer, error, refetch} = useUnlockOffer();
 
   if (!offer) {
@@ -25,7 +25,7 @@ function PurchaseButton({
       <>
         {error && <Notice message={getErrorMessage(error)} />}
         <Button
-          label={t(error ? 'retry' : 'loadingPrice')}
+          label={t(error ? 'common.retry' : 'unlock.loadingPrice')}
           variant="secondary"
           isLoading={!error}
           onPress={refetch}
@@ -35,7 +35,7 @@ function PurchaseButton({
   }
   return offer.status === 'available' ? (
     <Button
-      label={t('purchase', {price: offer.displayPrice})}
+      label={t('unlock.purchase', {price: offer.displayPrice})}
       variant="accent"
       isLoading={isPurchasing}
       onPress={() => onPurchase(offer.productId)}
