@@ -1,13 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {Device} from './support/Device';
 import {expect, test} from './support/fixtures';
+import {openFromClubTab} from './support/membership';
 import {requestCode} from './support/signIn';
 import {TOMORROW} from './support/TestApi';
-
-async function openAccount(device: Device) {
-  await device.openTab('Club');
-  await device.getButton(/^Account/).click();
-}
 
 function readToken({page}: Device) {
   return page.evaluate(() => window.adapters.tokenStore.readToken());
@@ -55,7 +51,7 @@ test('signing out erases the phone and revokes the token', async ({
 }) => {
   const {member} = await api.createClub();
   const device = await launchDevice({user: member});
-  await openAccount(device);
+  await openFromClubTab(device, /^Account/);
   const headers = {Authorization: `Bearer ${await readToken(device)}`};
 
   await device.getButton('Sign out').click();
@@ -78,9 +74,11 @@ test('"Delete my data" ends access, frees the booking and erases the phone', asy
   const {owner, member, stands} = await api.createClub();
   await api.createBooking(member, stands[0].id, {date: TOMORROW, slot: 'am'});
   const device = await launchDevice({user: member});
-  await openAccount(device);
+  await openFromClubTab(device, /^Account/);
   await device.getButton('Delete my data').click();
-  await expect(device.getButton('Save a copy of my records')).toBeVisible();
+  const download = device.page.waitForEvent('download');
+  await device.getButton('Save a copy of my records').click();
+  expect((await download).suggestedFilename()).toMatch(/\.zip$/);
 
   await device.getButton('Delete my data').click();
   await device.getButton('Delete for good').click();

@@ -1,36 +1,13 @@
-import {createClub} from '../src/services/clubs';
-import {createInvite} from '../src/services/invites';
-import {createJoinRequest} from '../src/services/joinRequests';
-import type {Device} from './support/Device';
 import {expect, test} from './support/fixtures';
-import {CLUB_TIMEZONE, type TestApi, type TestMember} from './support/TestApi';
+import {createOwnedClub, requestToJoin} from './support/membership';
+import {waitForPushRegistration} from './support/pushes';
+import type {TestApi, TestMember} from './support/TestApi';
 
-/** Resolves when the device's request that registers its push token has completed. */
-async function waitForPushRegistration({page}: Device) {
-  await expect
-    .poll(async () => {
-      const upload = (await page.requests()).find(request =>
-        request.url().endsWith('/me/device-tokens'),
-      );
-      return (await upload?.response())?.status();
-    })
-    .toBe(204);
-}
-
-async function requestToJoin(api: TestApi, admin: TestMember) {
+/** The request goes to "Ridge Farm", a second club of `owner` that the device has not selected. */
+async function sendJoinRequestPush(api: TestApi, owner: TestMember) {
   const invitee = await api.createUser('Casey Brooks');
-  const invite = await createInvite(admin.client, admin.clubId);
-  await createJoinRequest(invitee.client, invite.token);
+  await requestToJoin(invitee, await createOwnedClub(owner, 'Ridge Farm'));
   await api.runJobs();
-}
-
-/** Returns the owner of "Creek Lease" as the owner of a second club too. */
-async function createSecondClub(owner: TestMember) {
-  const club = await createClub(owner.client, {
-    name: 'Ridge Farm',
-    timezone: CLUB_TIMEZONE,
-  });
-  return {...owner, clubId: club.id};
 }
 
 test("acceptance 8: a join request's push opens that club's request queue", async ({
@@ -38,11 +15,10 @@ test("acceptance 8: a join request's push opens that club's request queue", asyn
   launchDevice,
 }) => {
   const owner = await api.createEmptyClub();
-  const secondClubOwner = await createSecondClub(owner);
   const device = await launchDevice({user: owner, hasPanel: true});
   await waitForPushRegistration(device);
 
-  await requestToJoin(api, secondClubOwner);
+  await sendJoinRequestPush(api, owner);
   await device.getButton(/Casey Brooks asked to join Ridge Farm/).click();
 
   await expect(device.getButton('Approve Casey Brooks')).toBeVisible();
@@ -50,14 +26,14 @@ test("acceptance 8: a join request's push opens that club's request queue", asyn
   await expect(device.getText('Ridge Farm')).toBeVisible();
 });
 
-test('a tapped push opens the request queue from a cold start', async ({
+test("a tapped push opens its club's request queue from a cold start", async ({
   api,
   launchDevice,
 }) => {
   const owner = await api.createEmptyClub();
   const device = await launchDevice({user: owner});
   await waitForPushRegistration(device);
-  await requestToJoin(api, await createSecondClub(owner));
+  await sendJoinRequestPush(api, owner);
   const token = await device.page.evaluate(() =>
     window.adapters.push.getToken(),
   );

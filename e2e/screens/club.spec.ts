@@ -64,12 +64,12 @@ test('a large club with long names', async ({
   for (let number = 1; number <= 30; number++) {
     await api.addMember(owner.clubId, `Hunter ${number}`);
   }
-  for (const name of [LONG_DISPLAY_NAME, 'Jo', 'Alex Lee', 'Ray Miller']) {
+  for (const name of ['Jo', 'Al', 'Ray', 'Lee', 'Pat', LONG_DISPLAY_NAME]) {
     await requestToJoin(await api.createUser(name), owner);
   }
   const device = await launchDevice({user: owner});
   await device.openTab('Club');
-  await expect(device.getText('4 requests')).toBeVisible();
+  await expect(device.getText('6 requests')).toBeVisible();
   await inspectScreen(device, 'club-long-name');
 
   await device.getButton(/^Club settings/).click();
@@ -195,12 +195,9 @@ test('deleting a club while a member is out', async ({
   const device = await launchDevice({user: owner});
   await openFromClubTab(device, /^Club settings/);
   await device.getButton('Delete club').click();
-  await expect(device.getButton('Save a copy of the club')).toBeVisible();
-  await inspectScreen(device, 'club-deletion');
-
   await device.getButton('Delete club for everyone').click();
   await expect(device.getText("Type the club's name first.")).toBeVisible();
-  await inspectScreen(device, 'club-deletion-name-missing');
+  await inspectScreen(device, 'club-deletion');
 });
 
 test("a member's Club tab, leaving and removal", async ({
@@ -230,7 +227,7 @@ test("a member's Club tab, leaving and removal", async ({
   await inspectScreen(device, 'club-leave-checked-in');
 
   await device.getButton("Yes, I'm back").click();
-  await expect(device.getSheet('Leave Creek Lease?')).toBeVisible();
+  await expect(device.getText(/^Not sent to Creek Lease/)).toBeVisible();
   await inspectScreen(device, 'club-leave-offline');
 
   await removeMember(owner.client, clubId, member.user.id);

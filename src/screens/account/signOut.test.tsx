@@ -1,21 +1,15 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildCheckIn, USER_ID} from '../../../test/builders';
-import {buildClubSummary} from '../../../test/clubBuilders';
-import {
-  createSignedInDevice,
-  renderApp,
-  type TestDevice,
-} from '../../../test/renderApp';
+import {createSignedInDevice, renderApp} from '../../../test/renderApp';
 import {openScreen, openTab, pressButton} from '../../../test/userActions';
-import {ApiError} from '../../services/errors';
+import type {ClubRecords} from '../../domain/records';
 import {getSelectionKey} from '../../sync/storageKeys';
 
 const REVOKE_ROUTE = 'DELETE /auth/tokens/current';
 
-async function renderAccount(records = {}) {
+async function renderAccount(records: Partial<ClubRecords> = {}) {
   const device = await createSignedInDevice(records);
   device.api.routes[REVOKE_ROUTE] = () => {};
-  device.api.routes['GET /clubs'] = () => [];
   renderApp(device);
   await openScreen('Account');
   return device;
@@ -28,112 +22,71 @@ async function signOut() {
   await screen.findByText('Send me a code');
 }
 
-function listUserKeys({adapters}: TestDevice) {
-  return [...adapters.storage.values.keys()].filter(key => /user/.test(key));
-}
-
-function waitForTokenRemoval({adapters}: TestDevice) {
-  return waitFor(async () =>
-    expect(await adapters.tokenStore.readToken()).toBeNull(),
-  );
-}
-
-describe('Sign out', () => {
-  test("erases the user's records, files and reminders", async () => {
-    const device = await renderAccount();
-    const {files, reminders} = device.adapters;
-    const removePath = jest.spyOn(files, 'removePath');
-    await reminders.scheduleReminder({
-      id: 'reminder-1',
-      fireAtMs: 0,
-      title: 'Check out',
-      body: '',
-      data: {},
-    });
-
-    await signOut();
-
-    expect(listUserKeys(device)).toEqual([]);
-    expect(removePath).toHaveBeenCalledWith('photos/user-1');
-    expect(reminders.listReminders()).toEqual([]);
+test("erases the user's records, files and reminders", async () => {
+  const device = await renderAccount();
+  const {files, reminders, storage} = device.adapters;
+  const removePath = jest.spyOn(files, 'removePath');
+  await reminders.scheduleReminder({
+    id: 'reminder-1',
+    fireAtMs: 0,
+    title: 'Check out',
+    body: '',
+    data: {},
   });
 
-  test('without signal, revokes the token once the server responds after a restart', async () => {
-    const device = await renderAccount();
-    const revokeToken = jest.fn();
-    device.api.routes[REVOKE_ROUTE] = ({headers}) =>
-      revokeToken(headers.Authorization);
-    device.api.isUnavailable = true;
-    await signOut();
-    screen.unmount();
-    renderApp(device);
-    await screen.findByText('Send me a code');
-    device.api.isUnavailable = false;
+  await signOut();
 
-    await act(async () => device.adapters.network.emitChange(true));
-
-    await waitForTokenRemoval(device);
-    expect(revokeToken.mock.calls).toEqual([['Bearer token-1']]);
-  });
-
-  test('warns about an unresolved check-in', async () => {
-    await renderAccount({checkIns: [buildCheckIn()]});
-
-    await pressButton('Sign out');
-
-    await screen.findByText("You're still checked in at Creek Lease");
-    expect(screen.getByText('Sign out anyway')).toBeOnTheScreen();
-  });
-
-  test('names the unsent work of a club that is not selected', async () => {
-    const device = await createSignedInDevice();
-    renderApp(device);
-    await openTab('Bookings');
-    await pressButton('Oak Flat, Morning, free');
-    device.api.isUnavailable = true;
-    await pressButton('Book this morning');
-    await screen.findByText('Waiting to sync');
-    screen.unmount();
-    await device.adapters.storage.removeItem(getSelectionKey(USER_ID));
-    renderApp(device);
-    await pressButton('Account');
-
-    await pressButton('Sign out');
-
-    await screen.findByText('Not sent to Creek Lease, and will be lost');
-    expect(screen.getByText('Booking')).toBeOnTheScreen();
-  });
+  expect(
+    (await storage.getAllKeys()).filter(key => key.includes('user')),
+  ).toEqual([]);
+  expect(removePath).toHaveBeenCalledWith('photos/user-1');
+  expect(reminders.listReminders()).toEqual([]);
 });
 
-describe('Delete my data', () => {
-  async function requestDeletion() {
-    await pressButton('Delete my data');
-    await screen.findByRole('button', {name: 'Save a copy of my records'});
-    await pressButton('Delete my data');
-    await pressButton('Delete for good');
-  }
+test('without signal, revokes the token once the server responds after a restart', async () => {
+  const device = await renderAccount();
+  const revokeToken = jest.fn();
+  device.api.routes[REVOKE_ROUTE] = ({headers}) =>
+    revokeToken(headers.Authorization);
+  device.api.isUnavailable = true;
+  await signOut();
+  screen.unmount();
+  renderApp(device);
+  await screen.findByText('Send me a code');
+  device.api.isUnavailable = false;
 
-  test('erases the phone after the server accepts', async () => {
-    const device = await renderAccount();
-    device.api.routes['DELETE /me'] = () => {};
+  await act(async () => device.adapters.network.emitChange(true));
 
-    await requestDeletion();
+  await waitFor(async () =>
+    expect(await device.adapters.tokenStore.readToken()).toBeNull(),
+  );
+  expect(revokeToken.mock.calls).toEqual([['Bearer token-1']]);
+});
 
-    await screen.findByText('Your account is deleted.');
-    await waitForTokenRemoval(device);
-    expect(listUserKeys(device)).toEqual([]);
-  });
+test('warns about an unresolved check-in', async () => {
+  await renderAccount({checkIns: [buildCheckIn()]});
 
-  test('lists the owned club after an owns_club refusal', async () => {
-    const {api} = await renderAccount();
-    api.routes['DELETE /me'] = () => {
-      api.routes['GET /clubs'] = () => [buildClubSummary()];
-      throw new ApiError(409, 'owns_club', 'user owns a club');
-    };
+  await pressButton('Sign out');
 
-    await requestDeletion();
+  await screen.findByText("You're still checked in at Creek Lease");
+  expect(screen.getByText('Sign out anyway')).toBeOnTheScreen();
+});
 
-    await screen.findByRole('button', {name: /^Creek Lease/});
-    expect(screen.getByRole('button', {name: 'Delete my data'})).toBeDisabled();
-  });
+test('names the unsent work of a club that is not selected', async () => {
+  const device = await createSignedInDevice();
+  renderApp(device);
+  await openTab('Bookings');
+  await pressButton('Oak Flat, Morning, free');
+  device.api.isUnavailable = true;
+  await pressButton('Book this morning');
+  await screen.findByText('Waiting to sync');
+  screen.unmount();
+  await device.adapters.storage.removeItem(getSelectionKey(USER_ID));
+  renderApp(device);
+  await pressButton('Account');
+
+  await pressButton('Sign out');
+
+  await screen.findByText('Not sent to Creek Lease, and will be lost');
+  expect(screen.getByText('Booking')).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ async function renderCreationForm(name: string) {
   return device;
 }
 
-test("a club's row shows the user's role and opens its map", async () => {
+test("a club's row opens its map", async () => {
   const device = await createDeviceWithoutClub();
   device.api.routes['GET /clubs'] = () => [buildClubSummary()];
   renderApp(device);
@@ -80,11 +80,7 @@ test('a cancelled request leaves the list', async () => {
 
 test('a new club gets the trimmed name and the chosen timezone', async () => {
   const {api} = await renderCreationForm(' Creek Lease ');
-  const requestBodies: unknown[] = [];
-  api.routes['POST /clubs'] = ({data}) => {
-    requestBodies.push(JSON.parse(data));
-    return buildClub();
-  };
+  api.routes['POST /clubs'] = () => buildClub();
   await pressButton(/Time zone/);
   fireEvent.changeText(screen.getByLabelText('Search'), 'dallas');
   await pressButton(/Central Time \(Chicago\)/);
@@ -92,7 +88,7 @@ test('a new club gets the trimmed name and the chosen timezone', async () => {
   await pressButton('Create club');
 
   await screen.findByRole('tab', {name: 'Map'});
-  expect(requestBodies).toEqual([
+  expect(api.listRequestBodies('POST /clubs')).toEqual([
     {name: 'Creek Lease', timezone: 'America/Chicago'},
   ]);
 });

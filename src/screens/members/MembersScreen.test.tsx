@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   buildCheckIn,
   buildClub,
@@ -13,6 +13,7 @@ import {
   createClubDevice,
   INVITE_URL,
 } from '../../../test/clubBuilders';
+import {reconnectNetwork} from '../../../test/networkActions';
 import {renderApp} from '../../../test/renderApp';
 import {openTab, pressButton} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';
@@ -61,7 +62,6 @@ test('a revoked link leaves the list', async () => {
   await pressButton('Revoke link …5abc');
   await pressButton('Revoke link');
 
-  await screen.findByText('In the club');
   await waitFor(() => expect(screen.queryByText('Active links')).toBeNull());
 });
 
@@ -120,6 +120,15 @@ test('a member can be made an admin', async () => {
   expect(await screen.findByText('Admin')).toBeOnTheScreen();
 });
 
+test('an admin is asked before demoting themselves', async () => {
+  await renderMembers({role: 'admin', members: [buildMember({role: 'admin'})]});
+  await pressButton(/Sam Hollis/);
+
+  await pressButton(/Make member/);
+
+  expect(await screen.findByText('Stop being an admin?')).toBeOnTheScreen();
+});
+
 test('an admin cannot demote or remove the owner', async () => {
   await renderMembers({
     role: 'admin',
@@ -150,11 +159,25 @@ test('removal first asks about an unresolved check-in', async () => {
   expect(await screen.findByText('Dale Walker was removed')).toBeOnTheScreen();
 });
 
-test('offline, the queue stays and the screen says that it needs signal', async () => {
-  const {api, adapters} = await renderMembers();
-  api.isUnavailable = true;
+test('the newest request is listed first', async () => {
+  const device = await renderMembers();
+  device.joinRequests.push(
+    buildJoinRequest({id: 'request-2', displayName: 'Jo Turner'}),
+  );
 
-  await act(async () => adapters.network.emitChange(true));
+  await reconnectNetwork(device);
+
+  await screen.findByText('Jo Turner');
+  expect(
+    screen.getAllByRole('button', {name: /^Approve/})[0],
+  ).toHaveAccessibleName('Approve Jo Turner');
+});
+
+test('offline, the last queue is shown under a notice', async () => {
+  const device = await renderMembers();
+  device.api.isUnavailable = true;
+
+  await reconnectNetwork(device);
 
   expect(await screen.findByText(/need signal/)).toBeOnTheScreen();
   expect(screen.getByText('Casey Brooks')).toBeOnTheScreen();

@@ -5,8 +5,9 @@ import {
   CLUB_PATH,
   createClubDevice,
 } from '../../../test/clubBuilders';
+import {reconnectNetwork} from '../../../test/networkActions';
 import {renderApp, type TestDevice} from '../../../test/renderApp';
-import {openTab, pressButton} from '../../../test/userActions';
+import {openScreen, pressButton} from '../../../test/userActions';
 
 const OFFER_ROUTE = `GET ${CLUB_PATH}/unlock`;
 const UNLOCK_ROUTE = `POST ${CLUB_PATH}/unlock`;
@@ -32,9 +33,7 @@ async function createOwnerDevice() {
 
 async function openUnlockScreen(device: TestDevice) {
   renderApp(device);
-  await openTab('Club');
-  await pressButton(/Club settings/);
-  await pressButton(/Unlock club/);
+  await openScreen('Unlock');
 }
 
 async function addFinishedPurchase({adapters}: TestDevice, clubId: string) {
@@ -96,6 +95,37 @@ test.each([
   await pressButton('Restore purchase');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a purchase made during an outage is redeemed when the network returns', async () => {
+  const device = await createOwnerDevice();
+  device.api.routes[UNLOCK_ROUTE] = buildErrorHandler(
+    503,
+    'service_unavailable',
+  );
+  await openUnlockScreen(device);
+  await pressButton(PURCHASE_LABEL);
+  await screen.findByText('Your purchase is safe');
+  acceptTransactions(device);
+
+  await reconnectNetwork(device);
+
+  await screen.findByRole('button', {name: 'Done'});
+  expect(await device.billing.listUnfinishedTransactions()).toEqual([]);
+});
+
+test('a pending purchase is redeemed at the launch after its approval', async () => {
+  const device = await createOwnerDevice();
+  device.billing.nextResult = 'pending';
+  await openUnlockScreen(device);
+  await pressButton(PURCHASE_LABEL);
+  await screen.findByText('Waiting for approval');
+  screen.unmount();
+  await device.billing.approvePendingPurchases();
+
+  renderApp(device);
+
+  expect(await screen.findByText(SUCCESS_TEXT)).toBeOnTheScreen();
 });
 
 test('a launch finishes only the interrupted purchases that the server accepts', async () => {
