@@ -1,18 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import type {Locator} from '@playwright/test';
 import {uploadPhoto} from '../../src/services/photos';
+import {createCheckIn, getInstant} from '../support/checkIns';
 import type {Device} from '../support/Device';
 import {buildHuntSave} from '../support/hunts';
 import {buildJpeg, openLog, pickPhotos, saveLog} from '../support/logActions';
-import {
-  START_TIME,
-  TODAY,
-  type TestApi,
-  type TestMember,
-} from '../support/TestApi';
 import {expect, test} from './support/fixtures';
 
-const MID_MORNING = `${TODAY}T10:15:00-05:00`;
+const MID_MORNING = getInstant('10:15:00');
 const LONG_STAND_NAME =
   'The old ladder behind the second gate past the beaver dam';
 const LONG_SPECIES =
@@ -26,20 +21,6 @@ function scrollToCenter(locator: Locator) {
 async function selectOption(device: Device, field: RegExp, option: string) {
   await device.getButton(field).click();
   await device.getButton(option).click();
-}
-
-function startCheckIn(
-  api: TestApi,
-  member: TestMember,
-  standId: string,
-  startedAt: string,
-) {
-  return api.applyOperations(member, [
-    {
-      type: 'checkIn.start',
-      payload: {id: randomUUID(), standId, date: TODAY, slot: 'am', startedAt},
-    },
-  ]);
 }
 
 test('the feed, a log and its photos in a busy club', async ({
@@ -171,7 +152,7 @@ test('a tally and the offer at check-out', async ({
   inspectScreen,
 }) => {
   const {member, stands} = await api.createClub();
-  await startCheckIn(api, member, stands[0].id, START_TIME);
+  await createCheckIn(api, member, stands[0].id);
   await api.setClock(MID_MORNING);
   const device = await launchDevice({user: member});
   await device.getButton(/On stand until/).click();
@@ -185,7 +166,7 @@ test('a tally and the offer at check-out', async ({
   await inspectScreen(device, 'log-offer');
 
   await saveLog(device);
-  await startCheckIn(api, member, stands[1].id, MID_MORNING);
+  await createCheckIn(api, member, stands[1].id, {startedAt: MID_MORNING});
   await device.getButton('Check out').click();
   await expect(device.getButton('Saw nothing')).toBeVisible();
   await inspectScreen(device, 'log-offer-empty');

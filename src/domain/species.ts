@@ -33,11 +33,15 @@ export function groupBySpecies<Entry extends {species: string}>(
     .sort((first, second) => second.entries.length - first.entries.length);
 }
 
-/** Returns the distinct `names` that contain `text`, or all of them once `text` is one of them. */
+/**
+ * Returns the distinct `names` that contain `text`, all of them once `text` is one of them, or
+ * `text` itself if none contains it.
+ */
 export function suggestSpecies(names: string[], text: string): string[] {
   const typedKey = getSpeciesKey(text);
   const namesByKey = groupBy(names, getSpeciesKey);
-  return [...namesByKey]
+  const matches = [...namesByKey]
     .filter(([key]) => namesByKey.has(typedKey) || key.includes(typedKey))
     .map(([, [name]]) => name);
+  return matches.length > 0 ? matches : [text];
 }

@@ -16,7 +16,7 @@ async function pickValue(fieldName: RegExp, value: string) {
   );
 }
 
-test('a stand chip and Save log a hunt that ends now', async () => {
+test('a hunt without a booking needs only its stand chip', async () => {
   const device = await renderFeed();
   await pressButton('Log hunt');
 

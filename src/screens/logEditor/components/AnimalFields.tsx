@@ -1,12 +1,10 @@
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 import {Chip} from '../../../components/Chip';
 import {FormTextField} from '../../../components/FormTextField';
-import {CloseGlyph} from '../../../components/glyphs';
-import {IconButton} from '../../../components/IconButton';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {SEXES} from '../../../domain/animals';
 import {suggestSpecies} from '../../../domain/species';
@@ -17,8 +15,11 @@ import {TimeField} from './TimeField';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** The species, sex and time of the sighting or harvest form that encloses it. */
-export function AnimalFields({defaultTime}: {defaultTime: string}): ReactNode {
+/** The species, sex and time of the enclosing form. `children` is a field beside the time. */
+export function AnimalFields({
+  defaultTime,
+  children,
+}: PropsWithChildren<{defaultTime: string}>): ReactNode {
   const {t} = useTranslation();
   const {control} = useFormContext<AnimalValues>();
   const species = useController({control, name: 'species'}).field;
@@ -65,20 +66,15 @@ export function AnimalFields({defaultTime}: {defaultTime: string}): ReactNode {
         value={sex.value}
         onChange={sex.onChange}
       />
-      <View className="flex-row items-end gap-3">
+      <View className="flex-row gap-3">
         <TimeField
           label={t('logEditor.time')}
           time={time.value}
           defaultTime={defaultTime}
           onChange={time.onChange}
+          onClear={() => time.onChange(null)}
         />
-        {time.value && (
-          <IconButton
-            glyph={CloseGlyph}
-            label={t('logEditor.clearTime')}
-            onPress={() => time.onChange(null)}
-          />
-        )}
+        {children}
       </View>
     </>
   );

@@ -9,6 +9,8 @@ interface PickerFieldProps {
   text: string;
   /** Renders the open picker. */
   children(onClose: () => void): ReactNode;
+  /** A button that replaces the chevron. */
+  action?: ReactNode;
   className?: string;
 }
 
@@ -17,6 +19,7 @@ export function PickerField({
   label,
   text,
   children,
+  action,
   className = '',
 }: PickerFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -25,16 +28,19 @@ export function PickerField({
       <AppText aria-hidden variant="label" color="muted" className="mb-1">
         {label}
       </AppText>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${text}`}
-        onPress={() => setIsOpen(true)}
-        className="min-h-control flex-row items-center rounded-field border border-border bg-surface pl-4 pr-3 active:opacity-70">
-        <AppText numberOfLines={2} className="flex-1">
-          {text}
-        </AppText>
-        <Icon glyph={ChevronDownGlyph} color="muted" size={16} />
-      </Pressable>
+      <View className="flex-row items-center rounded-field border border-border bg-surface">
+        <Pressable
+          role="button"
+          aria-label={`${label}: ${text}`}
+          onPress={() => setIsOpen(true)}
+          className={`min-h-[50px] flex-1 flex-row items-center pl-4 active:opacity-70 ${action ? '' : 'pr-3'}`}>
+          <AppText numberOfLines={2} className="flex-1">
+            {text}
+          </AppText>
+          {!action && <Icon glyph={ChevronDownGlyph} color="muted" size={16} />}
+        </Pressable>
+        {action}
+      </View>
       {isOpen && children(() => setIsOpen(false))}
     </View>
   );

@@ -39,11 +39,13 @@ export function SightingRow({
   }
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center">
       <View className="flex-1 pr-2">
         <ListRow
           title={animal}
-          subtitle={formatSightingDetails(sighting) || t('addDetails')}
+          subtitle={
+            formatSightingDetails({...sighting, note: null}) || t('addDetails')
+          }
           trailing={null}
           accessibilityHint={t('editSighting')}
           onPress={onEdit}
@@ -66,6 +68,15 @@ export function SightingRow({
         isDisabled={sighting.count >= MAX_ANIMAL_COUNT}
         onPress={() => onStep(1)}
       />
+      {sighting.note ? (
+        <AppText
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          className="mb-2 w-full">
+          {sighting.note}
+        </AppText>
+      ) : null}
     </View>
   );
 }

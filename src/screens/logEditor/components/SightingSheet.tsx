@@ -2,7 +2,6 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {FormTextField} from '../../../components/FormTextField';
 import type {Sighting} from '../../../domain/records';
 import {sightingSchema} from '../../../validation/animal';
@@ -45,27 +44,27 @@ export function SightingSheet({
       )}
       {...sheetProps}>
       <FormProvider {...form}>
-        <AnimalFields defaultTime={defaultTime} />
-      </FormProvider>
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={form.control}
-          name="count"
-          label={t('count')}
-          inputMode="numeric"
-          selectTextOnFocus
-          className="flex-1"
-        />
-        {hasNote && (
+        <AnimalFields defaultTime={defaultTime}>
           <FormTextField
             control={form.control}
-            name="note"
-            label={t('note')}
-            returnKeyType="done"
-            className="flex-[2]"
+            name="count"
+            label={t('count')}
+            inputMode="numeric"
+            selectTextOnFocus
+            className="flex-1"
           />
-        )}
-      </View>
+        </AnimalFields>
+      </FormProvider>
+      {hasNote && (
+        <FormTextField
+          control={form.control}
+          name="note"
+          label={t('note')}
+          placeholder={t('optional')}
+          returnKeyType="done"
+          className="-mt-3"
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,5 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {CloseGlyph} from '../../../components/glyphs';
+import {IconButton} from '../../../components/IconButton';
 import {useAdapters} from '../../../hooks/contexts';
 import {formatTimeOfDay} from '../../../i18n/dates';
 import {PickerField} from './PickerField';
@@ -10,6 +12,7 @@ interface TimeFieldProps {
   /** Where the picker starts while `time` is null. */
   defaultTime?: string;
   onChange(time: string): void;
+  onClear?(): void;
 }
 
 export function TimeField({
@@ -17,6 +20,7 @@ export function TimeField({
   time,
   defaultTime = '00:00',
   onChange,
+  onClear,
 }: TimeFieldProps): ReactNode {
   const {t} = useTranslation();
   const {DateTimePicker} = useAdapters();
@@ -24,6 +28,17 @@ export function TimeField({
     <PickerField
       label={label}
       text={time ? formatTimeOfDay(time) : t('logEditor.notSet')}
+      action={
+        time !== null &&
+        onClear && (
+          <IconButton
+            glyph={CloseGlyph}
+            variant="plain"
+            label={t('logEditor.clearTime')}
+            onPress={onClear}
+          />
+        )
+      }
       className="flex-1">
       {onClose => (
         <DateTimePicker
