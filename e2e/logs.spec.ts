@@ -17,6 +17,12 @@ const FIXED_WEATHER = {
   windSpeedMs: 3.1,
 };
 
+async function openEditorOffline(device: Device) {
+  await expect(device.getPin('Stand 1')).toBeVisible();
+  await device.goOffline();
+  await openEditor(device);
+}
+
 async function addPhoto(device: Device) {
   await pickPhotos(device, [await buildJpeg()]);
   await expect(device.getText('1 of 10')).toBeVisible();
@@ -33,9 +39,7 @@ test('acceptance 4: an offline log syncs once, with its weather and its photo', 
 }) => {
   const {member} = await api.createClub();
   const device = await launchDevice({user: member});
-  await expect(device.getPin('Stand 1')).toBeVisible();
-  await device.goOffline();
-  await openEditor(device);
+  await openEditorOffline(device);
   await device.getButton('+ Doe').click();
   await device.getButton('+ Buck').click();
   await addPhoto(device);
@@ -94,9 +98,7 @@ test('a temperature typed offline survives the fill', async ({
 }) => {
   const {member} = await api.createClub();
   const device = await launchDevice({user: member});
-  await expect(device.getPin('Stand 1')).toBeVisible();
-  await device.goOffline();
-  await openEditor(device);
+  await openEditorOffline(device);
   await device.getButton('Enter it yourself').click();
   await device.page.getByLabel('Temp (°F)').fill('-4');
   await device.getButton('Done').click();

@@ -25,8 +25,8 @@ export async function pickPhotos(device: Device, buffers: Buffer[]) {
   );
 }
 
-export async function openEditor(device: Device, standName = 'Stand 1') {
-  await device.getPin(standName).click();
+export async function openEditor(device: Device) {
+  await device.getPin('Stand 1').click();
   await device.getButton('Log hunt').click();
 }
 
