@@ -10,3 +10,6 @@ declare module 'iconsax-react-nativejs/dist/cjs/*' {
 declare module '@env' {
   export const API_URL: string | undefined;
 }
+
+/** React Native provides this global, and its types omit it. */
+declare function queueMicrotask(callback: () => void): void;

@@ -1,6 +1,9 @@
-import {MutationCache, QueryClient} from '@tanstack/react-query';
+import {MutationCache, notifyManager, QueryClient} from '@tanstack/react-query';
 import {notifyFailure} from '../components/Toast';
 import {getErrorMessage} from '../i18n/errorMessages';
+
+// The default timer lets a second tap arrive before `isPending` disables a button.
+notifyManager.setScheduler(queueMicrotask);
 
 /** A failed mutation shows a toast, unless its `meta.hasInlineError` says that its screen reports it. */
 export function createQueryClient(): QueryClient {

@@ -11,6 +11,7 @@ import type {Booking} from '../../../domain/records';
 import type {SlotStatus} from '../../../domain/slotStatus';
 import {useEnqueueOperations} from '../../../hooks/useClubMutations';
 import {useIsAdmin, useMemberNames} from '../../../hooks/useClubRecords';
+import {formatCompanions} from '../../../i18n/companions';
 import {CompanionsSheet} from '../../bookings/CompanionsSheet';
 
 interface SlotHolderProps {
@@ -37,8 +38,7 @@ export function SlotHolder({
     status.isPending && t('waitingToSync'),
     !isMine &&
       t(status.openCheckIn ? 'holderOnStand' : 'holderBooked', {name, when}),
-    booking?.companions.length &&
-      t('withCompanions', {names: booking.companions.join(', ')}),
+    formatCompanions(booking),
   ].filter(Boolean);
 
   async function confirmCancellation({id}: Booking): Promise<void> {
