@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import Link from 'iconsax-react-nativejs/dist/cjs/Link21';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -17,10 +17,14 @@ export function PasteInviteSheet({onClose}: {onClose(): void}): ReactNode {
     defaultValues: {token: ''},
   });
 
-  const openInvite = handleSubmit(({token}) => {
-    onClose();
-    navigation.navigate('Invite', {token});
-  });
+  const openInvite = handleSubmit(({token}) =>
+    navigation.navigate('Invite', {token}),
+  );
+  // The invite may also open through its link, while the user is copying it in another app.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
 
   return (
     <Sheet title={t('title')} onClose={onClose}>

@@ -173,6 +173,18 @@ test('a pasted message opens its invite', async () => {
   expect(await findRequestButton()).toBeOnTheScreen();
 });
 
+test('an opened link closes the paste sheet', async () => {
+  const device = await createInvitedDevice('already_requested');
+  renderApp(device);
+  await pressButton('Paste invite');
+
+  await act(async () => device.adapters.links.emitUrl(INVITE_URL));
+  await pressButton('Go to your clubs');
+
+  expect(await screen.findByText('No clubs yet')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Invite link')).toBeNull();
+});
+
 test('pasted text without an invite is refused', async () => {
   renderApp(await createInvitedDevice());
 
