@@ -1,6 +1,6 @@
 import type {AppleCredential, AppleSignIn} from '../../src/platform/device';
 
-export interface AppleAccount {
+interface AppleAccount {
   subject: string;
   email: string | null;
   fullName: string | null;

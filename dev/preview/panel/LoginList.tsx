@@ -12,16 +12,17 @@ export function LoginList({adapters}: {adapters: PreviewAdapters}): ReactNode {
     <section>
       <h2>Test logins</h2>
       {isError && <p>The API at {adapters.apiUrl} does not respond.</p>}
-      {logins?.map(({displayName, email, role}) => (
-        <button
-          key={email}
-          onClick={() => signInWithTestLogin(adapters, email)}>
-          <strong>
-            {displayName} · {role ?? 'no club'}
-          </strong>
-          {email}
-        </button>
-      ))}
+      <div className="logins">
+        {logins?.map(({displayName, email, role}) => (
+          <button
+            key={email}
+            title={email}
+            onClick={() => signInWithTestLogin(adapters, email)}>
+            <strong>{displayName}</strong>
+            {role ?? 'no club'}
+          </button>
+        ))}
+      </div>
     </section>
   );
 }

@@ -1,34 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import type {PreviewAdapters} from '../adapters';
-import {listPushes, type RecordedPush} from '../devApi';
-
-const notifications: RecordedPush[] = [];
-let deliveredPushCount = 0;
-
-/** Acts as the OS: delivers new pushes and due reminders, and returns the visible ones. */
-async function deliverNotifications(
-  adapters: PreviewAdapters,
-): Promise<RecordedPush[]> {
-  const reminders = adapters.reminders.takeDueReminders(
-    adapters.clock.getTimeMs(),
-  );
-  notifications.push(
-    ...reminders.map(reminder => ({...reminder, message: reminder.body})),
-  );
-
-  // Reminders are shown without a connection too.
-  const pushes = await listPushes(
-    adapters,
-    await adapters.push.getToken(),
-  ).catch(() => []);
-  for (const push of pushes.slice(deliveredPushCount)) {
-    deliveredPushCount += 1;
-    notifications.push(push);
-    adapters.push.emitReceive(push.data);
-  }
-  return notifications.filter(notification => notification.title !== null);
-}
+import {deliverNotifications} from './deliverNotifications';
 
 export function PushList({adapters}: {adapters: PreviewAdapters}): ReactNode {
   const {data: pushes = []} = useQuery({

@@ -18,6 +18,12 @@
   gap: 6px;
 }
 
+#panel .logins {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: inherit;
+}
+
 #panel :is(h2, strong) {
   display: block;
   color: #f4f4f5;
