@@ -1,14 +1,11 @@
 import {updateClub} from '../../src/services/clubs';
 import {updateNotificationPreferences} from '../../src/services/notifications';
 import {updateCurrentUser} from '../../src/services/users';
+import {createCheckIn} from '../support/checkIns';
 import {openFromClubTab, requestToJoin} from '../support/membership';
 import {signInWithCode} from '../support/signIn';
 import {expect, test} from './support/fixtures';
-import {
-  LONG_CLUB_NAME,
-  LONG_DISPLAY_NAME,
-  startCheckIn,
-} from './support/people';
+import {LONG_CLUB_NAME, LONG_DISPLAY_NAME} from './support/longNames';
 import {suspendRequests} from './support/suspendRequests';
 
 test("an owner's Account and Notifications", async ({
@@ -102,7 +99,7 @@ test('Account with push denied, long names and unfinished work', async ({
   const {clubId, owner, member, stands} = await api.createClub();
   await updateClub(owner.client, clubId, {name: LONG_CLUB_NAME});
   await updateCurrentUser(member.client, {displayName: LONG_DISPLAY_NAME});
-  await startCheckIn(api, member, stands[0].id);
+  await createCheckIn(api, member, stands[0].id);
   // The permission is requested when the first club opens.
   const device = await launchDevice({user: {...member, clubId: undefined}});
   await device.page.evaluate(() => {

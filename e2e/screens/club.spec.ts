@@ -1,18 +1,10 @@
 import {updateClub} from '../../src/services/clubs';
 import {removeMember} from '../../src/services/members';
-import type {Device} from '../support/Device';
+import {createCheckIn} from '../support/checkIns';
 import {openFromClubTab, requestToJoin} from '../support/membership';
 import {expect, test} from './support/fixtures';
-import {
-  LONG_CLUB_NAME,
-  LONG_DISPLAY_NAME,
-  startCheckIn,
-} from './support/people';
+import {LONG_CLUB_NAME, LONG_DISPLAY_NAME} from './support/longNames';
 import {suspendRequests} from './support/suspendRequests';
-
-function scrollToText(device: Device, text: string) {
-  return device.getText(text).evaluate(element => element.scrollIntoView());
-}
 
 test("the owner's Club tab and Members in a full club", async ({
   api,
@@ -26,7 +18,7 @@ test("the owner's Club tab and Members in a full club", async ({
   await expect(device.getText('Counting hunts…')).toHaveCount(0);
   await inspectScreen(device, 'club');
 
-  await scrollToText(device, 'Leave club');
+  await device.getButton('Leave club').scrollIntoViewIfNeeded();
   await inspectScreen(device, 'club-roster');
 
   await device.getButton('Leave club').click();
@@ -51,6 +43,10 @@ test("the owner's Club tab and Members in a full club", async ({
   await device.getButton('Remove from club').click();
   await expect(device.getSheet('Is Dale Walker back safe?')).toBeVisible();
   await inspectScreen(device, 'members-remove-checked-in');
+
+  await device.getButton("Yes, they're back").click();
+  await expect(device.getSheet('Remove Dale Walker?')).toBeVisible();
+  await inspectScreen(device, 'members-remove');
 });
 
 test('a large club with long names', async ({
@@ -93,7 +89,10 @@ test('a large club with long names', async ({
   await expect(device.getText('Active links')).toBeVisible();
   await inspectScreen(device, 'members-unlimited');
 
-  await scrollToText(device, 'Active links');
+  await device.page
+    .getByLabel('Search members')
+    .filter({visible: true})
+    .scrollIntoViewIfNeeded();
   await inspectScreen(device, 'members-many');
 });
 
@@ -142,7 +141,7 @@ test('Members and Club settings of a new club, with and without signal', async (
   await inspectScreen(device, 'club-settings-rename-offline');
 
   await device.closeSheet();
-  await scrollToText(device, 'Ownership');
+  await device.getButton('Delete club').scrollIntoViewIfNeeded();
   await inspectScreen(device, 'club-settings-ownership');
 });
 
@@ -191,7 +190,7 @@ test('deleting a club while a member is out', async ({
   inspectScreen,
 }) => {
   const {owner, member, stands} = await api.createClub();
-  await startCheckIn(api, member, stands[0].id);
+  await createCheckIn(api, member, stands[0].id);
   const device = await launchDevice({user: owner});
   await openFromClubTab(device, /^Club settings/);
   await device.getButton('Delete club').click();
@@ -206,7 +205,7 @@ test("a member's Club tab, leaving and removal", async ({
   inspectScreen,
 }) => {
   const {clubId, owner, member, stands} = await api.createClub();
-  await startCheckIn(api, member, stands[0].id);
+  await createCheckIn(api, member, stands[0].id);
   const device = await launchDevice({user: member});
   await openFromClubTab(device, /^Club settings/);
   await expect(device.getText('Only admins can change these.')).toBeVisible();

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {requestSignInCode} from '../../src/services/auth';
 import {createInvite, revokeInvite} from '../../src/services/invites';
 import {decideJoinRequest} from '../../src/services/joinRequests';
 import {deleteCurrentUser} from '../../src/services/users';
@@ -7,7 +8,7 @@ import {createOwnedClub, requestToJoin} from '../support/membership';
 import {requestCode} from '../support/signIn';
 import {START_TIME} from '../support/TestApi';
 import {expect, test} from './support/fixtures';
-import {LONG_CLUB_NAME} from './support/people';
+import {LONG_CLUB_NAME} from './support/longNames';
 import {suspendRequests} from './support/suspendRequests';
 
 function openLink({page}: Device, link: string) {
@@ -65,7 +66,7 @@ test("a new user's sign-in and first club", async ({
   await inspectScreen(device, 'club-creation-timezone');
 });
 
-test('the sign-in screen after an invite link and after a 401', async ({
+test('the sign-in screen after an invite link, at the rate limit and after a 401', async ({
   api,
   launchDevice,
   inspectScreen,
@@ -75,6 +76,15 @@ test('the sign-in screen after an invite link and after a 401', async ({
   await inspectScreen(invitee, 'sign-in-invited');
 
   const user = await api.createUser('Casey Brooks');
+  const email = user.user.email!;
+  for (let index = 0; index < 5; index++) {
+    await requestSignInCode(user.client, email);
+  }
+  await invitee.page.getByLabel('E-mail address').fill(email);
+  await invitee.getButton('Send me a code').click();
+  await expect(invitee.getButton('I have a code')).toBeVisible();
+  await inspectScreen(invitee, 'sign-in-rate-limited');
+
   const device = await launchDevice({user});
   await device.getText('No clubs yet').waitFor();
   await deleteCurrentUser(user.client);
