@@ -14,7 +14,7 @@ const INSIGHTS_SECTIONS = [
 ];
 
 interface SectionFixtures {
-  /** Inspects the top of a screen, and captures each titled section below it. */
+  /** Inspects the top of a screen, then scrolls to each titled section and inspects it. */
   inspectSections(
     device: Device,
     stateName: string,
@@ -33,12 +33,11 @@ async function scrollToText(device: Device, text: string | RegExp) {
 }
 
 const test = base.extend<SectionFixtures>({
-  inspectSections: ({inspection, inspectScreen}, provideFixture) =>
+  inspectSections: ({inspectScreen}, provideFixture) =>
     provideFixture(async (device, stateName, titles) => {
       await expect(device.getText(titles[0]).last()).toBeVisible();
       await inspectScreen(device, stateName);
-      // One accessibility check covers the content outside the viewport too.
-      for (const title of inspection === 'screenshots' ? titles : []) {
+      for (const title of titles) {
         await scrollToText(device, title);
         await inspectScreen(
           device,
@@ -87,11 +86,7 @@ test('the forecast, Insights and summaries of a busy club', async ({
 
   await device.getButton('Back').click();
   await device.getButton(/^Pine Ridge\. Morning/).click();
-  await inspectSections(device, 'summary-stand', [
-    'Best slot',
-    'By wind',
-    'Harvests',
-  ]);
+  await inspectSections(device, 'summary-stand', ['By wind', 'Harvests']);
 });
 
 test('Insights and summaries of a club with 2 stands and its first logs', async ({

@@ -3,7 +3,7 @@
  * `seasonStart`, which is written `MM-DD`.
  */
 
-export interface SeasonRange {
+interface SeasonRange {
   startDate: string;
   /** Exclusive: the first date of the next season. */
   endDate: string;

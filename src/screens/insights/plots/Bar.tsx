@@ -5,8 +5,8 @@ import {usePalette} from '../../../theme/ThemeScope';
 import {getMarkPaint, getTrackPaint} from './markStyles';
 
 // The offsets leave room for an outline.
-const BAR_FRAME = {x: '1%', y: 1, height: 12, rx: 6};
-const MAX_WIDTH_PERCENT = 98;
+const BAR_FRAME = {x: '0.5%', y: 1, height: 12, rx: 6};
+const MAX_WIDTH_PERCENT = 99;
 const MIN_WIDTH_PERCENT = 5;
 
 interface BarProps {
