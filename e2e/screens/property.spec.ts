@@ -129,7 +129,11 @@ test('the stand list and both editors, with and without signal', async ({
   const {stands} = await api.fetchChanges(owner);
   const powerLine = stands.find(({name}) => name === 'Power Line')!;
   await archiveStand(owner.client, clubId, powerLine.id);
-  const device = await launchDevice({user: owner});
+  const device = await launchDevice({
+    user: owner,
+    permissions: ['geolocation'],
+    geolocation: {latitude: 37.9975, longitude: -78.9385},
+  });
   await device.openTab('Club');
   await device.getButton(/^Stands/).click();
   await expect(device.getButton(/^Pine Ridge/)).toBeVisible();
@@ -159,6 +163,11 @@ test('the stand list and both editors, with and without signal', async ({
   await device.getButton(/^Boundary/).click();
   await expect(device.getText(/boundary needs signal/)).toBeVisible();
   await inspectScreen(device, 'boundary-offline');
+
+  await device.getButton('Start over').click();
+  await device.getButton('Use GPS').click();
+  await expect(device.getButton('Add a corner at the blue dot')).toBeVisible();
+  await inspectScreen(device, 'boundary-located');
 });
 
 test('the offline map, removed and downloaded again', async ({
@@ -196,6 +205,11 @@ test('the offline map, removed and downloaded again', async ({
   await device.getButton('Try again now').click();
   await expect(device.getText('Your phone is almost full')).toBeVisible();
   await inspectScreen(device, 'offline-map-storage-full');
+
+  await device.getButton('Back').click();
+  await device.openTab('Map');
+  await expect(device.getButton('No room for the map')).toBeVisible();
+  await inspectScreen(device, 'map-storage-full');
 });
 
 test('a ranch without imagery that grows to 1,000 stands', async ({
