@@ -116,7 +116,7 @@ test('a new stand, placed with location denied', async ({
 
   await device.getButton('Use this spot').click();
   await device.getButton('Save stand').click();
-  await expect(device.getText('Give the stand a name.').first()).toBeVisible();
+  await expect(device.getText('Give the stand a name.')).toBeVisible();
   await inspectScreen(device, 'stand-editor-invalid');
 });
 

@@ -1,5 +1,6 @@
 import {useMemo, useReducer, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {notifySuccess} from '../../components/Toast';
 import {findRingError} from '../../domain/geometry';
 import type {Coordinates} from '../../domain/records';
@@ -70,6 +71,7 @@ export function BoundaryEditorScreen({
       onLocate={position => setLocatedPosition(position)}
       onBack={navigation.goBack}>
       <DraftSummary draft={draft} error={error} onAction={dispatch} />
+      <OfflineNotice message={t('needsSignal')} />
       <DraftActions
         draft={draft}
         error={error}

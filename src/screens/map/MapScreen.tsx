@@ -67,7 +67,7 @@ export function MapScreen({
         }>
         <MapFooter />
       </View>
-      {selectedStand && isFocused && (
+      {selectedStand && (
         <StandSheet
           stand={selectedStand}
           onHeightChange={height =>

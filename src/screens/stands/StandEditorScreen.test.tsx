@@ -98,7 +98,7 @@ test.each([
 
   await pressButton('Save stand');
 
-  expect(await screen.findAllByText(expectedMessage)).not.toHaveLength(0);
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(api.appliedOperations).toEqual([]);
 });
 

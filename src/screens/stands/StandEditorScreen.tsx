@@ -8,7 +8,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {FormTextField} from '../../components/FormTextField';
 import {StandGlyph} from '../../components/glyphs';
 import {Screen} from '../../components/Screen';
-import {notifyFailure, notifySuccess} from '../../components/Toast';
+import {notifySuccess} from '../../components/Toast';
 import type {Stand} from '../../domain/records';
 import {useIsOffline, useStandsById} from '../../hooks/useClubRecords';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -87,14 +87,11 @@ export function StandEditorScreen({
     );
   }
 
-  const submitForm = handleSubmit(
-    values =>
-      saveMutation.mutate(
-        {...values, ...position},
-        {onSuccess: () => handleSaved(values.name)},
-      ),
-    // The invalid field may be scrolled out of view.
-    ({name, notes}) => notifyFailure(String((name ?? notes)?.message)),
+  const submitForm = handleSubmit(values =>
+    saveMutation.mutate(
+      {...values, ...position},
+      {onSuccess: () => handleSaved(values.name)},
+    ),
   );
   return (
     <Screen

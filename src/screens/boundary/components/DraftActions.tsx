@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {OfflineNotice} from '../../../components/OfflineNotice';
 import {MIN_VERTEX_COUNT, type RingError} from '../../../domain/geometry';
 import type {Coordinates} from '../../../domain/records';
 import type {RingAction, RingDraft} from '../../../domain/ringDraft';
@@ -73,15 +72,12 @@ export function DraftActions({
     );
   }
   return (
-    <>
-      {!error && <OfflineNotice message={t('needsSignal')} />}
-      <Button
-        variant="accent"
-        label={t('save')}
-        isDisabled={error !== null}
-        isLoading={isSaving}
-        onPress={onSave}
-      />
-    </>
+    <Button
+      variant="accent"
+      label={t('save')}
+      isDisabled={error !== null}
+      isLoading={isSaving}
+      onPress={onSave}
+    />
   );
 }

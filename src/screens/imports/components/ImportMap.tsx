@@ -9,7 +9,8 @@ import {useAreaDescription} from '../hooks/useAreaDescription';
 import type {ImportSelection} from '../hooks/useImportSelection';
 
 const HEIGHT_RATIO = 0.27;
-const MAP_INSETS = {top: 0, bottom: 0};
+// With the boundary's own padding, this keeps it below the area's label.
+const LABEL_INSET = 20;
 
 export function ImportMap({
   selection,
@@ -50,7 +51,7 @@ export function ImportMap({
         boundary={boundaryRing}
         pins={pins}
         focusPoints={selectedArea ? null : positions}
-        insets={MAP_INSETS}
+        insets={{top: selectedArea ? LABEL_INSET : 0, bottom: 0}}
         onPinPress={toggleCandidate}
       />
       {selectedArea && (
