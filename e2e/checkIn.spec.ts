@@ -63,3 +63,15 @@ test('acceptance 11: check-in succeeds with location denied', async ({
     .poll(async () => (await api.fetchChanges(member)).checkIns)
     .toMatchObject([{endedAt: null, lat: null, lng: null}]);
 });
+
+test('a double tap checks in once', async ({api, launchDevice}) => {
+  const {member} = await api.createClub();
+  const device = await launchDevice({user: member});
+  await openCheckInForm(device, 'Stand 1');
+
+  await device.getButton('Check in now').dblclick();
+
+  await expect
+    .poll(async () => (await api.fetchChanges(member)).checkIns)
+    .toMatchObject([{endedAt: null}]);
+});
