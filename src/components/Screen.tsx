@@ -4,6 +4,7 @@ import {AppText} from './AppText';
 import {HeaderGlow} from './HeaderGlow';
 import {useBottomInset, useTabBarInset, useTopInset} from './insets';
 import {ScreenHeader} from './ScreenHeader';
+import {VerticalGradient} from './VerticalGradient';
 
 const FOOTER_GAP = 12;
 
@@ -88,6 +89,7 @@ export function TabScreen({
   isScrollable,
   children,
 }: PropsWithChildren<TabScreenProps>): ReactNode {
+  const tabBarInset = useTabBarInset();
   return (
     <ScreenBackground>
       <View className="min-h-14 flex-row items-center gap-2 px-gutter pb-2">
@@ -100,9 +102,15 @@ export function TabScreen({
         </AppText>
         {action}
       </View>
-      <ScreenBody isScrollable={isScrollable} paddingBottom={useTabBarInset()}>
+      <ScreenBody isScrollable={isScrollable} paddingBottom={tabBarInset}>
         {children}
       </ScreenBody>
+      <VerticalGradient
+        color="background"
+        opacities={[0, 1, 1]}
+        height={tabBarInset}
+        edge="bottom"
+      />
     </ScreenBackground>
   );
 }
