@@ -25,6 +25,9 @@ export default defineConfig<ScreenOptions>({
       name: 'screenshots-small',
       use: {inspection: 'screenshots', viewport: SMALL_PHONE},
     },
-    {name: 'screenshots-large', use: {inspection: 'screenshots'}},
+    {
+      name: 'screenshots-large',
+      use: {inspection: 'screenshots', deviceScaleFactor: 2},
+    },
   ],
 });
