@@ -1,59 +1,11 @@
-/** Builds each platform's release bundle, compiles it with Hermes, and checks its sources and size. */
-import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync, statSync} from 'node:fs';
-import path from 'node:path';
+/** Checks the sources and the size of each platform's release bundle. */
+import {
+  buildReleaseBundle,
+  MAX_BUNDLE_MEGABYTES,
+  PLATFORMS,
+} from './releaseBundle';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..');
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/bundles');
-const MAX_BUNDLE_BYTES = 5_500_000;
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|e2e|test)\/|^src\/.*\.test\.tsx?$/;
-const HERMESC_PATH = path.join(
-  path.dirname(require.resolve('hermes-compiler')),
-  `hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`,
-);
-
-function buildBundle(platform: string, bundlePath: string): void {
-  const options = {
-    platform,
-    dev: false,
-    'entry-file': 'index.js',
-    'assets-dest': path.join(OUTPUT_DIRECTORY, platform),
-    'bundle-output': bundlePath,
-    'sourcemap-output': `${bundlePath}.map`,
-  };
-  const flags = Object.entries(options).map(
-    ([name, value]) => `--${name}=${value}`,
-  );
-  execFileSync('npx', ['react-native', 'bundle', ...flags], {
-    cwd: PROJECT_DIRECTORY,
-    env: {...process.env, API_URL: 'https://standboard.invalid'},
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-}
-
-function listSources(bundlePath: string): string[] {
-  const sourceMap: {sources: string[]} = JSON.parse(
-    readFileSync(`${bundlePath}.map`, 'utf8'),
-  );
-  return sourceMap.sources.map(source =>
-    path.relative(PROJECT_DIRECTORY, source),
-  );
-}
-
-/** Returns the size of the bytecode. */
-function compileBundle(bundlePath: string): number {
-  const bytecodePath = `${bundlePath}.hbc`;
-  // With a source map, as in a release build, the bytecode carries no debug information.
-  const flags = ['-emit-binary', '-O', '-w', '-output-source-map'];
-  execFileSync(HERMESC_PATH, [...flags, '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
-  return statSync(bytecodePath).size;
-}
-
-function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / 1e6).toFixed(2)} MB`;
-}
 
 function reportFailure(platform: string, message: string): void {
   console.error(`${platform}: ${message}`);
@@ -61,13 +13,10 @@ function reportFailure(platform: string, message: string): void {
 }
 
 function checkBundle(platform: string): void {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
-  buildBundle(platform, bundlePath);
-  const sources = listSources(bundlePath);
-  const byteCount = statSync(bundlePath).size;
-  const bytecodeByteCount = compileBundle(bundlePath);
+  const {sources, scriptMegabytes, bytecodeMegabytes} =
+    buildReleaseBundle(platform);
   console.log(
-    `${platform}: ${sources.length} modules, ${formatMegabytes(byteCount)} of minified JavaScript, ${formatMegabytes(bytecodeByteCount)} of Hermes bytecode`,
+    `${platform}: ${sources.length} modules, ${scriptMegabytes.toFixed(2)} MB of minified JavaScript, ${bytecodeMegabytes.toFixed(2)} MB of Hermes bytecode`,
   );
 
   if (!sources.includes('index.js')) {
@@ -81,13 +30,12 @@ function checkBundle(platform: string): void {
     .forEach(source =>
       reportFailure(platform, `source=${source} is development or test code`),
     );
-  if (byteCount > MAX_BUNDLE_BYTES) {
+  if (scriptMegabytes > MAX_BUNDLE_MEGABYTES) {
     reportFailure(
       platform,
-      `byteCount=${byteCount} exceeds MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`,
+      `scriptMegabytes=${scriptMegabytes} exceeds MAX_BUNDLE_MEGABYTES=${MAX_BUNDLE_MEGABYTES}`,
     );
   }
 }
 
-mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-['ios', 'android'].forEach(checkBundle);
+PLATFORMS.forEach(checkBundle);
