@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import type {
   Billing,
   PurchaseResult,
@@ -59,7 +59,7 @@ export class FakeBilling implements Billing {
     }
 
     const state = status === 'pending' ? 'pending' : 'unfinished';
-    const created: Purchase = {id: createUuid(), productId, clubId, state};
+    const created: Purchase = {id: generateUuid(), productId, clubId, state};
     await this.writePurchases([
       ...purchases.filter(purchase => purchase.productId !== productId),
       created,

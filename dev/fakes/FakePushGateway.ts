@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {BufferedEmitter} from '../../src/platform/BufferedEmitter';
 import type {Unsubscribe} from '../../src/platform/device';
 import type {
@@ -57,7 +57,7 @@ export class FakePushGateway implements PushGateway {
   private async loadToken(): Promise<string> {
     const token =
       (await this.storage.getItem(TOKEN_KEY)) ??
-      createUuid().replaceAll('-', '');
+      generateUuid().replaceAll('-', '');
     await this.storage.setItem(TOKEN_KEY, token);
     return token;
   }

@@ -42,7 +42,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
   }
 
   /** Removes and returns the reminders that the OS would have shown by `nowMs`. */
-  takeDueReminders(nowMs: number): Reminder[] {
+  dequeueDueReminders(nowMs: number): Reminder[] {
     const dueReminders = this.listReminders().filter(
       reminder => reminder.fireAtMs <= nowMs,
     );

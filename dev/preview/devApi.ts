@@ -6,13 +6,13 @@ import type {PushData} from '../../src/platform/notifications';
 import {createApiClient, type ApiClient} from '../../src/services/client';
 import {startSession} from '../../src/store/sessionStore';
 
-export interface TestLogin {
+interface TestLogin {
   displayName: string | null;
   email: string;
   role: Role | null;
 }
 
-export interface RecordedEmail {
+interface RecordedEmail {
   recipient: string;
   subject: string;
   body: string;

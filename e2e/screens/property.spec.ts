@@ -236,7 +236,7 @@ test('a ranch without imagery that grows to 1,000 stands', async ({
   }
   await device.goOnline();
   await device.getButton('Back').click();
-  await device.getButton(/^Stands 1,?000/).click();
+  await device.getButton(/^Stands 1,000/).click();
   await expect(device.page.getByLabel('Search stands')).toBeVisible();
   await inspectScreen(device, 'stand-list-1000-stands');
 

@@ -1,5 +1,4 @@
 import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
-import SearchNormal from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,11 +6,9 @@ import {CheckGlyph} from './glyphs';
 import {Icon, type Glyph} from './Icon';
 import {useBottomInset} from './insets';
 import {ListRow} from './ListRow';
+import {MAX_UNFILTERED_ROW_COUNT, SearchField} from './SearchField';
 import {Sheet, SheetTitle} from './Sheet';
 import {SheetFrame} from './SheetFrame';
-import {TextField} from './TextField';
-
-const MAX_UNFILTERED_OPTION_COUNT = 12;
 
 export interface Option<Value> {
   value: Value;
@@ -70,13 +67,9 @@ function SearchableOptionList<Value>(
   return (
     <View className="flex-1 px-gutter pt-1">
       <SheetTitle title={props.title} />
-      <TextField
+      <SearchField
         label={t('common.search')}
-        placeholder={t('common.search')}
-        isLabelHidden
-        glyph={SearchNormal}
         hint={options.length === 0 ? t('common.noMatches') : undefined}
-        autoCorrect={false}
         value={query}
         onChangeText={setQuery}
         className="mt-3"
@@ -96,7 +89,7 @@ function SearchableOptionList<Value>(
 /** A menu or a single choice. A long list is virtualized and gets a search field. */
 export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
   const {title, options, onClose} = props;
-  return options.length > MAX_UNFILTERED_OPTION_COUNT ? (
+  return options.length > MAX_UNFILTERED_ROW_COUNT ? (
     <SheetFrame title={title} onClose={onClose} isFullHeight>
       <SearchableOptionList {...props} />
     </SheetFrame>

@@ -34,7 +34,7 @@ export function TextField({
   const theme = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
-  const restingBorderClass = isFocused ? 'border-muted' : 'border-border';
+  const validBorderClass = isFocused ? 'border-muted' : 'border-border';
 
   return (
     <View className={`gap-1 ${className}`}>
@@ -44,7 +44,7 @@ export function TextField({
         </AppText>
       )}
       <View
-        className={`flex-row items-center gap-2.5 rounded-field border bg-surface px-4 ${error ? 'border-danger' : restingBorderClass}`}>
+        className={`flex-row items-center gap-2.5 rounded-field border bg-surface px-4 ${error ? 'border-danger' : validBorderClass}`}>
         {glyph && (
           <Icon glyph={glyph} color="muted" size={20} variant="Linear" />
         )}

@@ -3,7 +3,7 @@
 import Svg, {Path} from 'react-native-svg';
 import type {Glyph} from './Icon';
 
-export const STAND_GLYPH_PATH =
+const STAND_GLYPH_PATH =
   'M3.5 6.5 12 3l8.5 3.5M6 6.2V13h12V6.2M10.3 9.3h3.4M8.6 13 5.2 22M15.4 13l3.4 9M6.8 18.2h10.4';
 
 function createLineGlyph(path: string, strokeWidth = 1.8): Glyph {

@@ -55,10 +55,10 @@ export function listUsualAnimals(
   // A club that writes "Deer" must not be offered "Whitetail", which would split its records.
   const adaptedDefaults = defaults.map(({species, sex}) => {
     const family = getFamily(species);
-    const relative = seenAnimals.find(
+    const sameFamilyAnimal = seenAnimals.find(
       animal => family && getFamily(animal.species) === family,
     );
-    return {species: relative?.species ?? species, sex};
+    return {species: sameFamilyAnimal?.species ?? species, sex};
   });
   return [
     ...groupBy([...seenAnimals, ...adaptedDefaults], getAnimalKey).values(),

@@ -6,9 +6,9 @@ import {DAY_MS, getSlotEndMs, serializeInstant} from './slots';
 
 const MAX_UNRESOLVED_AGE_MS = 7 * DAY_MS;
 
-type ClubTables = Pick<ClubRecords, 'bookings' | 'club' | 'stands'>;
+type ProjectionTables = Pick<ClubRecords, 'bookings' | 'club' | 'stands'>;
 
-export type CheckInStart = Pick<
+type CheckInStart = Pick<
   CheckIn,
   'date' | 'slot' | 'standId' | 'startedAt' | 'userId'
 >;
@@ -29,7 +29,7 @@ function findAfternoonBooking(
 /** Returns the time that the server assigns to a check-in whose hunter chose none. */
 export function predictCheckOutMs(
   checkIn: CheckInStart,
-  {bookings, club, stands}: ClubTables,
+  {bookings, club, stands}: ProjectionTables,
 ): number {
   const stand = stands.find(({id}) => id === checkIn.standId);
   if (!stand) {
@@ -63,7 +63,7 @@ function willMoveAtNoon(checkIn: CheckIn, bookings: Booking[]): boolean {
 
 function projectNoonMove(
   checkIn: CheckIn,
-  tables: ClubTables,
+  tables: ProjectionTables,
   nowMs: number,
 ): CheckIn {
   const noonMs = Date.parse(checkIn.closesAt);
@@ -89,7 +89,7 @@ function projectNoonMove(
 /** Returns `checkIn` as the server holds it at `nowMs`. */
 export function projectCheckIn(
   checkIn: CheckIn,
-  tables: ClubTables,
+  tables: ProjectionTables,
   nowMs: number,
 ): CheckIn {
   if (checkIn.endedAt !== null) {
@@ -106,7 +106,7 @@ export function projectCheckIn(
 /** Returns the check-ins that are unresolved at `nowMs`, earliest start first. */
 export function listUnresolvedCheckIns(
   checkIns: CheckIn[],
-  tables: ClubTables,
+  tables: ProjectionTables,
   nowMs: number,
 ): CheckIn[] {
   return checkIns

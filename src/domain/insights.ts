@@ -7,9 +7,8 @@ import {
   type HuntCounts,
   type HuntGroup,
 } from './huntCounts';
-import {createSpeciesMatcher} from './logs';
 import type {HuntLog, Slot, Units, WindSector} from './records';
-import {groupBySpecies} from './species';
+import {createSpeciesMatcher, groupBySpecies} from './species';
 import {convertToClubUnits} from './units';
 import {getSectorDegrees, getWindFromDeg, getWindSector} from './wind';
 

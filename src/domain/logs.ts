@@ -1,7 +1,8 @@
+import {getMonth} from './calendar';
 import {groupBy} from './collections';
 import type {HuntLog} from './records';
 import {filterBySeason} from './seasons';
-import {getSpeciesKey} from './species';
+import {createSpeciesMatcher} from './species';
 
 /** An undefined filter matches every log. */
 export interface LogFilters {
@@ -24,20 +25,6 @@ export function sortLogsNewestFirst(logs: readonly HuntLog[]): HuntLog[] {
   });
 }
 
-export function createSpeciesMatcher(
-  species: string,
-): (entry: {species: string}) => boolean {
-  const expectedKey = getSpeciesKey(species);
-  const matchesBySpelling = new Map<string, boolean>();
-  return ({species: spelling}) => {
-    const isMatch =
-      matchesBySpelling.get(spelling) ??
-      getSpeciesKey(spelling) === expectedKey;
-    matchesBySpelling.set(spelling, isMatch);
-    return isMatch;
-  };
-}
-
 /** The species filter matches a log's sightings and its harvests. */
 export function filterLogs(
   logs: HuntLog[],
@@ -57,7 +44,7 @@ export function filterLogs(
 
 /** Puts a header before each month of `sortedLogs`. */
 export function buildFeedItems(sortedLogs: HuntLog[]): FeedItem[] {
-  return [...groupBy(sortedLogs, log => log.date.slice(0, 7))].flatMap(
+  return [...groupBy(sortedLogs, log => getMonth(log.date))].flatMap(
     ([month, logs]): FeedItem[] => [
       {
         type: 'month',

@@ -4,7 +4,7 @@ import {DateTime} from 'luxon';
 import type {Slot} from './records';
 
 export const SLOTS: readonly Slot[] = ['am', 'pm'];
-export const BOOKING_WINDOW_DAYS = 60;
+const BOOKING_WINDOW_DAYS = 60;
 export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import {groupBy} from './collections';
 
-export interface SpeciesGroup<Entry> {
+interface SpeciesGroup<Entry> {
   key: string;
   /** The group's most frequent spelling. */
   name: string;
@@ -44,4 +44,18 @@ export function suggestSpecies(names: string[], text: string): string[] {
     .filter(([key]) => namesByKey.has(typedKey) || key.includes(typedKey))
     .map(([, [name]]) => name);
   return matches.length > 0 ? matches : [text];
+}
+
+export function createSpeciesMatcher(
+  species: string,
+): (entry: {species: string}) => boolean {
+  const expectedKey = getSpeciesKey(species);
+  const matchesBySpelling = new Map<string, boolean>();
+  return ({species: spelling}) => {
+    const isMatch =
+      matchesBySpelling.get(spelling) ??
+      getSpeciesKey(spelling) === expectedKey;
+    matchesBySpelling.set(spelling, isMatch);
+    return isMatch;
+  };
 }

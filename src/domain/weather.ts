@@ -27,7 +27,7 @@ export type WeatherField = NonNullable<Weather['editedFields']>[number];
 /** The values that a user typed. Null is a value that the user cleared. */
 export type WeatherEdits = Pick<Weather, WeatherField>;
 
-export type WeatherKey = Pick<HuntLog, 'standId' | 'date' | 'startTime'>;
+type WeatherKey = Pick<HuntLog, 'standId' | 'date' | 'startTime'>;
 
 export function hasSameWeatherKey(
   first: WeatherKey,

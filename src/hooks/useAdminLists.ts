@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useCallback} from 'react';
 import type {ApiClient} from '../services/client';
 import {listActiveInvites, type Invite} from '../services/invites';
 import {
@@ -17,6 +17,7 @@ import {useApiClient, useSyncEngine} from './contexts';
 import {useCachedQuery} from './useCachedQuery';
 import {useClubRequest} from './useClubMutations';
 import {useIsAdmin} from './useClubRecords';
+import {usePullListener} from './usePullListener';
 
 const ADMIN_LISTS_QUERY_KEY = ['adminLists'];
 
@@ -36,16 +37,7 @@ function useAdminList<Row>(
 
   // A new request or invite increments the club's version, so the live connection starts a sync.
   const {refetch} = query;
-  useEffect(
-    () =>
-      engine.store.subscribe((state, previousState) => {
-        const hasSynced = previousState.isSyncing && !state.isSyncing;
-        if (enabled && hasSynced && !state.error) {
-          refetch();
-        }
-      }),
-    [enabled, engine, refetch],
-  );
+  usePullListener(useCallback(() => enabled && refetch(), [enabled, refetch]));
   return query;
 }
 

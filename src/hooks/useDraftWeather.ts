@@ -8,7 +8,7 @@ import {
   selectSourceWeather,
 } from '../domain/weather';
 import {hasErrorCode} from '../services/errors';
-import {fetchWeather} from '../services/logWeather';
+import {fetchWeather} from '../services/weather';
 import {useApiClient} from './contexts';
 import {useClub, useStandsById} from './useClubRecords';
 import {useLog} from './useLogIndexes';

@@ -8,7 +8,7 @@ import {
 } from '../domain/forecast';
 import {MINUTE_MS, type DateSlot} from '../domain/slots';
 import {getWindFromDeg} from '../domain/wind';
-import {fetchForecast} from '../services/forecast';
+import {fetchForecast} from '../services/weather';
 import {useApiClient, useSyncEngine} from './contexts';
 import {useCachedQuery} from './useCachedQuery';
 import {useClub} from './useClubRecords';

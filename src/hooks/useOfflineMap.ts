@@ -9,7 +9,8 @@ import {buildOfflinePlan} from '../map/offlinePlan';
 import type {TileCache} from '../map/TileCache';
 import {useAdapters, useSyncEngine} from './contexts';
 import {useActiveStands, useClubRecords} from './useClubRecords';
-import {usePullListener, useTileCache, useTilesets} from './useTiles';
+import {usePullListener} from './usePullListener';
+import {useTileCache, useTilesets} from './useTiles';
 
 const downloadersByCache = new WeakMap<TileCache, OfflineDownloader>();
 

@@ -9,7 +9,7 @@ import {
   type PhotoUpload,
 } from '../sync/logStorage';
 import {PhotoUploader} from '../sync/PhotoUploader';
-import type {SyncEngine} from '../sync/SyncEngine';
+import {hasSyncFinished, type SyncEngine} from '../sync/SyncEngine';
 import {useAdapters, useApiClient, useSyncEngine} from './contexts';
 import {usePhotoCache} from './usePhotos';
 import {useStoredList} from './useStoredList';
@@ -22,7 +22,7 @@ export function usePhotoUploader(engine: SyncEngine): void {
     const uploader = new PhotoUploader(engine, client, files);
     uploader.uploadDuePhotos();
     return engine.store.subscribe((state, previousState) => {
-      if (previousState.isSyncing && !state.isSyncing) {
+      if (hasSyncFinished(state, previousState)) {
         uploader.uploadDuePhotos();
       }
     });

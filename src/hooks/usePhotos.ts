@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 import {PhotoCache, type PhotoSize} from '../sync/PhotoCache';
 import type {SyncEngine} from '../sync/SyncEngine';
 import {useAdapters, useApiClient, useSyncEngine} from './contexts';
-import {usePullListener} from './useTiles';
+import {usePullListener} from './usePullListener';
 
 const cachesByEngine = new WeakMap<SyncEngine, PhotoCache>();
 

@@ -1,4 +1,4 @@
-import {useCallback, useEffect} from 'react';
+import {useCallback} from 'react';
 import type {Tileset} from '../map/messages';
 import {TileCache} from '../map/TileCache';
 import {listTilesets} from '../services/tiles';
@@ -6,22 +6,9 @@ import {getClubDirectory} from '../sync/storageKeys';
 import type {SyncEngine} from '../sync/SyncEngine';
 import {useAdapters, useApiClient, useSyncEngine} from './contexts';
 import {useCachedQuery} from './useCachedQuery';
+import {usePullListener} from './usePullListener';
 
 const cachesByEngine = new WeakMap<SyncEngine, TileCache>();
-
-/** Calls `listener` after each successful pull, which proves that the API is reachable. */
-export function usePullListener(listener: () => void): void {
-  const {store} = useSyncEngine();
-  useEffect(
-    () =>
-      store.subscribe((state, previousState) => {
-        if (previousState.isSyncing && !state.isSyncing && !state.error) {
-          listener();
-        }
-      }),
-    [store, listener],
-  );
-}
 
 /** Returns the cache that all maps of the selected club share. */
 export function useTileCache(): TileCache {
@@ -43,12 +30,6 @@ export function useTilesets(): Tileset[] | undefined {
     queryKey: ['tilesets', scope.clubId],
     queryFn: () => listTilesets(client),
   });
-  usePullListener(
-    useCallback(() => {
-      if (isError) {
-        refetch();
-      }
-    }, [isError, refetch]),
-  );
+  usePullListener(useCallback(() => isError && refetch(), [isError, refetch]));
   return data;
 }

@@ -1,10 +1,11 @@
 import {t} from 'i18next';
 import {getFamily, type Animal} from '../domain/animals';
 import {groupBy} from '../domain/collections';
+import {sumSightings} from '../domain/huntCounts';
 import type {Harvest, HuntLog, Sighting, Units} from '../domain/records';
 import {getSpeciesKey} from '../domain/species';
 import {formatTimeOfDay} from './dates';
-import {joinDetails} from './hunts';
+import {formatCount, joinDetails} from './text';
 import {formatQuantity} from './units';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -154,12 +155,12 @@ export function summarizeSightings({
   return [...groups.values()]
     .map(group => ({
       animal: group[0],
-      count: group.reduce((total, {count}) => total + count, 0),
+      count: sumSightings(group),
     }))
     .sort((first, second) => second.count - first.count)
     .map(
       ({animal, count}) =>
-        `${count}${NO_BREAK_SPACE}${getAnimalNoun(animal, count)}`,
+        `${formatCount(count)}${NO_BREAK_SPACE}${getAnimalNoun(animal, count)}`,
     )
     .join(', ');
 }

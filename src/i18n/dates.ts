@@ -110,3 +110,10 @@ export function formatAge(ageMs: number): string {
     ? t('dates.hoursAgo', {count: Math.floor(ageMs / HOUR_MS)})
     : t('dates.daysAgo', {count: Math.floor(ageMs / DAY_MS)});
 }
+
+export function formatDateWithYear(date: string): string {
+  return t('dates.dateWithYear', {
+    date: formatDate(date, 'monthDay'),
+    year: date.slice(0, 4),
+  });
+}

@@ -8,11 +8,6 @@ import {
 } from '../domain/huntCounts';
 import type {Slot} from '../domain/records';
 
-/** "1,204", or "37.5". */
-export function formatCount(value: number): string {
-  return t('insights.counts.number', {value});
-}
-
 /** Sightings per hunt, rounded half up: "3.4". Without a hunt it is a dash. */
 export function formatRate(counts: HuntCounts): string {
   return counts.huntCount === 0

@@ -1,25 +1,16 @@
 import {t} from 'i18next';
 import type {HuntTimes} from '../domain/huntTimes';
-import {formatDate, formatTimeOfDay} from './dates';
-import {preventLineBreaks} from './nonBreaking';
-
-/** Joins the parts that are present: "Nov 11 · AM". */
-export function joinDetails(
-  parts: (string | false | null | undefined)[],
-): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import {formatDate, formatDateWithYear, formatTimeOfDay} from './dates';
+import {joinDetails, preventLineBreaks} from './text';
 
 /** "Today", "Nov 11", or "Nov 11, 2025" in another year. */
 export function formatHuntDate(date: string, today: string): string {
   if (date === today) {
     return t('dates.today');
   }
-  const monthDay = formatDate(date, 'monthDay');
-  const year = date.slice(0, 4);
-  return today.startsWith(year)
-    ? monthDay
-    : t('logs.dateWithYear', {date: monthDay, year});
+  return today.startsWith(date.slice(0, 4))
+    ? formatDate(date, 'monthDay')
+    : formatDateWithYear(date);
 }
 
 /** "5:40 – 10:15 AM", or "9:00 PM – 1:00 AM next day". */

@@ -1,14 +1,7 @@
 import {t} from 'i18next';
 import {formatSeason, getSeasonRange} from '../domain/seasons';
 import {addDays} from '../domain/slots';
-import {formatDate} from './dates';
-
-function formatDateWithYear(date: string): string {
-  return t('seasons.dateWithYear', {
-    date: formatDate(date, 'monthDay'),
-    year: date.slice(0, 4),
-  });
-}
+import {formatDateWithYear} from './dates';
 
 /** "Jul 1, 2026 – Jun 30, 2027". */
 export function formatSeasonRange(season: number, seasonStart: string): string {

@@ -9,7 +9,7 @@ const MAX_ANCESTOR_DEPTH: Record<TileOrigin, number> = {cache: 6, api: 3};
 
 /** One club's tile files. The directory listing is the only index, so it cannot disagree with them. */
 export class TileCache {
-  /** The tiles for which the API has answered 404. */
+  /** The tiles for which the API has returned 404. */
   readonly missingKeys = new Set<string>();
   /** The stored tiles, oldest first. Complete once `loadIndex` resolves. */
   readonly byteCountsByKey = new Map<string, number>();

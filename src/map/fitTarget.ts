@@ -5,7 +5,7 @@ import type {MapState, Tileset} from './messages';
 // The contiguous United States.
 const WIDE_BOUNDS: Bounds = {west: -125, south: 25, east: -66, north: 50};
 
-export interface FitTarget {
+interface FitTarget {
   points: Coordinates[];
   /** A `ring` and `pins` get their own padding. `imagery` fills the whole map instead. */
   kind: 'ring' | 'pins' | 'imagery';

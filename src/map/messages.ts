@@ -11,7 +11,7 @@ export interface Tile {
 }
 
 /** `tile` is the requested tile or, where that is missing, its nearest available ancestor. */
-export interface TileImage {
+interface TileImage {
   tile: Tile;
   dataUrl: string;
 }

@@ -21,7 +21,3 @@ export function getFileName(path: string): string {
 export function getParentDirectory(path: string): string {
   return path.split('/').slice(0, -1).join('/');
 }
-
-export function isWithinPath(path: string, rootPath: string): boolean {
-  return path === rootPath || path.startsWith(`${rootPath}/`);
-}

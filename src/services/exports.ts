@@ -20,7 +20,7 @@ const ERROR_CODES_BY_STATUS: Partial<Record<number, string>> = {
 // Every ASCII character other than a letter or a digit.
 const SEPARATOR_PATTERN = /[^a-z0-9\u00a1-\uffff]+/;
 
-export type ClubExportName = keyof typeof MEDIA_TYPES;
+type ClubExportName = keyof typeof MEDIA_TYPES;
 
 export interface ExportFile {
   route: string;

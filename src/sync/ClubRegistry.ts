@@ -13,7 +13,7 @@ interface RemovalNotice extends UnsentLogWork {
   unsentOperationTypes: Operation['type'][];
 }
 
-export interface RegistryState {
+interface RegistryState {
   clubIds: string[];
   removalNotices: RemovalNotice[];
 }

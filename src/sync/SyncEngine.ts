@@ -42,6 +42,13 @@ interface SyncEngineOptions {
   clock: Clock;
 }
 
+export function hasSyncFinished(
+  state: SyncState,
+  previousState: SyncState,
+): boolean {
+  return previousState.isSyncing && !state.isSyncing;
+}
+
 /** Keeps the identity of each table whose content is unchanged, so that no screen re-renders. */
 function reuseEqualTables(
   previous: ClubRecords | null,

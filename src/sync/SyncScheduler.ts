@@ -1,5 +1,5 @@
 import {getRetryDelayMs} from './backoff';
-import type {SyncEngine, SyncState} from './SyncEngine';
+import {hasSyncFinished, type SyncEngine, type SyncState} from './SyncEngine';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -34,7 +34,7 @@ export class SyncScheduler {
     ) {
       this.engine.sync();
     }
-    if (this.isStarted && previousState.isSyncing && !state.isSyncing) {
+    if (this.isStarted && hasSyncFinished(state, previousState)) {
       this.failureCount = state.error ? this.failureCount + 1 : 0;
       clearTimeout(this.timer);
       this.timer = setTimeout(

@@ -5,6 +5,7 @@ import {MAX_ANIMAL_COUNT} from '../domain/logLimits';
 import type {Harvest, Units} from '../domain/records';
 import {normalizeSpecies} from '../domain/species';
 import {convertToStoredUnits} from '../domain/units';
+import {buildMaxLengthCheck} from './maxLength';
 import {buildNumberField, buildOptionalNumberField} from './numberField';
 
 const MAX_SPECIES_LENGTH = 60;
@@ -16,9 +17,7 @@ const animalSchema = z.object({
     .string()
     .overwrite(normalizeSpecies)
     .min(1, {error: () => t('logEditor.errors.speciesRequired')})
-    .max(MAX_SPECIES_LENGTH, {
-      error: () => t('common.tooLong', {max: MAX_SPECIES_LENGTH}),
-    }),
+    .check(buildMaxLengthCheck(MAX_SPECIES_LENGTH)),
   sex: z.enum(SEXES),
   time: z.string().nullable(),
 });
@@ -30,9 +29,7 @@ export const sightingSchema = animalSchema.extend({
   note: z
     .string()
     .trim()
-    .max(MAX_NOTE_LENGTH, {
-      error: () => t('common.tooLong', {max: MAX_NOTE_LENGTH}),
-    })
+    .check(buildMaxLengthCheck(MAX_NOTE_LENGTH))
     .transform(note => note || null),
 });
 

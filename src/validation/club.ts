@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {z} from 'zod';
+import {buildMaxLengthCheck} from './maxLength';
 
 const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 60;
@@ -11,9 +12,7 @@ export const clubNameSchema = z.object({
     .min(MIN_NAME_LENGTH, {
       error: () => t('clubSettings.nameTooShort', {min: MIN_NAME_LENGTH}),
     })
-    .max(MAX_NAME_LENGTH, {
-      error: () => t('common.tooLong', {max: MAX_NAME_LENGTH}),
-    }),
+    .check(buildMaxLengthCheck(MAX_NAME_LENGTH)),
 });
 
 export const clubCreationSchema = clubNameSchema.extend({timezone: z.string()});

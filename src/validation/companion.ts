@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {z} from 'zod';
+import {buildMaxLengthCheck} from './maxLength';
 
 export const MAX_COMPANION_COUNT = 6;
 const MAX_NAME_LENGTH = 40;
@@ -9,7 +10,5 @@ export const companionSchema = z.object({
     .string()
     .trim()
     .min(1, {error: () => t('companions.nameRequired')})
-    .max(MAX_NAME_LENGTH, {
-      error: () => t('common.tooLong', {max: MAX_NAME_LENGTH}),
-    }),
+    .check(buildMaxLengthCheck(MAX_NAME_LENGTH)),
 });

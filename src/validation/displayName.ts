@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {z} from 'zod';
+import {buildMaxLengthCheck} from './maxLength';
 
 const MAX_DISPLAY_NAME_LENGTH = 40;
 
@@ -8,7 +9,5 @@ export const displayNameSchema = z.object({
     .string()
     .overwrite(name => name.replace(/\s+/g, ' ').trim())
     .min(1, {error: () => t('signIn.name.required')})
-    .max(MAX_DISPLAY_NAME_LENGTH, {
-      error: () => t('common.tooLong', {max: MAX_DISPLAY_NAME_LENGTH}),
-    }),
+    .check(buildMaxLengthCheck(MAX_DISPLAY_NAME_LENGTH)),
 });

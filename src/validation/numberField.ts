@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {z} from 'zod';
 
-export interface NumberRange {
+interface NumberRange {
   min: number;
   max: number;
   isInteger?: boolean;
@@ -17,12 +17,12 @@ function parseNumber(
   text: string,
   {min, max, isInteger, prefersThousands = isInteger}: NumberRange,
 ): number | undefined {
-  const readings = [text.replace(',', '.').replace(/^[−–]/, '-')];
+  const candidates = [text.replace(',', '.').replace(/^[−–]/, '-')];
   if (GROUPED_NUMBER_PATTERN.test(text)) {
-    readings.push(text.replace(/,/g, ''));
+    candidates.push(text.replace(/,/g, ''));
   }
-  return (prefersThousands ? readings.reverse() : readings)
-    .filter(reading => NUMBER_PATTERN.test(reading))
+  return (prefersThousands ? candidates.reverse() : candidates)
+    .filter(candidate => NUMBER_PATTERN.test(candidate))
     .map(Number)
     .find(
       value =>

@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {z} from 'zod';
+import {buildMaxLengthCheck} from './maxLength';
 
 export const CODE_LENGTH = 6;
 const MAX_EMAIL_LENGTH = 254;
@@ -10,9 +11,7 @@ export const signInSchema = z.object({
     .trim()
     .toLowerCase()
     .min(1, {error: () => t('signIn.emailRequired')})
-    .max(MAX_EMAIL_LENGTH, {
-      error: () => t('common.tooLong', {max: MAX_EMAIL_LENGTH}),
-    })
+    .check(buildMaxLengthCheck(MAX_EMAIL_LENGTH))
     // Only the outline is checked: the server, which accepts international addresses, decides.
     .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, {
       error: () => t('signIn.emailInvalid'),

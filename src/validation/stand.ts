@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 import {z} from 'zod';
 import {STAND_TYPES, WIND_SECTORS} from '../domain/stands';
+import {buildMaxLengthCheck} from './maxLength';
 
 export const MAX_STAND_COUNT = 1000;
 const MAX_NAME_LENGTH = 60;
@@ -13,17 +14,10 @@ export const standSchema = z.object({
     .overwrite(name => name.replace(/[\s\p{Cc}]+/gu, ' '))
     .trim()
     .min(1, {error: () => t('standEditor.nameRequired')})
-    .max(MAX_NAME_LENGTH, {
-      error: () => t('common.tooLong', {max: MAX_NAME_LENGTH}),
-    }),
+    .check(buildMaxLengthCheck(MAX_NAME_LENGTH)),
   type: z.enum(STAND_TYPES),
   preferredWindSectors: z.array(z.enum(WIND_SECTORS)),
-  notes: z
-    .string()
-    .trim()
-    .max(MAX_NOTES_LENGTH, {
-      error: () => t('common.tooLong', {max: MAX_NOTES_LENGTH}),
-    }),
+  notes: z.string().trim().check(buildMaxLengthCheck(MAX_NOTES_LENGTH)),
 });
 
 export type StandValues = z.infer<typeof standSchema>;

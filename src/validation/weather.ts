@@ -10,7 +10,7 @@ import type {WeatherEdits} from '../domain/weather';
 import {buildOptionalNumberField} from './numberField';
 
 /** Each text field is named after its stored field, but holds a value in the club's units. */
-export interface WeatherValues {
+interface WeatherValues {
   symbol: string | null;
   windFromDeg: number | null;
   tempC: string;

@@ -1,9 +1,9 @@
+import {isWithinPath} from '../../dev/fakes/filePaths';
 import type {Clock} from '../../src/platform/device';
 import {
   getFileName,
   getParentDirectory,
   isStorableResponse,
-  isWithinPath,
 } from '../../src/platform/fileRules';
 import type {
   DownloadRequest,
@@ -14,7 +14,7 @@ import type {
 } from '../../src/platform/files';
 import {FakeClock} from './FakeClock';
 
-export interface FileContent {
+interface FileContent {
   base64: string;
   byteCount: number;
 }

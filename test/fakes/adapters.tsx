@@ -40,7 +40,7 @@ function createFakeAdapters(overrides: Partial<Adapters>) {
   };
 }
 
-export type TestAdapters = ReturnType<typeof createFakeAdapters>;
+type TestAdapters = ReturnType<typeof createFakeAdapters>;
 
 /** Returns one simulated device. Render the app with it twice to simulate a restart. */
 export function createTestAdapters<Overrides extends Partial<Adapters> = {}>(

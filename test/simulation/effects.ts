@@ -3,7 +3,7 @@
 import type {Changes, Operation} from '../../src/services/sync';
 
 /** A property of one record, and its value. A later effect on the same property replaces it. */
-export type Effect = [property: string, value: unknown];
+type Effect = [property: string, value: unknown];
 
 export function listOperationEffects({type, payload}: Operation): Effect[] {
   switch (type) {

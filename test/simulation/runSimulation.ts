@@ -14,7 +14,7 @@ const STEP_COUNT = 160;
 const MAX_SNAPSHOT_ATTEMPTS = 10;
 const CLOCK_SKEWS_MS = [0, 0, 700, -3 * MINUTE_MS, 5 * HOUR_MS, -2 * DAY_MS];
 
-export interface DeviceOutcome {
+interface DeviceOutcome {
   device: SimulatedDevice;
   /** The whole club as the server shows it to this device's member. */
   snapshot: Changes;

@@ -3,9 +3,9 @@ import {
   getFileName,
   getParentDirectory,
   isStorableResponse,
-  isWithinPath,
 } from '../../../src/platform/fileRules';
 import type {FileEntry, FileStore} from '../../../src/platform/files';
+import {isWithinPath} from '../../fakes/filePaths';
 
 const MODIFIED_AT_HEADER = 'X-Modified-At-Ms';
 

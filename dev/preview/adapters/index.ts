@@ -25,7 +25,7 @@ export interface PreviewAdapters extends Adapters {
 }
 
 /** Returns the `link` query parameter and removes it, so that a reload is a plain launch. */
-function takeLaunchLink(): string | null {
+function consumeLaunchLink(): string | null {
   const url = new URL(window.location.href);
   const link = url.searchParams.get('link');
   url.searchParams.delete('link');
@@ -44,7 +44,7 @@ export function createPreviewAdapters(apiUrl: string): PreviewAdapters {
     files: fileStore,
     network: networkMonitor,
     location: locationProvider,
-    links: new FakeLinkSource(takeLaunchLink()),
+    links: new FakeLinkSource(consumeLaunchLink()),
     shareSheet,
     photoPicker,
     documentPicker,

@@ -18,7 +18,7 @@ async function deliverPushes(adapters: PreviewAdapters): Promise<void> {
 export async function deliverNotifications(
   adapters: PreviewAdapters,
 ): Promise<RecordedPush[]> {
-  const reminders = adapters.reminders.takeDueReminders(
+  const reminders = adapters.reminders.dequeueDueReminders(
     adapters.clock.getTimeMs(),
   );
   notifications.push(

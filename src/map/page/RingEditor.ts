@@ -55,9 +55,9 @@ export class RingEditor {
     ring.vertices.forEach((vertex, index) => {
       const point = this.map.project(vertex);
       const isSelected = index === ring.selectedIndex;
-      const isCrowded =
+      const isOverlapping =
         previousPoint && point.distanceTo(previousPoint) < MIN_HANDLE_SPACING;
-      if (!isSelected && (isCrowded || !viewBounds.contains(point))) {
+      if (!isSelected && (isOverlapping || !viewBounds.contains(point))) {
         return;
       }
       previousPoint = point;

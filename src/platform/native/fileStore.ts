@@ -11,7 +11,7 @@ import {
   type DownloadResultT,
   type MkdirOptionsT,
 } from '@dr.pogodin/react-native-fs';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {
   DOWNLOAD_TIMEOUT_MS,
   getFileName,
@@ -95,7 +95,7 @@ export const fileStore: FileStore = {
   removePath,
 
   async downloadFile(request) {
-    const partialPath = `${PARTIAL_DOWNLOADS_DIRECTORY}/${createUuid()}`;
+    const partialPath = `${PARTIAL_DOWNLOADS_DIRECTORY}/${generateUuid()}`;
     await mkdir(resolvePath(PARTIAL_DOWNLOADS_DIRECTORY), EXCLUDED_FROM_BACKUP);
     try {
       const response = await downloadToPath(request, partialPath);

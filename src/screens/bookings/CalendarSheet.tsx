@@ -2,8 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {ChevronLeftGlyph, ChevronRightGlyph} from '../../components/glyphs';
-import {IconButton} from '../../components/IconButton';
+import {MonthPager} from '../../components/MonthPager';
 import {Sheet, SheetTitle} from '../../components/Sheet';
 import {addMonths, getMonth, listMonthWeeks} from '../../domain/calendar';
 import {getLastBookableDate} from '../../domain/slots';
@@ -80,21 +79,12 @@ export function CalendarSheet({onClose}: {onClose(): void}): ReactNode {
   }
 
   const header = (
-    <View className="flex-row items-center justify-between">
-      <IconButton
-        glyph={ChevronLeftGlyph}
-        label={t('previousMonth')}
-        isDisabled={month <= getMonth(today)}
-        onPress={() => setMonth(addMonths(month, -1))}
-      />
+    <MonthPager
+      hasPrevious={month > getMonth(today)}
+      hasNext={month < getMonth(lastDate)}
+      onStep={monthCount => setMonth(addMonths(month, monthCount))}>
       <SheetTitle title={formatDate(month, 'monthYear')} />
-      <IconButton
-        glyph={ChevronRightGlyph}
-        label={t('nextMonth')}
-        isDisabled={month >= getMonth(lastDate)}
-        onPress={() => setMonth(addMonths(month, 1))}
-      />
-    </View>
+    </MonthPager>
   );
 
   return (

@@ -41,12 +41,12 @@ export function BoundaryEditorScreen({
   const crossing =
     error?.code === 'ring_self_intersection' ? error.crossing : null;
   const saveMutation = useClubRequest(saveBoundary);
-  const markSaved = useDiscardGuard(
+  const allowNavigation = useDiscardGuard(
     undoStack.length > 0 || importedRing !== undefined,
   );
 
   function handleSaved(): void {
-    markSaved();
+    allowNavigation();
     notifySuccess(t('saved'));
     navigation.goBack();
   }

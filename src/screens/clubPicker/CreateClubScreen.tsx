@@ -22,12 +22,12 @@ export function CreateClubScreen(): ReactNode {
     defaultValues: {name: '', timezone: SystemZone.instance.name},
   });
   const {field: timezoneField} = useController({control, name: 'timezone'});
-  const markSaved = useDiscardGuard(formState.isDirty);
+  const allowNavigation = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(request =>
     creation.mutate(request, {
       onSuccess: club => {
-        markSaved();
+        allowNavigation();
         openClub(club.id);
       },
     }),

@@ -9,7 +9,7 @@ import {useSelectedSlot, useToday} from '../../hooks/useClubTime';
 import {useSlotForecast} from '../../hooks/useForecast';
 import {useSlotIndex} from '../../hooks/useSlotIndex';
 import {formatSlot} from '../../i18n/dates';
-import {joinDetails} from '../../i18n/hunts';
+import {joinDetails} from '../../i18n/text';
 import {formatWind} from '../../i18n/weather';
 import {RankedStandList} from './components/RankedStandList';
 

@@ -12,7 +12,8 @@ import {useClub, useMemberNames} from '../../hooks/useClubRecords';
 import {useToday} from '../../hooks/useClubTime';
 import {useSortedLogs} from '../../hooks/useLogIndexes';
 import {summarizeSightings} from '../../i18n/animals';
-import {formatHuntSlot, joinDetails} from '../../i18n/hunts';
+import {formatHuntSlot} from '../../i18n/hunts';
+import {joinDetails} from '../../i18n/text';
 import {formatWind} from '../../i18n/weather';
 import {HarvestBadge} from './components/HarvestBadge';
 

@@ -14,7 +14,7 @@ import {MapPreview} from '../../map/MapPreview';
 import {MAX_OFFLINE_BYTE_COUNT} from '../../map/offlineProgress';
 import {useMutedPins} from '../../map/useMutedPins';
 import type {ScreenProps} from '../../navigation/stack';
-import {OfflineMapActions} from './OfflineMapActions';
+import {OfflineMapActions} from './components/OfflineMapActions';
 import {isUnfinished, STATUS_STYLES} from './statusStyles';
 
 function convertToMegabytes(byteCount: number): number {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {DawnScene} from '../../components/DawnScene';
 import {useBottomInset, useTopInset} from '../../components/insets';
 import {Notice} from '../../components/Notice';
 import {StatusBarScrim} from '../../components/StatusBarScrim';
@@ -14,7 +15,6 @@ import {
 import {useTokenRevocation} from '../../hooks/useSignOut';
 import {useInviteStore} from '../../store/inviteStore';
 import {useSessionStore} from '../../store/sessionStore';
-import {DawnScene} from './components/DawnScene';
 import {EmailForm} from './components/EmailForm';
 
 export function SignInScreen(): ReactNode {

@@ -53,10 +53,10 @@ export function StandEditorScreen({
   const saveMutation = useSaveStand(standId);
   const isOffline = useIsOffline();
   const isMoved = position?.lat !== stand?.lat || position?.lng !== stand?.lng;
-  const markSaved = useDiscardGuard(formState.isDirty || isMoved);
+  const allowNavigation = useDiscardGuard(formState.isDirty || isMoved);
 
   function handleSaved(name: string): void {
-    markSaved();
+    allowNavigation();
     notifySuccess(t(isOffline ? 'savedOffline' : 'saved', {name}));
     navigation.goBack();
   }

@@ -10,7 +10,7 @@ import {useSyncState} from '../../hooks/useClubRecords';
 import {useLastSyncText, useUnsentEntries} from '../../hooks/useOutbox';
 import {useUnsentUploads} from '../../hooks/usePhotoUploads';
 import {StorageWriteError} from '../../sync/ScopedStorage';
-import {PendingPhotosCard} from '../logs/PendingPhotosCard';
+import {PendingPhotosCard} from '../photos/PendingPhotosCard';
 import {OperationRow} from './OperationRow';
 
 const MAX_ROW_COUNT = 20;

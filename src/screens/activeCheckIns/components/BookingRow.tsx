@@ -6,7 +6,7 @@ import {ListRow} from '../../../components/ListRow';
 import type {Booking} from '../../../domain/records';
 import {useMemberNames, useStandNames} from '../../../hooks/useClubRecords';
 import {formatCompanions} from '../../../i18n/companions';
-import {joinDetails} from '../../../i18n/hunts';
+import {joinDetails} from '../../../i18n/text';
 
 export function BookingRow({booking}: {booking: Booking}): ReactNode {
   const {t} = useTranslation();

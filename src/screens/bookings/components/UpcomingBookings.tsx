@@ -13,8 +13,9 @@ import {useUpcomingBookings} from '../../../hooks/useBookings';
 import {useStandNames} from '../../../hooks/useClubRecords';
 import {useToday} from '../../../hooks/useClubTime';
 import {formatDate, formatSlot} from '../../../i18n/dates';
+import {joinDetails} from '../../../i18n/text';
 
-const FOLDED_ROW_COUNT = 2;
+const COLLAPSED_ROW_COUNT = 2;
 
 export function UpcomingBookings({
   onOpenSlot,
@@ -36,14 +37,15 @@ export function UpcomingBookings({
           leading={<Avatar glyph={Calendar} />}
         />
       )}
-      {(isExpanded ? bookings : bookings.slice(0, FOLDED_ROW_COUNT)).map(
+      {(isExpanded ? bookings : bookings.slice(0, COLLAPSED_ROW_COUNT)).map(
         booking => (
           <ListRow
             key={booking.id}
             title={getStandName(booking.standId)}
-            subtitle={[formatSlot(booking, today), ...booking.companions].join(
-              ' · ',
-            )}
+            subtitle={joinDetails([
+              formatSlot(booking, today),
+              ...booking.companions,
+            ])}
             leading={
               <View
                 aria-hidden
@@ -64,7 +66,7 @@ export function UpcomingBookings({
           />
         ),
       )}
-      {bookings.length > FOLDED_ROW_COUNT && (
+      {bookings.length > COLLAPSED_ROW_COUNT && (
         <LinkButton
           label={
             isExpanded

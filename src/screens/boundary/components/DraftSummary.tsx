@@ -24,7 +24,7 @@ function UndoGlyph(props: GlyphProps): ReactNode {
   return <Undo {...props} variant="Linear" />;
 }
 
-function getStage({
+function getDraftStage({
   vertices,
   isClosed,
 }: RingDraft): 'empty' | 'started' | 'closable' | 'closed' {
@@ -50,7 +50,7 @@ export function DraftSummary({
   return (
     <EditorSummary
       title={title}
-      hint={t(`hints.${getStage(draft)}`)}
+      hint={t(`hints.${getDraftStage(draft)}`)}
       error={error ? t(`errors.${error.code}`) : undefined}>
       {isClosed && (
         <IconButton

@@ -10,10 +10,10 @@ import {ListRow} from '../../../components/ListRow';
 import {useOwnCheckIns} from '../../../hooks/useCheckIns';
 import {
   useClub,
-  useIsOffline,
   useIsOwner,
   useStandNames,
 } from '../../../hooks/useClubRecords';
+import {useOfflineHint} from '../../../hooks/useOfflineHint';
 import {LeaveClubSheet} from './LeaveClubSheet';
 
 /** Switches to another club, or leaves this one. */
@@ -23,7 +23,7 @@ export function MembershipCard(): ReactNode {
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const club = useClub();
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const offlineHint = useOfflineHint();
   const checkIn = useOwnCheckIns().at(-1);
   const getStandName = useStandNames();
 
@@ -64,7 +64,7 @@ export function MembershipCard(): ReactNode {
       <ListRow
         title={t('leave.action')}
         titleColor="danger"
-        subtitle={isOffline ? t('needsSignal') : undefined}
+        subtitle={offlineHint}
         leading={<Avatar glyph={Logout} tone="danger" />}
         onPress={isOwner ? offerOwnershipTransfer : openLeaveSheet}
       />

@@ -1,16 +1,16 @@
 import {FlashList} from '@shopify/flash-list';
-import SearchNormal from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CardSegment} from '../../../components/Card';
+import {
+  MAX_UNFILTERED_ROW_COUNT,
+  SearchField,
+} from '../../../components/SearchField';
 import {SectionHeader} from '../../../components/SectionHeader';
-import {TextField} from '../../../components/TextField';
 import {searchRoster, type RosterEntry} from '../../../domain/roster';
 import {useRoster} from '../../../hooks/useRoster';
 import {RosterRow} from './RosterRow';
-
-const MAX_UNFILTERED_MEMBER_COUNT = 12;
 
 interface RosterListProps {
   header: ReactNode;
@@ -33,8 +33,7 @@ export function RosterList({
   const [query, setQuery] = useState('');
   const roster = useRoster();
   const entries = useMemo(() => searchRoster(roster, query), [roster, query]);
-  const isSearchable =
-    roster.length > MAX_UNFILTERED_MEMBER_COUNT || query !== '';
+  const isSearchable = roster.length > MAX_UNFILTERED_ROW_COUNT || query !== '';
 
   return (
     <FlashList
@@ -48,14 +47,9 @@ export function RosterList({
           {header}
           <SectionHeader title={t('title')} />
           {isSearchable && (
-            <TextField
+            <SearchField
               label={t('search')}
-              placeholder={t('search')}
-              isLabelHidden
-              glyph={SearchNormal}
               hint={entries.length === 0 ? t('noMatches') : undefined}
-              autoCorrect={false}
-              returnKeyType="search"
               value={query}
               onChangeText={setQuery}
               className="-mb-5"

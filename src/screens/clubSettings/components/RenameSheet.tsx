@@ -2,11 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Button} from '../../../components/Button';
+import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
-import {Sheet} from '../../../components/Sheet';
-import {confirmDiscard} from '../../../hooks/useDiscardGuard';
 import {clubNameSchema} from '../../../validation/club';
 
 interface RenameSheetProps {
@@ -29,17 +26,14 @@ export function RenameSheet({
   });
   const submitForm = handleSubmit(({name}) => onSave(name));
 
-  async function requestClose(): Promise<void> {
-    if (!formState.isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={t('clubSettings.rename')}
-      isDismissible={!formState.isDirty}
-      onClose={requestClose}>
+      isDirty={formState.isDirty}
+      submitLabel={t('common.save')}
+      isSubmitting={isSaving}
+      onSubmit={submitForm}
+      onClose={onClose}>
       <FormTextField
         control={control}
         name="name"
@@ -48,20 +42,6 @@ export function RenameSheet({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <View className="flex-row gap-2">
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={requestClose}
-          className="flex-1"
-        />
-        <Button
-          label={t('common.save')}
-          isLoading={isSaving}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </View>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {ChevronLeftGlyph, ChevronRightGlyph} from '../../../components/glyphs';
-import {IconButton} from '../../../components/IconButton';
+import {MonthPager} from '../../../components/MonthPager';
 import {Sheet} from '../../../components/Sheet';
 import {
   getNonLeapDate,
@@ -50,21 +49,14 @@ export function SeasonStartSheet({
   return (
     <Sheet title={t('clubSettings.seasonStart')} onClose={onClose}>
       <AppText color="muted">{t('clubSettings.seasonStartHint')}</AppText>
-      <View className="flex-row items-center justify-between">
-        <IconButton
-          glyph={ChevronLeftGlyph}
-          label={t('clubSettings.previousMonth')}
-          onPress={() => setSeasonStart(shiftMonthDay(seasonStart, -1))}
-        />
+      <MonthPager
+        onStep={monthCount =>
+          setSeasonStart(shiftMonthDay(seasonStart, monthCount))
+        }>
         <AppText aria-live="polite" variant="heading">
           {formatDate(getNonLeapDate(seasonStart), 'month')}
         </AppText>
-        <IconButton
-          glyph={ChevronRightGlyph}
-          label={t('clubSettings.nextMonth')}
-          onPress={() => setSeasonStart(shiftMonthDay(seasonStart, 1))}
-        />
-      </View>
+      </MonthPager>
       <View
         role="radiogroup"
         aria-label={t('clubSettings.seasonStart')}

@@ -17,7 +17,7 @@ import {useCurrentTimeMs} from '../../../hooks/useClubTime';
 import {useForecast, useSlotForecast} from '../../../hooks/useForecast';
 import {formatAge} from '../../../i18n/dates';
 import {getErrorMessage} from '../../../i18n/errorMessages';
-import {joinDetails} from '../../../i18n/hunts';
+import {joinDetails} from '../../../i18n/text';
 import {formatWeatherSymbol, formatWind} from '../../../i18n/weather';
 import {HourlyForecast} from './HourlyForecast';
 

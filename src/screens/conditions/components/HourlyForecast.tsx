@@ -8,7 +8,7 @@ import {getDisplayValue} from '../../../domain/units';
 import {getWindFromDeg, getWindSector} from '../../../domain/wind';
 import {useClub} from '../../../hooks/useClubRecords';
 import {formatHour} from '../../../i18n/dates';
-import {joinDetails} from '../../../i18n/hunts';
+import {joinDetails} from '../../../i18n/text';
 import {formatQuantity} from '../../../i18n/units';
 import {formatWind} from '../../../i18n/weather';
 import {usePalette} from '../../../theme/ThemeScope';

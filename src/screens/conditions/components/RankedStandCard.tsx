@@ -11,6 +11,7 @@ import type {Slot} from '../../../domain/records';
 import type {RankedStand} from '../../../domain/standRanking';
 import {formatRate} from '../../../i18n/huntCounts';
 import {describeRecentUse} from '../../../i18n/recentUse';
+import {formatCount} from '../../../i18n/text';
 import {WindRatingBadge} from '../WindBadge';
 
 interface RankReasonsProps {
@@ -71,7 +72,10 @@ export function RankedStandCard({
         onPress={onPress}
         className="-m-3 p-3 active:opacity-70">
         <View className="mb-2 flex-row items-center gap-2">
-          <Badge label={`#${rank}`} tone={rank === 1 ? 'accent' : 'neutral'} />
+          <Badge
+            label={`#${formatCount(rank)}`}
+            tone={rank === 1 ? 'accent' : 'neutral'}
+          />
           <AppText variant="heading" numberOfLines={2} className="flex-1">
             {rankedStand.stand.name}
           </AppText>

@@ -6,6 +6,7 @@ import {IconButton} from '../../../components/IconButton';
 import {isInsideRing} from '../../../domain/geometry';
 import type {StandCandidate} from '../../../domain/imports';
 import type {Coordinates} from '../../../domain/records';
+import {joinDetails} from '../../../i18n/text';
 import {SelectableRow} from './SelectableRow';
 
 interface CandidateRowProps {
@@ -18,7 +19,7 @@ interface CandidateRowProps {
 type CandidateStatus =
   'archived' | 'existing' | 'renamed' | 'duplicate' | 'unlikely' | 'outside';
 
-function getStatus(
+function getCandidateStatus(
   candidate: StandCandidate,
   boundaryRing: Coordinates[] | null,
 ): CandidateStatus | null {
@@ -49,7 +50,7 @@ export function CandidateRow({
 }: CandidateRowProps): ReactNode {
   const {t} = useTranslation();
   const {name, type, isSelected, matchingStand} = candidate;
-  const status = getStatus(candidate, boundaryRing);
+  const status = getCandidateStatus(candidate, boundaryRing);
   const details = [
     (isSelected || !status) && t(`standTypes.${type}`),
     status && t(`imports.stands.${status}`, {name: matchingStand?.name}),
@@ -62,7 +63,7 @@ export function CandidateRow({
           role="checkbox"
           aria-label={[name, ...details].join(', ')}
           title={name}
-          subtitle={details.join(' · ')}
+          subtitle={joinDetails(details)}
           isSelected={isSelected}
           onPress={onToggle}
         />

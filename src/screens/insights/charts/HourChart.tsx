@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Insights} from '../../../domain/insights';
 import {formatHour} from '../../../i18n/dates';
-import {formatCount} from '../../../i18n/huntCounts';
+import {formatCount} from '../../../i18n/text';
 import {ChartCard} from '../components/ChartCard';
 import {Histogram} from '../plots/Histogram';
 

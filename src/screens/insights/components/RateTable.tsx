@@ -4,7 +4,8 @@ import {View} from 'react-native';
 import {AppText, type AppTextProps} from '../../../components/AppText';
 import {LinkButton} from '../../../components/LinkButton';
 import {compareByRate, type HuntGroup} from '../../../domain/huntCounts';
-import {describeRate, formatCount, formatRate} from '../../../i18n/huntCounts';
+import {describeRate, formatRate} from '../../../i18n/huntCounts';
+import {formatCount} from '../../../i18n/text';
 
 const COLLAPSED_ROW_COUNT = 3;
 const COLUMN_CLASSES = [

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {formatCount} from '../../../i18n/huntCounts';
+import {formatCount} from '../../../i18n/text';
 
 interface TotalFigureProps {
   name: 'hunts' | 'hours' | 'seen' | 'harvests';

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
 import type {Harvest} from '../../../domain/records';
 import {getDisplayValue} from '../../../domain/units';
@@ -10,7 +11,6 @@ import {useClub} from '../../../hooks/useClubRecords';
 import {getUnitSymbol} from '../../../i18n/units';
 import {buildHarvestSchema} from '../../../validation/animal';
 import {AnimalFields} from './AnimalFields';
-import {FormSheet} from './FormSheet';
 
 interface HarvestSheetProps {
   harvest: Harvest;

@@ -11,7 +11,7 @@ import {formatHuntTimes} from '../../../i18n/hunts';
 import {HuntFields, type HuntFieldsProps} from './HuntFields';
 import {StandChips} from './StandChips';
 
-/** The stand, date, slot and times. They fold into a summary, because they are usually right. */
+/** The stand, date, slot and times. They collapse into a summary, because they are usually right. */
 export function HuntCard({
   draft,
   error,

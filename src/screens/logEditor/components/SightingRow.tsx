@@ -9,6 +9,7 @@ import {ListRow} from '../../../components/ListRow';
 import {MAX_ANIMAL_COUNT} from '../../../domain/logLimits';
 import type {Sighting} from '../../../domain/records';
 import {formatAnimal, formatSightingDetails} from '../../../i18n/animals';
+import {formatCount} from '../../../i18n/text';
 
 interface SightingRowProps {
   sighting: Sighting;
@@ -31,7 +32,7 @@ export function SightingRow({
       (await requestConfirmation({
         title: t('sightingRemoval.title'),
         message: t('sightingRemoval.message'),
-        confirmLabel: t('remove'),
+        confirmLabel: t('sightingRemoval.confirm'),
       }))
     ) {
       onStep(-1);
@@ -60,7 +61,7 @@ export function SightingRow({
         aria-live="polite"
         variant="subtitle"
         className="min-w-10 px-1 text-center">
-        {sighting.count}
+        {formatCount(sighting.count)}
       </AppText>
       <IconButton
         glyph={PlusGlyph}

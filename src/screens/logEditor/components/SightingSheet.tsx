@@ -2,11 +2,11 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
 import type {Sighting} from '../../../domain/records';
 import {sightingSchema} from '../../../validation/animal';
 import {AnimalFields} from './AnimalFields';
-import {FormSheet} from './FormSheet';
 
 interface SightingSheetProps {
   sighting: Sighting;

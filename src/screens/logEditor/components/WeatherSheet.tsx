@@ -4,6 +4,7 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
 import {getWeatherGlyph} from '../../../components/weatherGlyphs';
 import type {Weather} from '../../../domain/records';
@@ -20,7 +21,6 @@ import {
   buildWeatherSchema,
   buildWeatherValues,
 } from '../../../validation/weather';
-import {FormSheet} from './FormSheet';
 import {OptionField} from './OptionField';
 
 interface WeatherSheetProps {

@@ -15,7 +15,7 @@ export function useDraftAutosave(draft: LogDraft): () => void {
   const {t} = useTranslation('translation', {keyPrefix: 'logEditor'});
   const navigation = useNavigation();
   const {mutate: storeDraft, isError, isSuccess} = useStoreDraft();
-  const allowRemoval = useDiscardGuard(useIsPickingPhotos() || isError);
+  const allowNavigation = useDiscardGuard(useIsPickingPhotos() || isError);
   const isClosedRef = useRef(false);
 
   // The form mutates its values in place, so a change shows only in their serialization.
@@ -40,7 +40,7 @@ export function useDraftAutosave(draft: LogDraft): () => void {
 
   return () => {
     isClosedRef.current = true;
-    allowRemoval();
+    allowNavigation();
     navigation.goBack();
   };
 }

@@ -10,7 +10,8 @@ import {useStandNames} from '../../../hooks/useClubRecords';
 import {useToday} from '../../../hooks/useClubTime';
 import {useLogDrafts} from '../../../hooks/useLogDrafts';
 import {summarizeSightings} from '../../../i18n/animals';
-import {formatHuntSlot, joinDetails} from '../../../i18n/hunts';
+import {formatHuntSlot} from '../../../i18n/hunts';
+import {joinDetails} from '../../../i18n/text';
 
 export function DraftList(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'logs'});

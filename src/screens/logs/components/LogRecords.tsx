@@ -12,6 +12,7 @@ import {
   formatSightingDetails,
   summarizeSightings,
 } from '../../../i18n/animals';
+import {formatCount} from '../../../i18n/text';
 import {PhotoGrid} from '../../photos/PhotoGrid';
 import {PhotoUploadRow} from '../../photos/PhotoUploadRow';
 import {HarvestRow} from './HarvestRow';
@@ -66,7 +67,9 @@ export function LogRecords({log}: {log: HuntLog}): ReactNode {
                 title={formatAnimal(sighting)}
                 subtitle={formatSightingDetails(sighting)}
                 trailing={
-                  <AppText variant="subtitle">{sighting.count}</AppText>
+                  <AppText variant="subtitle">
+                    {formatCount(sighting.count)}
+                  </AppText>
                 }
               />
             ))}

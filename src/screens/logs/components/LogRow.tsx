@@ -10,8 +10,7 @@ import {useMemberNames, useStandNames} from '../../../hooks/useClubRecords';
 import {useLogPhotos} from '../../../hooks/usePhotoUploads';
 import {summarizeSightings} from '../../../i18n/animals';
 import {formatDate} from '../../../i18n/dates';
-import {joinDetails} from '../../../i18n/hunts';
-import {preventLineBreaks} from '../../../i18n/nonBreaking';
+import {joinDetails, preventLineBreaks} from '../../../i18n/text';
 import {PhotoThumbnail} from '../../photos/PhotoThumbnail';
 import {HarvestBadge} from './HarvestBadge';
 

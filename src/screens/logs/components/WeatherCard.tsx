@@ -10,7 +10,7 @@ import type {Weather} from '../../../domain/records';
 import {getWallClock} from '../../../domain/slots';
 import {useClub} from '../../../hooks/useClubRecords';
 import {formatDate, formatTimeOfDay} from '../../../i18n/dates';
-import {joinDetails} from '../../../i18n/hunts';
+import {joinDetails} from '../../../i18n/text';
 import {formatQuantity} from '../../../i18n/units';
 import {formatWeatherSymbol, formatWind} from '../../../i18n/weather';
 

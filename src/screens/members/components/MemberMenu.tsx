@@ -8,7 +8,8 @@ import {useTranslation} from 'react-i18next';
 import {OptionSheet, type Option} from '../../../components/OptionSheet';
 import type {RosterMember} from '../../../domain/roster';
 import {useCurrentUser} from '../../../hooks/contexts';
-import {useIsAdmin, useIsOffline} from '../../../hooks/useClubRecords';
+import {useIsAdmin} from '../../../hooks/useClubRecords';
+import {useOfflineHint} from '../../../hooks/useOfflineHint';
 import type {MemberActions} from '../hooks/useMemberActions';
 
 interface MemberMenuProps {
@@ -27,7 +28,7 @@ export function MemberMenu({
   const {userId} = member;
   const canManage = useIsAdmin() && member.role !== 'owner';
   const isCurrentUser = useCurrentUser().id === userId;
-  const offlineHint = useIsOffline() ? t('needsSignal') : undefined;
+  const offlineHint = useOfflineHint();
 
   const options: Option<() => void>[] = [
     {

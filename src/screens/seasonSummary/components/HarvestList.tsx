@@ -15,7 +15,7 @@ import {
 } from '../../../hooks/useClubRecords';
 import {formatHarvest, formatHarvestDetails} from '../../../i18n/animals';
 import {formatDate} from '../../../i18n/dates';
-import {joinDetails} from '../../../i18n/hunts';
+import {joinDetails} from '../../../i18n/text';
 
 interface HarvestListProps {
   subject: SummarySubject;

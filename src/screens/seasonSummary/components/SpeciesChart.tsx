@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PagedRows} from '../../../components/PagedRows';
 import type {SeasonSummary} from '../../../domain/seasonSummary';
-import {formatCount} from '../../../i18n/huntCounts';
+import {formatCount} from '../../../i18n/text';
 import {BarFigure} from '../../insights/components/BarFigure';
 import {BarTitle} from '../../insights/components/BarTitle';
 import {ChartCard} from '../../insights/components/ChartCard';

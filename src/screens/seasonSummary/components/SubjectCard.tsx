@@ -10,7 +10,7 @@ import {
   useStandNames,
   useStandsById,
 } from '../../../hooks/useClubRecords';
-import {joinDetails} from '../../../i18n/hunts';
+import {joinDetails} from '../../../i18n/text';
 import {SceneryBanner} from './SceneryBanner';
 
 interface SubjectCardProps {

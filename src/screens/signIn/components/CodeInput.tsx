@@ -20,7 +20,7 @@ export function CodeInput({
   onChange,
 }: CodeInputProps): ReactNode {
   const {t} = useTranslation();
-  const restingBorderClass = hasError ? 'border-danger' : 'border-border';
+  const unfocusedBorderClass = hasError ? 'border-danger' : 'border-border';
   return (
     <View className="w-[316px] max-w-full self-center">
       <CodeField
@@ -39,7 +39,7 @@ export function CodeInput({
           <View
             key={index}
             aria-hidden
-            className={`min-h-14 w-[46px] items-center justify-center rounded-field border bg-surface ${isFocused ? 'border-link' : restingBorderClass}`}>
+            className={`min-h-14 w-[46px] items-center justify-center rounded-field border bg-surface ${isFocused ? 'border-link' : unfocusedBorderClass}`}>
             {isFocused ? (
               <View className="h-6 w-0.5 rounded-full bg-link" />
             ) : (

@@ -32,12 +32,12 @@ export function DisplayNameForm({
     resolver: zodResolver(displayNameSchema),
     defaultValues: {displayName: defaultName ?? ''},
   });
-  const allowRemoval = useDiscardGuard(formState.isDirty);
+  const allowNavigation = useDiscardGuard(formState.isDirty);
 
   const saveName = handleSubmit(request =>
     update.mutate(request, {
       onSuccess: () => {
-        allowRemoval();
+        allowNavigation();
         onSaved?.();
       },
       onError: error =>

@@ -12,6 +12,7 @@ import type {SlotStatus} from '../../../domain/slotStatus';
 import {useEnqueueOperations} from '../../../hooks/useClubMutations';
 import {useIsAdmin, useMemberNames} from '../../../hooks/useClubRecords';
 import {formatCompanions} from '../../../i18n/companions';
+import {joinDetails} from '../../../i18n/text';
 import {CompanionsSheet} from '../../bookings/CompanionsSheet';
 
 interface SlotHolderProps {
@@ -64,7 +65,7 @@ export function SlotHolder({
           {isMine ? t('yours', {when}) : t('taken')}
         </AppText>
         {details.length > 0 && (
-          <AppText variant="caption">{details.join(' · ')}</AppText>
+          <AppText variant="caption">{joinDetails(details)}</AppText>
         )}
       </View>
       {booking && isMine && (

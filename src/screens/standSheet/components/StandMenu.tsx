@@ -11,8 +11,9 @@ import {notifySuccess} from '../../../components/Toast';
 import type {Stand} from '../../../domain/records';
 import {hasSlotEnded} from '../../../domain/slots';
 import {useClubRequest} from '../../../hooks/useClubMutations';
-import {useClubRecords, useIsOffline} from '../../../hooks/useClubRecords';
+import {useClubRecords} from '../../../hooks/useClubRecords';
 import {useCurrentSlot} from '../../../hooks/useClubTime';
+import {useOfflineHint} from '../../../hooks/useOfflineHint';
 import {archiveStand, restoreStand} from '../../../services/stands';
 
 /** An admin's actions on a stand. */
@@ -30,7 +31,7 @@ export function StandMenu({
   const currentSlot = useCurrentSlot();
   const archiveMutation = useClubRequest(archiveStand);
   const restoreMutation = useClubRequest(restoreStand);
-  const description = useIsOffline() ? t('needsSignal') : undefined;
+  const description = useOfflineHint();
 
   function openEditor(): void {
     onLeave();

@@ -3,16 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {AppText} from '../../../components/AppText';
 
-const MAX_UNFOLDED_LENGTH = 120;
-const FOLDED_LINE_COUNT = 2;
+const MAX_UNCOLLAPSED_LENGTH = 120;
+const COLLAPSED_LINE_COUNT = 2;
 
-/** Folds long notes, so that they never push the Book button off the screen. */
+/** Collapses long notes, so that they never push the Book button off the screen. */
 export function StandNotes({notes}: {notes: string}): ReactNode {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   if (
-    notes.length <= MAX_UNFOLDED_LENGTH &&
-    notes.split('\n').length <= FOLDED_LINE_COUNT
+    notes.length <= MAX_UNCOLLAPSED_LENGTH &&
+    notes.split('\n').length <= COLLAPSED_LINE_COUNT
   ) {
     return <AppText color="muted">{notes}</AppText>;
   }
@@ -24,7 +24,7 @@ export function StandNotes({notes}: {notes: string}): ReactNode {
       className="active:opacity-70">
       <AppText
         color="muted"
-        numberOfLines={isExpanded ? undefined : FOLDED_LINE_COUNT}>
+        numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
         {notes}
       </AppText>
       <AppText variant="label" color="link">

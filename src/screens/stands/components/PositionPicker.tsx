@@ -16,7 +16,7 @@ import {formatDistance} from '../../../i18n/measures';
 import {EditorSummary} from '../../../map/editor/EditorSummary';
 import {MapEditor} from '../../../map/editor/MapEditor';
 import type {MapHandle} from '../../../map/MapView';
-import {useEditorPins} from '../useEditorPins';
+import {useEditorPins} from '../hooks/useEditorPins';
 import {OutsideBoundaryNotice} from './OutsideBoundaryNotice';
 
 interface PositionPickerProps {

@@ -7,7 +7,7 @@ import {FLOATING_SURFACE_CLASS} from '../../../components/FloatingCard';
 import {Icon} from '../../../components/Icon';
 import type {Coordinates} from '../../../domain/records';
 import {MapPreview} from '../../../map/MapPreview';
-import {useEditorPins} from '../useEditorPins';
+import {useEditorPins} from '../hooks/useEditorPins';
 
 interface PositionPreviewProps {
   standId: string;

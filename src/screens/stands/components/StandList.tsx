@@ -1,15 +1,15 @@
 import {FlashList} from '@shopify/flash-list';
-import SearchNormal from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CardSegment} from '../../../components/Card';
 import {useBottomInset} from '../../../components/insets';
-import {TextField} from '../../../components/TextField';
+import {
+  MAX_UNFILTERED_ROW_COUNT,
+  SearchField,
+} from '../../../components/SearchField';
 import type {Stand} from '../../../domain/records';
 import {StandRow} from './StandRow';
-
-const MAX_UNFILTERED_STAND_COUNT = 12;
 
 /** A long list gets a search field. */
 export function StandList({stands}: {stands: Stand[]}): ReactNode {
@@ -22,15 +22,10 @@ export function StandList({stands}: {stands: Stand[]}): ReactNode {
 
   return (
     <View className="flex-1">
-      {(stands.length > MAX_UNFILTERED_STAND_COUNT || query !== '') && (
-        <TextField
+      {(stands.length > MAX_UNFILTERED_ROW_COUNT || query !== '') && (
+        <SearchField
           label={t('standList.search')}
-          placeholder={t('standList.search')}
-          isLabelHidden
-          glyph={SearchNormal}
           hint={matches.length === 0 ? t('common.noMatches') : undefined}
-          autoCorrect={false}
-          returnKeyType="search"
           value={query}
           onChangeText={setQuery}
         />

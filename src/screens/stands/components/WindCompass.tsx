@@ -7,12 +7,12 @@ import {StandGlyph} from '../../../components/glyphs';
 import {Icon} from '../../../components/Icon';
 import type {WindSector} from '../../../domain/records';
 import {WIND_SECTORS} from '../../../domain/stands';
+import {SECTOR_DEGREES} from '../../../domain/wind';
 import {usePalette} from '../../../theme/ThemeScope';
 
 const RADIUS = 116;
 const BUTTON_RADIUS = 30;
 const BUTTON_DISTANCE = 85;
-const SECTOR_DEG = 360 / WIND_SECTORS.length;
 // The north sector, around the origin. Its stroke rounds the corners.
 const SECTOR_PATH =
   'M-35.5-103A109 109 0 0 1 35.5-103L17-58.6A61 61 0 0 0-17-58.6Z';
@@ -28,7 +28,7 @@ interface WindCompassProps {
 function getButtonFrame(
   index: number,
 ): Record<'left' | 'top' | 'width' | 'height', number> {
-  const radians = (index * SECTOR_DEG * Math.PI) / 180;
+  const radians = (index * SECTOR_DEGREES * Math.PI) / 180;
   return {
     left: RADIUS + BUTTON_DISTANCE * Math.sin(radians) - BUTTON_RADIUS,
     top: RADIUS - BUTTON_DISTANCE * Math.cos(radians) - BUTTON_RADIUS,
@@ -67,7 +67,7 @@ export function WindCompass({
           return (
             <G
               key={sector}
-              transform={`rotate(${index * SECTOR_DEG})`}
+              transform={`rotate(${index * SECTOR_DEGREES})`}
               strokeLinecap="round"
               strokeLinejoin="round">
               <Path

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {DawnScene} from '../../../components/DawnScene';
 import {CheckGlyph} from '../../../components/glyphs';
 import {Icon} from '../../../components/Icon';
 import {MAX_FREE_MEMBER_COUNT} from '../../../domain/roster';
-import {DawnScene} from '../../signIn/components/DawnScene';
 
 const BENEFITS = ['once', 'everyone', 'permanent'] as const;
 

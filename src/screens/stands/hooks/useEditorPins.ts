@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import type {Coordinates} from '../../domain/records';
-import type {MapPin} from '../../map/messages';
-import {useMutedPins} from '../../map/useMutedPins';
+import type {Coordinates} from '../../../domain/records';
+import type {MapPin} from '../../../map/messages';
+import {useMutedPins} from '../../../map/useMutedPins';
 
 /** Returns a draggable pin for the edited stand, among the club's other stands. */
 export function useEditorPins(

@@ -10,10 +10,10 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
-import {buildTreelinePath} from '../../../components/treeline';
-import {PALETTES} from '../../../theme/palettes';
-import {DAWN_SCENERY, NIGHT_SCENERY} from '../../../theme/scenery';
-import {useThemeName} from '../../../theme/ThemeScope';
+import {PALETTES} from '../theme/palettes';
+import {DAWN_SCENERY, NIGHT_SCENERY} from '../theme/scenery';
+import {useThemeName} from '../theme/ThemeScope';
+import {buildTreelinePath} from './treeline';
 
 const WIDTH = 390;
 const HEIGHT = 560;

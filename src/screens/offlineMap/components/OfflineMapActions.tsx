@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {requestConfirmation} from '../../components/Confirmation';
+import {Button} from '../../../components/Button';
+import {requestConfirmation} from '../../../components/Confirmation';
 import {
   useRemoveOfflineMap,
   useRestoreOfflineMap,
-} from '../../hooks/useOfflineMap';
-import type {OfflineMapState} from '../../map/OfflineDownloader';
-import {isUnfinished} from './statusStyles';
+} from '../../../hooks/useOfflineMap';
+import type {OfflineMapState} from '../../../map/OfflineDownloader';
+import {isUnfinished} from '../statusStyles';
 
 export function OfflineMapActions({
   status,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListCard} from '../../components/Card';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useUnsentUploads} from '../../hooks/usePhotoUploads';
-import {PhotoUploadRow} from '../photos/PhotoUploadRow';
+import {PhotoUploadRow} from './PhotoUploadRow';
 
 const MAX_ROW_COUNT = 20;
 

@@ -1,23 +1,27 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {LinkButton} from '../../../components/LinkButton';
-import {Sheet, SheetTitle} from '../../../components/Sheet';
-import {confirmDiscard} from '../../../hooks/useDiscardGuard';
+import {confirmDiscard} from '../hooks/useDiscardGuard';
+import {Button} from './Button';
+import {LinkButton} from './LinkButton';
+import {Sheet, SheetTitle} from './Sheet';
 
 interface FormSheetProps {
   title: string;
   isDirty: boolean;
+  submitLabel?: string;
+  isSubmitting?: boolean;
   onSubmit(): void;
   onRemove?(): void;
   onClose(): void;
 }
 
-/** A sheet that edits one part of a draft, and asks before it discards typed input. */
+/** A sheet that holds a form, and asks before it discards typed input. */
 export function FormSheet({
   title,
   isDirty,
+  submitLabel,
+  isSubmitting,
   onSubmit,
   onRemove,
   onClose,
@@ -39,7 +43,7 @@ export function FormSheet({
           <SheetTitle title={title} />
           {onRemove && (
             <LinkButton
-              label={t('logEditor.remove')}
+              label={t('common.remove')}
               color="danger"
               onPress={onRemove}
             />
@@ -57,7 +61,8 @@ export function FormSheet({
           onPress={requestClose}
         />
         <Button
-          label={t('common.done')}
+          label={submitLabel ?? t('common.done')}
+          isLoading={isSubmitting}
           className="flex-1"
           onPress={onSubmit}
         />

@@ -1,0 +1,3 @@
+export function isWithinPath(path: string, rootPath: string): boolean {
+  return path === rootPath || path.startsWith(`${rootPath}/`);
+}
