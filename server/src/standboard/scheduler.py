@@ -1,21 +1,19 @@
 """Runs the periodic jobs. Every worker runs all of them, so each job must be idempotent."""
 
 import asyncio
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from datetime import UTC, datetime
 
 from apscheduler.events import EVENT_JOB_ERROR, EVENT_JOB_EXECUTED, EVENT_JOB_SUBMITTED
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy.exc import OperationalError
 from structlog.contextvars import bind_contextvars
 
 from standboard.auth import jobs as auth_jobs
 from standboard.check_ins import jobs as check_ins_jobs
 from standboard.clubs import jobs as clubs_jobs
 from standboard.context import AppContext, Job
-from standboard.errors import ServiceUnavailableError
+from standboard.job_errors import suppress_job_error
 from standboard.notifications import jobs as notifications_jobs
 from standboard.photos import jobs as photos_jobs
 from standboard.users import jobs as users_jobs
@@ -33,16 +31,11 @@ INTERVAL_SECONDS_BY_JOB = {
     **notifications_jobs.INTERVAL_SECONDS_BY_JOB,
 }
 
-logger = logging.getLogger(__name__)
-
 
 async def run_job(job: Job, context: AppContext) -> None:
-    """Run `job`, and log an outage without the traceback that every run would repeat."""
     bind_contextvars(job=job.__name__)
-    try:
+    with suppress_job_error():
         await job(context)
-    except (OperationalError, ServiceUnavailableError) as error:
-        logger.warning("Job postponed: error_type=%s", type(error).__name__)
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:

@@ -7,11 +7,11 @@ from standboard.clubs.jobs import purge_deleted_clubs
 from standboard.clubs.models import Club
 from standboard.photos.storage import StorageUnavailableError
 from tests.support.activity import create_owner_activity
-from tests.support.builders import build_stand
 from tests.support.clubs import delete_club, get_poll_status_code
-from tests.support.logs import build_log, upload_photo
+from tests.support.failures import fail_first_call
+from tests.support.logs import create_photo
 from tests.support.responses import get_error
-from tests.support.tables import list_referring_tables, list_tables_containing
+from tests.support.tables import count_rows, list_referring_tables, list_tables_containing
 
 
 async def test_deletion_ends_access_immediately(owner, member):
@@ -57,9 +57,7 @@ async def test_no_table_or_directory_holds_purged_club(
 
 
 async def test_purge_keeps_other_clubs(owner, non_member, context):
-    stand = await non_member.apply_operation("stand.save", build_stand())
-    log = await non_member.apply_operation("log.save", build_log(stand))
-    photo = await upload_photo(non_member, log)
+    photo = await create_photo(non_member)
     await delete_club(owner)
 
     await purge_deleted_clubs(context)
@@ -72,7 +70,18 @@ async def test_storage_failure_keeps_club_row_for_retry(owner, context, engine, 
     monkeypatch.setattr("standboard.clubs.jobs.delete_club_files", delete_files)
     await delete_club(owner)
 
-    with pytest.raises(StorageUnavailableError):
-        await purge_deleted_clubs(context)
+    await purge_deleted_clubs(context)
 
     assert "clubs" in await list_tables_containing(engine, owner.club_id)
+
+
+async def test_failed_purge_does_not_block_another_club(
+    owner, non_member, context, engine, monkeypatch
+):
+    await delete_club(owner)
+    await delete_club(non_member, "Ridge Club")
+    fail_first_call(monkeypatch, "standboard.clubs.jobs.delete_club_files")
+
+    await purge_deleted_clubs(context)
+
+    assert await count_rows(engine, Club) == 1

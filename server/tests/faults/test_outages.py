@@ -101,7 +101,7 @@ async def test_email_is_delivered_after_smtp_outage(
 ):
     async with smtp_server.stop_temporarily():
         await create_join_request(non_member, await create_invite(owner))
-        await wait_until(lambda: "E-mail not sent" in caplog.text)
+        await wait_until(lambda: "error_code=email_unavailable" in caplog.text)
 
     [message] = await wait_until(lambda: smtp_server.handler.messages)
 

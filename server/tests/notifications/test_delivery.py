@@ -7,6 +7,7 @@ import pytest
 from standboard.notifications.dispatch import dispatch_notifications
 from standboard.notifications.queue import lease_deliveries
 from tests.support.builders import START_TIME, build_booking
+from tests.support.failures import fail_first_call
 from tests.support.notifications import (
     add_notifications,
     deliver_notifications,
@@ -204,3 +205,16 @@ async def test_rejected_booking_pushes_stand_taken(context, owner, member, stand
     await deliver_notifications(context)
 
     assert [(push.token, push.title) for push in sent_pushes] == [(token, "Stand taken")]
+
+
+async def test_unexpected_error_retries_only_that_email(
+    context, owner, member, sent_emails, deliver_after, monkeypatch
+):
+    await add_notifications(context, owner)
+    await add_notifications(context, member)
+    fail_first_call(monkeypatch, "dev.fakes.email_sender.FakeEmailSender.send")
+
+    await deliver_notifications(context)
+    await deliver_after(hours=1)
+
+    assert [email.recipient for email in sent_emails] == [member.email, owner.email]

@@ -16,6 +16,7 @@ from tests.support.check_ins import (
     send_extension,
     set_club_time,
 )
+from tests.support.failures import fail_first_call
 from tests.support.notifications import (
     list_notifications,
 )
@@ -150,13 +151,7 @@ async def test_failure_in_one_club_does_not_suppress_alert_of_another(
 ):
     other_stand = await non_member.apply_operation("stand.save", build_stand())
     await non_member.apply_operation("checkIn.start", build_check_in(other_stand))
-    errors = [RuntimeError("injected failure")]
-
-    async def fail_once(_):
-        if errors:
-            raise errors.pop()
-
-    monkeypatch.setattr(jobs, "close_expired_check_ins", fail_once)
+    fail_first_call(monkeypatch, "standboard.check_ins.jobs.close_expired_check_ins")
 
     await run_check_in_job(context, "12:30")
 

@@ -7,10 +7,11 @@ import pytest
 from standboard.clubs.writes import begin_club_write
 from standboard.photos.deletion import delete_user_photos
 from standboard.photos.jobs import delete_unreferenced_files
-from standboard.photos.storage import StorageUnavailableError, delete_club_files, write_photo_files
+from standboard.photos.storage import delete_club_files, write_photo_files
 from tests.support.actors import generate_id
-from tests.support.builders import START_TIME, build_stand
-from tests.support.logs import build_log, post_photo, pull_only_log, upload_photo
+from tests.support.builders import START_TIME
+from tests.support.failures import fail_first_call
+from tests.support.logs import build_log, create_photo, post_photo, pull_only_log, upload_photo
 
 
 @pytest.fixture
@@ -144,10 +145,7 @@ async def test_job_deletes_files_of_deleted_log(context, member, log, photo, lis
 
 async def test_job_retries_after_storage_failure(context, member, photo, list_stored_files):
     await member.apply_operation("photo.delete", {"id": photo["id"]})
-    with (
-        patch("standboard.photos.storage.url_to_fs", side_effect=PermissionError),
-        pytest.raises(StorageUnavailableError),
-    ):
+    with patch("standboard.photos.storage.url_to_fs", side_effect=PermissionError):
         await delete_unreferenced_files(context)
 
     await delete_unreferenced_files(context)
@@ -176,10 +174,21 @@ async def test_delete_club_files_is_idempotent_and_keeps_other_clubs(
     settings, non_member, photo, list_stored_files
 ):
     expected_files = list_stored_files()
-    stand = await non_member.apply_operation("stand.save", build_stand())
-    await upload_photo(non_member, await non_member.apply_operation("log.save", build_log(stand)))
+    await create_photo(non_member)
 
     await delete_club_files(settings.media_url, UUID(non_member.club_id))
     await delete_club_files(settings.media_url, UUID(non_member.club_id))
 
     assert list_stored_files() == expected_files
+
+
+async def test_failure_in_one_club_does_not_block_files_of_another(
+    context, member, non_member, photo, list_stored_files, monkeypatch
+):
+    await member.apply_operation("photo.delete", photo)
+    await non_member.apply_operation("photo.delete", await create_photo(non_member))
+    fail_first_call(monkeypatch, "standboard.photos.jobs.delete_photo_files")
+
+    await delete_unreferenced_files(context)
+
+    assert len(list_stored_files()) == 2

@@ -3,6 +3,7 @@ from io import BytesIO
 from PIL import Image
 
 from tests.support.actors import generate_id
+from tests.support.builders import build_stand
 
 
 def build_log(stand, **overrides):
@@ -64,3 +65,9 @@ async def post_photo(actor, log, content=None, photo_id=None):
 async def upload_photo(actor, log, content=None, photo_id=None):
     """Upload a photo that must be accepted, and return the response body."""
     return (await post_photo(actor, log, content, photo_id)).raise_for_status().json()
+
+
+async def create_photo(admin):
+    """Upload a photo to a new log on a new stand."""
+    stand = await admin.apply_operation("stand.save", build_stand())
+    return await upload_photo(admin, await admin.apply_operation("log.save", build_log(stand)))

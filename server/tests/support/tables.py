@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from standboard.database import Base
 
@@ -38,3 +38,8 @@ def list_referring_tables(model):
         for table in Base.metadata.sorted_tables
         if any(key.references(model.__table__) for key in table.foreign_keys)
     }
+
+
+async def count_rows(engine, model):
+    async with engine.connect() as connection:
+        return await connection.scalar(select(func.count()).select_from(model))

@@ -13,9 +13,10 @@ from tests.support.activity import create_owner_activity
 from tests.support.builders import START_TIME
 from tests.support.check_ins import run_check_in_job, send_check_out
 from tests.support.clubs import delete_club, remove_member
+from tests.support.failures import fail_first_call
 from tests.support.logs import build_harvest, build_log, build_sighting, pull_only_log, upload_photo
 from tests.support.notifications import list_notifications
-from tests.support.tables import list_referring_tables, list_tables_containing
+from tests.support.tables import count_rows, list_referring_tables, list_tables_containing
 
 
 @pytest.fixture
@@ -145,3 +146,15 @@ async def test_club_created_during_deletion_is_purged_too(member, context, engin
         await job(context)
 
     assert await list_tables_containing(engine, member.user_id, "North Farm") == set()
+
+
+async def test_failed_purge_does_not_block_another_account(
+    create_actor, context, engine, monkeypatch
+):
+    for display_name in ("Lee Cole", "Casey Boone"):
+        await (await create_actor(display_name)).delete("/me")
+    fail_first_call(monkeypatch, "standboard.users.jobs.purge_user")
+
+    await purge_deleted_users(context)
+
+    assert await count_rows(engine, User) == 1

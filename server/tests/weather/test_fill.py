@@ -7,6 +7,7 @@ import pytest
 from standboard.weather.errors import WeatherUnavailableError
 from standboard.weather.jobs import fill_queued_weather
 from standboard.weather.schemas import WeatherValues
+from tests.support.failures import fail_first_call
 from tests.support.logs import build_log, build_log_edit, pull_only_log
 
 FILLED_WEATHER = {
@@ -235,3 +236,13 @@ async def test_failing_position_does_not_block_later_logs(
 
     logs = (await member.pull_changes())["logs"]
     assert [log["standId"] for log in logs if log["weather"]] == [second_stand["id"]]
+
+
+async def test_unexpected_error_does_not_block_later_logs(context, member, stand, log, monkeypatch):
+    await member.apply_operation("log.save", build_log(stand))
+    fail_first_call(monkeypatch, "standboard.weather.jobs.store_weather")
+
+    await fill_queued_weather(context)
+
+    logs = (await member.pull_changes())["logs"]
+    assert [row["weather"] for row in logs if row["weather"]] == [FILLED_WEATHER]

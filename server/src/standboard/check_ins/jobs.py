@@ -1,4 +1,3 @@
-import logging
 from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
@@ -13,9 +12,8 @@ from standboard.check_ins.resolution import list_unresolved_check_ins
 from standboard.clubs.models import Club
 from standboard.clubs.writes import ClubWrite, begin_club_write
 from standboard.context import AppContext, Job
+from standboard.job_errors import suppress_job_error
 from standboard.overdue.alerts import create_overdue_alerts, create_reminders
-
-logger = logging.getLogger(__name__)
 
 
 async def create_due_notifications(write: ClubWrite) -> None:
@@ -59,11 +57,8 @@ async def process_club_check_ins(context: AppContext, club_id: UUID, now: dateti
 async def process_due_check_ins(context: AppContext) -> None:
     now = context.adapters.clock.get_current_time()
     for club_id in await list_due_club_ids(context, now):
-        try:
+        with suppress_job_error(club_id=club_id):
             await process_club_check_ins(context, club_id, now)
-        except Exception:
-            # A failure in one club must not suppress the overdue alerts of the others.
-            logger.exception("Check-in processing failed: club_id=%s", club_id)
 
 
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {process_due_check_ins: 10}

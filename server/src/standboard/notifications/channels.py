@@ -1,10 +1,9 @@
 """Sends leased deliveries by push and by e-mail."""
 
 import asyncio
-import logging
 
 from standboard.context import AppContext
-from standboard.errors import ServiceUnavailableError
+from standboard.job_errors import suppress_job_error
 from standboard.mail.sender import Email, EmailSender
 from standboard.notifications.details import NotificationDetails
 from standboard.notifications.devices import send_pushes
@@ -20,8 +19,6 @@ STATUS_BY_PUSH_RESULT: dict[PushResult, DeliveryStatus] = {
     "retryable_error": "pending",
     "dead_token": "failed",
 }
-
-logger = logging.getLogger(__name__)
 
 
 def build_push(details: NotificationDetails, device: DeviceToken) -> Push:
@@ -69,12 +66,10 @@ def build_email(details: NotificationDetails, email_address: str) -> Email:
 async def send_email(sender: EmailSender, delivery: LeasedDelivery) -> DeliveryStatus:
     if delivery.email_address is None:
         return "failed"
-    try:
+    with suppress_job_error(delivery_id=delivery.id):
         await sender.send(build_email(delivery.details, delivery.email_address))
-    except ServiceUnavailableError as error:
-        logger.warning("E-mail not sent: delivery_id=%d, detail=%s", delivery.id, error.detail)
-        return "pending"
-    return "sent"
+        return "sent"
+    return "pending"
 
 
 async def send_email_batch(

@@ -5,15 +5,16 @@ from sqlalchemy import select, update
 from standboard.clubs.models import Club
 from standboard.clubs.writes import begin_club_write
 from standboard.context import AppContext, Job
+from standboard.job_errors import suppress_job_error
 from standboard.logs.models import HuntLog
 from standboard.logs.service import get_weather_key
 from standboard.logs.times import convert_to_instant
 from standboard.logs.weather import apply_edited_fields, load_weather, serialize_weather
 from standboard.schemas import Coordinates
 from standboard.stands.models import Stand
-from standboard.weather.errors import WeatherUnavailableError
 from standboard.weather.schemas import Weather
 from standboard.weather.service import fetch_hunt_weather
+from standboard.weather.source import WeatherSource
 
 BATCH_SIZE = 200
 # Ends a run early in an outage, when each attempt can last the source's whole timeout.
@@ -43,6 +44,23 @@ async def store_weather(context: AppContext, snapshot: HuntLog, weather: Weather
         await session.commit()
 
 
+async def fill_log_weather(
+    context: AppContext, source: WeatherSource, log: HuntLog, stand: Stand, timezone: str
+) -> bool:
+    """Fetch and store the weather of `log`. Return False after a failure."""
+    with suppress_job_error(log_id=log.id):
+        weather = await fetch_hunt_weather(
+            source,
+            Coordinates.model_validate(stand),
+            started_at=convert_to_instant(log.date, log.start_time, timezone),
+            saved_at=log.updated_at,
+            now=context.adapters.clock.get_current_time(),
+        )
+        await store_weather(context, log, weather)
+        return True
+    return False
+
+
 async def requeue_log(context: AppContext, log: HuntLog) -> None:
     """Move the log to the end of the queue, so that one failing position blocks no other."""
     # Devices never receive `weather_queued_at`, so this write needs no club version.
@@ -63,21 +81,11 @@ async def fill_queued_weather(context: AppContext) -> None:
 
     failure_count = 0
     for log, stand, timezone in rows:
-        try:
-            weather = await fetch_hunt_weather(
-                source,
-                Coordinates.model_validate(stand),
-                started_at=convert_to_instant(log.date, log.start_time, timezone),
-                saved_at=log.updated_at,
-                now=context.adapters.clock.get_current_time(),
-            )
-        except WeatherUnavailableError:
+        if not await fill_log_weather(context, source, log, stand, timezone):
             await requeue_log(context, log)
             failure_count += 1
             if failure_count == MAX_FAILURE_COUNT:
                 return
-        else:
-            await store_weather(context, log, weather)
 
 
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {fill_queued_weather: 15}
