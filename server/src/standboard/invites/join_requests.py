@@ -110,11 +110,12 @@ def close_join_request(
 async def approve_join_request(write: MemberWrite, request_id: UUID) -> None:
     """Add the requester. A `club_full` error rolls back, so the request stays pending."""
     session = write.session
-    # The shared lock waits for a concurrent account deletion, which cancels the request.
+    # The shared lock waits for a concurrent rename or account deletion. A repeated approval skips
+    # it, because those transactions lock the clubs of a member after the user's row.
     await session.execute(
         select(User.id)
         .join(JoinRequest, JoinRequest.user_id == User.id)
-        .where(JoinRequest.id == request_id)
+        .where(JoinRequest.id == request_id, JoinRequest.status == "pending")
         .with_for_update(read=True, of=User)
     )
     request = await get_join_request(session, request_id, JoinRequest.club_id == write.club.id)

@@ -11,7 +11,7 @@ from standboard.clubs.models import Club, Membership
 from standboard.clubs.writes import ClubWrite, begin_club_write
 from standboard.invites.join_requests import cancel_pending_join_requests
 from standboard.members.service import find_active_membership, remove_member
-from standboard.users.models import User
+from standboard.users.service import lock_user
 
 
 async def lock_member_clubs(
@@ -30,8 +30,7 @@ async def lock_member_clubs(
 
 async def request_deletion(session: AsyncSession, user_id: UUID, now: datetime) -> None:
     """End the user's access and free their bookings. Raise `owns_club` for a club's owner."""
-    # The row lock makes a concurrent sign-in or approval wait for this transaction.
-    user = await session.get_one(User, user_id, with_for_update={"key_share": True})
+    user = await lock_user(session, user_id)
     await cancel_pending_join_requests(session, user_id, now)
     # Locking a former club could deadlock with an approval that waits for the user row.
     is_active_membership = (Membership.user_id == user_id) & Membership.removed_at.is_(None)

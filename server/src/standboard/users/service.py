@@ -32,10 +32,16 @@ async def get_or_create_user(session: AsyncSession, email: str, now: datetime) -
     return await upsert_user(session, User.email, email, now)
 
 
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the user's row, so that a concurrent sign-in or approval waits for this transaction."""
+    return await session.get_one(User, user_id, with_for_update={"key_share": True})
+
+
 async def rename_user(
     session: AsyncSession, user_id: UUID, display_name: str, now: datetime
 ) -> User:
     """Set the display name and restamp the user's memberships, so that replicas receive it."""
+    user = await lock_user(session, user_id)
     # Clubs are locked in id order, which prevents a deadlock between two multi-club writes.
     memberships = await session.scalars(
         select(Membership)
@@ -46,6 +52,5 @@ async def rename_user(
         write = await begin_club_write(session, membership.club_id, now)
         membership.version = write.version
 
-    user = await session.get_one(User, user_id)
     user.display_name = display_name
     return user
