@@ -16,6 +16,7 @@ from standboard.context import AppContext, Job
 from standboard.job_errors import suppress_job_error
 from standboard.notifications import jobs as notifications_jobs
 from standboard.photos import jobs as photos_jobs
+from standboard.sync import jobs as sync_jobs
 from standboard.users import jobs as users_jobs
 from standboard.weather import jobs as weather_jobs
 
@@ -29,6 +30,7 @@ INTERVAL_SECONDS_BY_JOB = {
     **clubs_jobs.INTERVAL_SECONDS_BY_JOB,
     **photos_jobs.INTERVAL_SECONDS_BY_JOB,
     **notifications_jobs.INTERVAL_SECONDS_BY_JOB,
+    **sync_jobs.INTERVAL_SECONDS_BY_JOB,
 }
 
 

@@ -1,7 +1,12 @@
+from datetime import timedelta
+
 import pytest
 
+from standboard.sync.jobs import delete_expired_operation_results
+from standboard.sync.models import OperationResult
 from tests.support.actors import build_operation
 from tests.support.builders import build_booking, build_stand
+from tests.support.tables import count_rows
 
 
 async def test_operations_apply_in_order(owner):
@@ -68,3 +73,14 @@ async def test_batch_over_fifty_operations_is_refused(owner):
 
     assert response.status_code == 422
     assert "at most 50 items" in response.json()["detail"]
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(399, 1), (400, 0)])
+async def test_result_is_deleted_after_400_days(
+    context, engine, clock, stand, age_days, expected_count
+):
+    clock.advance_time(timedelta(days=age_days))
+
+    await delete_expired_operation_results(context)
+
+    assert await count_rows(engine, OperationResult) == expected_count
