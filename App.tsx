@@ -3,6 +3,7 @@ import './src/i18n';
 import type {ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {DoubleTapGuard} from './src/components/DoubleTapGuard';
 import {ToastHost} from './src/components/Toast';
 import {AppNavigation} from './src/navigation/AppNavigation';
 import type {Adapters} from './src/platform/adapters';
@@ -26,6 +27,7 @@ export function App({adapters}: {adapters: Adapters}): ReactNode {
             </DeviceProvider>
           </ErrorBoundary>
           <ToastHost />
+          <DoubleTapGuard />
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import {ActivityIndicator, Pressable} from 'react-native';
 import type {ColorToken} from '../theme/palettes';
 import {usePalette} from '../theme/ThemeScope';
 import {AppText} from './AppText';
+import {preventDoubleTap} from './DoubleTapGuard';
 import {Icon, type Glyph} from './Icon';
 import {TONES} from './tones';
 
@@ -43,7 +44,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={preventDoubleTap(onPress)}
       className={`min-h-control min-w-24 flex-row items-center justify-center gap-2 rounded-full px-4 py-1 active:opacity-70 ${fillClass} ${className}`}>
       {isLoading ? (
         <ActivityIndicator aria-hidden color={palette[color]} />

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Pressable} from 'react-native';
 import {AppText} from './AppText';
+import {preventDoubleTap} from './DoubleTapGuard';
 
 interface LinkButtonProps {
   label: string;
@@ -22,7 +23,7 @@ export function LinkButton({
       role="button"
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={preventDoubleTap(onPress)}
       className="min-h-touch min-w-touch items-center justify-center active:opacity-70">
       <AppText variant="strong" color={isDisabled ? 'muted' : color}>
         {label}

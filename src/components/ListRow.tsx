@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {Pressable, View, type AccessibilityProps} from 'react-native';
 import type {ColorToken} from '../theme/palettes';
 import {AppText} from './AppText';
+import {preventDoubleTap} from './DoubleTapGuard';
 import {ChevronRightGlyph} from './glyphs';
 import {Icon} from './Icon';
 
@@ -47,7 +48,7 @@ export function ListRow({
   return onPress ? (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={preventDoubleTap(onPress)}
       className={`${ROW_CLASS} active:opacity-70`}
       {...accessibilityProps}>
       {content}
