@@ -49,10 +49,20 @@ export function getDefaultHuntTimes(clubTime: ClubTime): HuntTimes {
   return getTypicalTimes(date, slot, clubTime);
 }
 
+/** Returns the slot in which the hunt began: an all-day check-in moves to the afternoon at noon. */
+export function getStartSlot(
+  {slot, startedAt}: CheckIn,
+  timezone: string,
+): Slot {
+  const {time} = getWallClock(Date.parse(startedAt), timezone);
+  return canStartSlot(slot, time) ? slot : 'am';
+}
+
 export function getCheckInTimes(
-  {date, slot, startedAt, checkedOutAt, closesAt}: CheckIn,
+  checkIn: CheckIn,
   {nowMs, timezone}: ClubTime,
 ): HuntTimes {
+  const {date, startedAt, checkedOutAt, closesAt} = checkIn;
   const startMs = Date.parse(startedAt);
   const returnMs = checkedOutAt ? Date.parse(checkedOutAt) : nowMs;
   const endMs =
@@ -61,7 +71,7 @@ export function getCheckInTimes(
       : Math.max(returnMs, startMs);
   return {
     date,
-    slot,
+    slot: getStartSlot(checkIn, timezone),
     startTime: getWallClock(startMs, timezone).time,
     endTime: getWallClock(endMs, timezone).time,
   };

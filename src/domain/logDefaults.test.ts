@@ -18,6 +18,10 @@ import {
 } from './logDefaults';
 
 const CHECK_IN = buildCheckIn({checkedOutAt: '2026-11-14T14:30:00Z'});
+const ALL_DAY_CHECK_IN = buildCheckIn({
+  slot: 'pm',
+  checkedOutAt: '2026-11-14T22:30:00Z',
+});
 const BOOKINGS = [
   buildBooking(),
   buildBooking({slot: 'pm', standId: OTHER_STAND_ID}),
@@ -51,6 +55,23 @@ describe('a new log', () => {
       startTime: '07:00',
       endTime: '09:30',
     });
+  });
+
+  test('takes the morning slot from a check-in that moved to the afternoon', () => {
+    expect(buildDraft({checkIns: [ALL_DAY_CHECK_IN]})).toMatchObject({
+      slot: 'am',
+      startTime: '07:00',
+      endTime: '17:30',
+    });
+  });
+
+  test('ignores an all-day check-in that has a morning log', () => {
+    const records = {
+      checkIns: [ALL_DAY_CHECK_IN],
+      logs: [buildHuntLog({date: TODAY})],
+    };
+
+    expect(buildDraft(records).standId).toBe('');
   });
 
   test("resumes the check-in's tally", () => {

@@ -10,7 +10,7 @@ import {
   type LogDraft,
 } from './logDrafts';
 import type {Booking, CheckIn, ClubRecords, HuntLog, Stand} from './records';
-import {addDays, isSameSlot, type DateSlot} from './slots';
+import {addDays, getWallClock, isSameSlot, type DateSlot} from './slots';
 
 export interface HunterRecords extends Pick<
   ClubRecords,
@@ -28,17 +28,17 @@ export interface NewLogParams {
 
 function findUnloggedCheckIn(
   {userId, checkIns, logs}: HunterRecords,
-  today: string,
+  {nowMs, timezone}: ClubTime,
   standId: string | undefined,
 ): CheckIn | undefined {
-  const yesterday = addDays(today, -1);
+  const yesterday = addDays(getWallClock(nowMs, timezone).date, -1);
   return checkIns
     .filter(
       checkIn =>
         checkIn.userId === userId &&
         checkIn.date >= yesterday &&
         (!standId || checkIn.standId === standId) &&
-        !findCheckInLog(checkIn, logs),
+        !findCheckInLog(checkIn, logs, timezone),
     )
     .sort(
       (first, second) =>
@@ -77,10 +77,10 @@ export function buildNewDraft(
   const defaultTimes = getDefaultHuntTimes(clubTime);
   const checkIn =
     checkIns.find(candidate => candidate.id === checkInId) ??
-    findUnloggedCheckIn(records, defaultTimes.date, standId);
+    findUnloggedCheckIn(records, clubTime, standId);
   if (checkIn) {
     return (
-      findCheckInDraft(checkIn, drafts, logs) ??
+      findCheckInDraft(checkIn, drafts, logs, clubTime.timezone) ??
       buildCheckInDraft(id, checkIn, clubTime)
     );
   }

@@ -1,6 +1,10 @@
-import {getCheckInTimes, type ClubTime, type HuntTimes} from './huntTimes';
+import {
+  getCheckInTimes,
+  getStartSlot,
+  type ClubTime,
+  type HuntTimes,
+} from './huntTimes';
 import type {CheckIn, Harvest, HuntLog, Photo, Sighting} from './records';
-import {isSameSlot} from './slots';
 import {getWeatherEdits, type WeatherEdits} from './weather';
 
 /** An unsaved log, or the unsaved changes to the log that has the same `id`. */
@@ -64,10 +68,13 @@ export function buildCheckInDraft(
 export function findCheckInLog(
   checkIn: CheckIn,
   logs: HuntLog[],
+  timezone: string,
 ): HuntLog | undefined {
+  const slots = [getStartSlot(checkIn, timezone), checkIn.slot];
   return logs.find(
     log =>
-      isSameSlot(log, checkIn) &&
+      log.date === checkIn.date &&
+      slots.includes(log.slot) &&
       log.standId === checkIn.standId &&
       log.userId === checkIn.userId,
   );
@@ -90,10 +97,11 @@ export function findCheckInDraft(
   checkIn: CheckIn,
   drafts: LogDraft[],
   logs: HuntLog[],
+  timezone: string,
 ): LogDraft | undefined {
   const record =
     drafts.find(draft => draft.checkInId === checkIn.id) ??
-    findCheckInLog(checkIn, logs);
+    findCheckInLog(checkIn, logs, timezone);
   const draft = record && findDraft(record.id, drafts, logs);
   return draft && {...draft, checkInId: checkIn.id};
 }

@@ -43,7 +43,12 @@ export function LogOfferSheet({
   const saveMutation = useSaveLog();
   const {mutate: updateTally} = useUpdateTally(checkIn);
 
-  const recordedDraft = findCheckInDraft(checkIn, drafts ?? [], logs ?? []);
+  const recordedDraft = findCheckInDraft(
+    checkIn,
+    drafts ?? [],
+    logs ?? [],
+    clubTime.timezone,
+  );
   const newDraft = buildCheckInDraft(newLogId, checkIn, clubTime);
   const draft = {...(recordedDraft ?? newDraft), endTime: newDraft.endTime};
   const hasAnimals = draft.sightings.length + draft.harvests.length > 0;

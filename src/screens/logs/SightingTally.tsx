@@ -16,6 +16,7 @@ export function SightingTally({checkIn}: {checkIn: CheckIn}): ReactNode {
     checkIn,
     useLogDrafts() ?? [],
     useLogs() ?? [],
+    timezone,
   );
   const {mutate: updateTally} = useUpdateTally(checkIn);
   const getCurrentTime = (): string =>
