@@ -40,7 +40,7 @@ export function requestConfirmation(
 export function ConfirmationHost(): ReactNode {
   const {t} = useTranslation();
   const request = useConfirmationStore(state => state.request);
-  // The host unmounts with the session, and the next session must not inherit its request.
+  // The host unmounts with the session or the club, and the next one must not inherit its request.
   useEffect(() => () => settleRequest(false), []);
   if (!request) {
     return null;

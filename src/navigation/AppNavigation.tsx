@@ -7,6 +7,7 @@ import {
 import {useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {ConfirmationHost} from '../components/Confirmation';
+import {useClubStore} from '../store/clubStore';
 import {useSessionStore} from '../store/sessionStore';
 import {useSheetStore} from '../store/sheetStore';
 import {usePalette, useThemeName} from '../theme/ThemeScope';
@@ -48,6 +49,7 @@ function SheetUnderlay({children}: PropsWithChildren): ReactNode {
 
 export function AppNavigation(): ReactNode {
   const stage = useSessionStage();
+  const clubId = useClubStore(state => state.clubId);
   const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
@@ -60,7 +62,7 @@ export function AppNavigation(): ReactNode {
           <RootNavigator stage={stage} />
         </SheetUnderlay>
         {isReady && stage === 'signedIn' && <BackgroundTasks />}
-        <ConfirmationHost />
+        <ConfirmationHost key={clubId} />
       </PortalProvider>
     </NavigationContainer>
   );
