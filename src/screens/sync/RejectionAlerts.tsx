@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {isSameSlot} from '../../domain/slots';
 import {useDismissRejections, useRejectedEntries} from '../../hooks/useOutbox';
 import type {OutboxEntry} from '../../sync/Outbox';
 import {RejectedBookingAlert} from '../bookings/RejectedBookingAlert';
@@ -13,11 +14,26 @@ function hasSameCause(first: OutboxEntry, second: OutboxEntry): boolean {
   );
 }
 
+function isBookingForCheckIn(
+  {operation: booking}: OutboxEntry,
+  {operation: checkIn}: OutboxEntry,
+): boolean {
+  return (
+    booking.type === 'booking.create' &&
+    checkIn.type === 'checkIn.start' &&
+    booking.payload.standId === checkIn.payload.standId &&
+    isSameSlot(booking.payload, checkIn.payload)
+  );
+}
+
 /** Shows each rejected operation in turn. A rejection stays in the outbox until it is dismissed. */
 export function RejectionAlerts(): ReactNode {
   const entries = useRejectedEntries();
   const {mutate: dismissRejections} = useDismissRejections();
-  const [entry] = entries;
+  // The alert for a check-in also covers the booking that preceded it.
+  const entry = entries.find(
+    candidate => !entries.some(other => isBookingForCheckIn(candidate, other)),
+  );
   if (!entry) {
     return null;
   }
@@ -25,7 +41,11 @@ export function RejectionAlerts(): ReactNode {
   const {id, operation, result} = entry;
   const alertProps = {
     errorCode: result?.errorCode ?? 'unknown',
-    onDismiss: () => dismissRejections([entry]),
+    onDismiss: () =>
+      dismissRejections([
+        entry,
+        ...entries.filter(other => isBookingForCheckIn(other, entry)),
+      ]),
   };
   switch (operation.type) {
     case 'booking.create':

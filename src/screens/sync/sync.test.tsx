@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   createSignedInDevice,
   renderApp,
@@ -35,6 +35,14 @@ async function renderRejection(errorCode: string) {
   await screen.findByRole('button', {name: 'Got it'});
   device.api.rejectionCode = null;
   return device;
+}
+
+async function revokeMembership({api, adapters}: TestDevice) {
+  api.isUnavailable = false;
+  api.routes['POST /sync'] = api.routes['GET /changes'] = () => {
+    throw new ApiError(404, 'not_found', 'clubId matches no club');
+  };
+  await act(async () => adapters.network.emitChange(true));
 }
 
 test('the banner lists the work that is waiting after an offline restart', async () => {
@@ -96,14 +104,38 @@ test('a rejection other than a conflict gives its own reason', async () => {
   expect(screen.queryByText('Stand taken')).toBeNull();
 });
 
-test('a removed member is told what was never sent', async () => {
+test('a rejected booking and its check-in raise one alert', async () => {
   const {api, adapters} = await bookDuringOutage();
+  await pressButton('Check in');
+  await pressButton('Check in now');
+  await screen.findByText('Your check-in');
   api.isUnavailable = false;
-  api.routes['POST /sync'] = api.routes['GET /changes'] = () => {
-    throw new ApiError(404, 'not_found', 'clubId matches no club');
-  };
-
+  api.rejectionCode = 'stand_taken';
   await act(async () => adapters.network.emitChange(true));
+  await screen.findByText("You aren't checked in.");
+
+  await pressButton('Got it');
+
+  await waitFor(() => expect(screen.queryByText('Stand taken')).toBeNull());
+});
+
+test('a removal closes the confirmation that was open in the club', async () => {
+  const device = await bookDuringOutage();
+  await pressButton('Cancel');
+  await screen.findByText('Cancel this booking?');
+
+  await revokeMembership(device);
+
+  await screen.findByText("You're no longer in Creek Lease");
+  expect(
+    screen.queryByText('Cancel this booking?', {includeHiddenElements: true}),
+  ).toBeNull();
+});
+
+test('a removed member is told what was never sent', async () => {
+  const device = await bookDuringOutage();
+
+  await revokeMembership(device);
 
   expect(
     await screen.findByText("You're no longer in Creek Lease"),
