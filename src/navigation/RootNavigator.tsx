@@ -1,8 +1,6 @@
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
-import {ClubLoadingScreen} from '../screens/sync/ClubLoadingScreen';
 import {useClubStore} from '../store/clubStore';
-import {ClubScope} from './ClubScope';
 import {
   ACCOUNT_SCREENS,
   DISPLAY_NAME_SCREENS,
@@ -14,14 +12,11 @@ import {INSIGHT_SCREENS} from './routes/insights';
 import {LOG_SCREENS} from './routes/logs';
 import {PROPERTY_SCREENS} from './routes/property';
 import {TRANSFER_SCREENS} from './routes/transfer';
+import {renderInClubScope} from './screenLayouts';
 import {Stack} from './stack';
 import {TabNavigator} from './TabNavigator';
 
 export type SessionStage = 'signedOut' | 'needsDisplayName' | 'signedIn';
-
-function renderInClubScope({children}: PropsWithChildren): ReactElement {
-  return <ClubScope fallback={<ClubLoadingScreen />}>{children}</ClubScope>;
-}
 
 export function RootNavigator({stage}: {stage: SessionStage}): ReactNode {
   const hasSelectedClub = useClubStore(state => state.clubId !== null);

@@ -3,6 +3,7 @@ import {BoundaryEditorScreen} from '../../screens/boundary/BoundaryEditorScreen'
 import {OfflineMapScreen} from '../../screens/offlineMap/OfflineMapScreen';
 import {StandEditorScreen} from '../../screens/stands/StandEditorScreen';
 import {StandsScreen} from '../../screens/stands/StandsScreen';
+import {renderForAdmin} from '../screenLayouts';
 import {Stack} from '../stack';
 
 export type PropertyParams = {
@@ -15,7 +16,9 @@ export type PropertyParams = {
 export const PROPERTY_SCREENS = (
   <>
     {/* The back swipe on iOS would compete with panning the map. */}
-    <Stack.Group screenOptions={{gestureEnabled: false}}>
+    <Stack.Group
+      screenLayout={renderForAdmin}
+      screenOptions={{gestureEnabled: false}}>
       <Stack.Screen name="StandEditor" component={StandEditorScreen} />
       <Stack.Screen name="BoundaryEditor" component={BoundaryEditorScreen} />
     </Stack.Group>

@@ -5,8 +5,12 @@ import {
   readMapState,
   renderPropertyScreen,
 } from '../../../test/mapActions';
-import {createSignedInDevice, type TestDevice} from '../../../test/renderApp';
-import {pressButton} from '../../../test/userActions';
+import {
+  createSignedInDevice,
+  renderApp,
+  type TestDevice,
+} from '../../../test/renderApp';
+import {openScreen, pressButton} from '../../../test/userActions';
 
 const INSIDE_POSITION = {lat: 37.997, lng: -78.937};
 
@@ -180,4 +184,14 @@ describe('with 1,000 stands', () => {
 
     expect(await screen.findByLabelText('Search stands')).toBeOnTheScreen();
   });
+});
+
+test('is closed to a user who is no longer an admin', async () => {
+  renderApp(await createSignedInDevice({role: 'member'}));
+
+  await openScreen('StandEditor', {standId: STAND_ID});
+
+  expect(
+    await screen.findByText("You're no longer an admin"),
+  ).toBeOnTheScreen();
 });
