@@ -200,7 +200,9 @@ test('an archived stand takes no check-in', async () => {
 
   await openScreen('CheckIn', {standId: STAND_ID});
 
-  expect(await screen.findByText('Heading out?')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Pine Ridge has been archived/),
+  ).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Check in now'})).toBeNull();
 });
 
@@ -221,4 +223,19 @@ test("the map's card names an all-day booking", async () => {
   });
 
   expect(screen.getByText('Yours all day')).toBeOnTheScreen();
+});
+
+test("a hunter on stand is warned of another member's late check-in there", async () => {
+  const lateCheckIn = buildCheckIn({
+    id: 'late-id',
+    userId: OTHER_USER_ID,
+    endedAt: NOW,
+  });
+  await renderAppAt('07:00', {checkIns: [buildCheckIn(), lateCheckIn]});
+
+  await openScreen('CheckIn');
+
+  expect(
+    await screen.findByText('Dale Walker plans to be here until 12:00 PM.'),
+  ).toBeOnTheScreen();
 });

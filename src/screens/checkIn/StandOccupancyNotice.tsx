@@ -44,12 +44,16 @@ function OccupantNotice({
 export function StandOccupancyNotice({
   stand,
   dateSlot,
+  excludedUserId,
 }: {
   stand: Stand;
   dateSlot: DateSlot;
+  excludedUserId?: string;
 }): ReactNode {
   return useUnresolvedCheckIns()
-    .filter(checkIn => checkIn.standId === stand.id)
+    .filter(
+      ({standId, userId}) => standId === stand.id && userId !== excludedUserId,
+    )
     .map(checkIn => (
       <OccupantNotice key={checkIn.id} checkIn={checkIn} dateSlot={dateSlot} />
     ));

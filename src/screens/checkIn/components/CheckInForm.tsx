@@ -7,7 +7,7 @@ import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import type {Slot} from '../../../domain/records';
 import {useCheckInSlots} from '../../../hooks/useCheckIns';
-import {useActiveStands} from '../../../hooks/useClubRecords';
+import {useStandsById} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs, useToday} from '../../../hooks/useClubTime';
 import {useSlotIndex} from '../../../hooks/useSlotIndex';
 import {NearbyHuntersNotice} from '../NearbyHuntersNotice';
@@ -45,7 +45,8 @@ export function CheckInForm({
   const slotIndex = useSlotIndex();
   const standId =
     selection.standId ?? slotIndex.findOwnBooking(dateSlot)?.standId;
-  const stand = useActiveStands().find(({id}) => id === standId);
+  const requestedStand = useStandsById().get(standId ?? '');
+  const stand = requestedStand?.archived ? undefined : requestedStand;
   const isAvailable =
     stand && slotIndex.getSlotStatus(stand.id, dateSlot).kind !== 'booked';
   const chosenCheckOutMs =
@@ -95,7 +96,11 @@ export function CheckInForm({
         <EmptyState
           glyph={StandGlyph}
           title={t('checkIn.empty.title')}
-          message={t('checkIn.empty.message')}
+          message={
+            requestedStand
+              ? t('checkIn.stand.archived', {stand: requestedStand.name})
+              : t('checkIn.empty.message')
+          }
         />
       )}
       {isAvailable && (

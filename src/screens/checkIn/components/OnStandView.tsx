@@ -8,8 +8,10 @@ import type {CheckIn} from '../../../domain/records';
 import {useCompanionBooking} from '../../../hooks/useCheckIns';
 import {useStandsById} from '../../../hooks/useClubRecords';
 import {useCurrentSlot} from '../../../hooks/useClubTime';
+import {useSlotIndex} from '../../../hooks/useSlotIndex';
 import {SightingTally} from '../../logs/SightingTally';
 import {NearbyHuntersNotice} from '../NearbyHuntersNotice';
+import {StandOccupancyNotice} from '../StandOccupancyNotice';
 import {AfternoonNotice} from './AfternoonNotice';
 import {CheckOutButton} from './CheckOutButton';
 import {CompanionsRow} from './CompanionsRow';
@@ -25,6 +27,8 @@ export function OnStandView({checkIn}: {checkIn: CheckIn}): ReactNode {
   const booking = useCompanionBooking(checkIn);
   const currentSlot = useCurrentSlot();
   const dateSlot = checkIn.endedAt === null ? checkIn : currentSlot;
+  const isTaken =
+    useSlotIndex().getSlotStatus(checkIn.standId, dateSlot).kind === 'booked';
   const showMap = (): void =>
     navigation.navigate('Tabs', {screen: 'Map'}, {pop: true});
 
@@ -47,6 +51,13 @@ export function OnStandView({checkIn}: {checkIn: CheckIn}): ReactNode {
             dateSlot={dateSlot}
             advice={t('taken.takeCare')}
           />
+          {!isTaken && (
+            <StandOccupancyNotice
+              stand={stand}
+              dateSlot={dateSlot}
+              excludedUserId={checkIn.userId}
+            />
+          )}
           <AfternoonNotice checkIn={checkIn} />
           <NearbyHuntersNotice stand={stand} dateSlot={dateSlot} />
         </>
