@@ -34,7 +34,7 @@ test("an owner's Account and Notifications", async ({
 
   await device.closeSheet();
   await device.getButton('Delete my data').click();
-  await expect(device.getText('Open club settings')).toBeVisible();
+  await expect(device.getText('Open Club settings')).toBeVisible();
   await inspectScreen(device, 'account-deletion-owner');
 
   await updateNotificationPreferences(owner.client, {

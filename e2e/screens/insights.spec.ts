@@ -62,7 +62,7 @@ test('the forecast, Insights and summaries of a busy club', async ({
   await inspectScreen(device, 'conditions');
 
   await device.getButton('See best bets').click();
-  await expect(device.getButton('Show on the map')).toBeVisible();
+  await expect(device.getButton('Show on map')).toBeVisible();
   await inspectScreen(device, 'best-bets');
 
   await device.closeSheet();

@@ -86,13 +86,13 @@ test("replaces itself with the stand's sheet on request", async () => {
   await renderMap();
   await pressButton(/Best bets/);
 
-  await pressButton('Show on the map');
+  await pressButton('Show on map');
 
   expect(
     await screen.findByRole('heading', {name: 'Pine Ridge'}),
   ).toBeOnTheScreen();
   expect(
-    screen.queryByText('Show on the map', {includeHiddenElements: true}),
+    screen.queryByText('Show on map', {includeHiddenElements: true}),
   ).toBeNull();
 });
 

@@ -132,5 +132,5 @@ test('a stand without logs offers to log a hunt', async () => {
   await renderSummary({standId: STAND_ID}, {});
 
   expect(await screen.findByText('No hunts in 2026–27')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Log a hunt'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Log hunt'})).toBeOnTheScreen();
 });
