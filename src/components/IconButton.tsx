@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, Pressable} from 'react-native';
 import {usePalette} from '../theme/ThemeScope';
+import {preventDoubleTap} from './DoubleTapGuard';
 import {FLOATING_SURFACE_CLASS} from './FloatingCard';
 import {Icon, type Glyph} from './Icon';
 
@@ -18,6 +19,8 @@ interface IconButtonProps {
   variant?: keyof typeof VARIANT_CLASSES;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Pass false if a press replaces the button, so that a double tap counts once. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -27,6 +30,7 @@ export function IconButton({
   variant = 'filled',
   isLoading = false,
   isDisabled = false,
+  isRepeatable = true,
 }: IconButtonProps): ReactNode {
   const {foreground} = usePalette();
   return (
@@ -35,7 +39,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={isRepeatable ? () => onPress() : preventDoubleTap(onPress)}
       className={`items-center justify-center rounded-full active:opacity-70 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-30' : ''}`}>
       {isLoading ? (
         <ActivityIndicator aria-hidden color={foreground} />

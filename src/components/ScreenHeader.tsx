@@ -24,6 +24,7 @@ export function ScreenHeader({
           <IconButton
             glyph={ChevronLeftGlyph}
             label={t('common.back')}
+            isRepeatable={false}
             variant="outlined"
             onPress={navigation.goBack}
           />

@@ -55,6 +55,7 @@ export function MapEditor({
           variant="floating"
           glyph={ChevronLeftGlyph}
           label={t('common.back')}
+          isRepeatable={false}
           onPress={onBack}
         />
         <View

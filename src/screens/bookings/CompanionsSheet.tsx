@@ -60,6 +60,7 @@ export function CompanionsSheet({
                 variant="plain"
                 glyph={CloseGlyph}
                 label={t('remove', {name})}
+                isRepeatable={false}
                 onPress={() =>
                   saveCompanions(
                     companions.filter((_, otherIndex) => otherIndex !== index),
