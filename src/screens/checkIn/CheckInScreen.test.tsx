@@ -239,3 +239,16 @@ test("a hunter on stand is warned of another member's late check-in there", asyn
     await screen.findByText('Dale Walker plans to be here until 12:00 PM.'),
   ).toBeOnTheScreen();
 });
+
+test("the stand's sheet offers a new check-in once the last one has closed", async () => {
+  await renderAppAt('07:00', {
+    ...BOOKED,
+    checkIns: [buildCheckIn({endedAt: NOW})],
+  });
+
+  await openForm('Pine Ridge');
+
+  expect(
+    await screen.findByRole('button', {name: 'Check in now'}),
+  ).toBeOnTheScreen();
+});

@@ -18,13 +18,13 @@ export function StandActions({
   const {t} = useTranslation('translation', {keyPrefix: 'standSheet.actions'});
   const navigation = useNavigation();
   const isCheckedIn = useOwnCheckIns().some(
-    ({standId}) => standId === stand.id,
+    ({standId, endedAt}) => standId === stand.id && endedAt === null,
   );
   const routeNames = ROUTE_NAMES.filter(
     name => name !== 'CheckIn' || isCheckedIn || !stand.archived,
   );
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       {routeNames.map(name => (
         <Button
           key={name}
