@@ -35,12 +35,12 @@ test('acceptance 2: two members race for a slot', async ({
     launchDevice({user: member}),
   ]);
   let releaseRequests = () => {};
-  const bothHaveTapped = new Promise<void>(
+  const requestBarrier = new Promise<void>(
     resolve => (releaseRequests = resolve),
   );
   for (const device of devices) {
     await device.page.route('**/sync', route =>
-      bothHaveTapped.then(() => route.continue()),
+      requestBarrier.then(() => route.continue()),
     );
     await device.getButton('Next day').click();
     await device.getPin('Stand 1').click();

@@ -47,10 +47,7 @@ test.describe('with a fixed forecast', () => {
     const {owner, stands} = await api.createClub();
     await api.createBooking(owner, stands[0].id, {date: TODAY, slot: 'am'});
     const device = await launchDevice({user: owner});
-    const scentCone = device.page
-      .getByTitle('Property map')
-      .contentFrame()
-      .locator('.scent-cone');
+    const scentCone = device.getMap().locator('.scent-cone');
     await expect(scentCone).toBeAttached();
 
     await device.goOffline();

@@ -1,4 +1,3 @@
-import {splitIntoChunks} from '../src/domain/collections';
 import type {Device} from './support/Device';
 import {expect, test} from './support/fixtures';
 import {buildHuntSave} from './support/hunts';
@@ -147,9 +146,7 @@ test("a new member's map is usable while the history loads", async ({
   const saves = Array.from({length: 550}, () =>
     buildHuntSave({standId: stands[0].id}),
   );
-  for (const batch of splitIntoChunks(saves, 50)) {
-    await api.applyOperations(owner, batch);
-  }
+  await api.applyOperations(owner, saves);
   const member = await api.addMember(clubId, 'Kit Rowe');
   const device = await launchDevice();
   const laterPages = /logsSince=[1-9]/;

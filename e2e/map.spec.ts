@@ -7,6 +7,7 @@ import {
   getVertexHandle,
   pressMap,
 } from './support/mapActions';
+import {openFromClubTab} from './support/membership';
 import {signInWithCode} from './support/signIn';
 import {TODAY} from './support/TestApi';
 
@@ -82,8 +83,7 @@ test('an offline restart shows the downloaded imagery', async ({
 }) => {
   const {member} = await api.createClub();
   const device = await launchDevice({user: member});
-  await device.openTab('Club');
-  await device.getButton(/^Offline map/).click();
+  await openFromClubTab(device, /^Offline map/);
   await device.getText('Ready for no signal').waitFor();
 
   await device.goOffline();

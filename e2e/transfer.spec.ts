@@ -7,6 +7,7 @@ import {
   SELF_INTERSECTING_RING,
 } from './support/importFiles';
 import {getCrossingMarker} from './support/mapActions';
+import {openFromClubTab} from './support/membership';
 
 test('one file takes an empty club to 48 stands and a boundary', async ({
   api,
@@ -54,8 +55,7 @@ test("importing the club's own export adds nothing", async ({
 }) => {
   const {owner} = await api.createClub();
   const device = await launchDevice({user: owner});
-  await device.openTab('Club');
-  await device.getButton(/^Club settings/).click();
+  await openFromClubTab(device, /^Club settings/);
   await device.getButton(/^Export/).click();
   const download = device.page.waitForEvent('download');
   await device.getButton(/^GPX file/).click();

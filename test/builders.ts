@@ -17,6 +17,8 @@ export const NOW = '2026-11-14T12:00:00.000Z';
 export const TODAY = '2026-11-14';
 export const TOMORROW = '2026-11-15';
 
+export const MORNING = {date: TODAY, slot: 'am'} as const;
+export const TIMEZONE = 'America/New_York';
 export const CLUB_ID = 'club-1';
 export const USER_ID = 'user-1';
 export const OTHER_USER_ID = 'user-2';
@@ -46,7 +48,7 @@ export function buildClub(fields: Partial<Club> = {}): Club {
     ownerId: USER_ID,
     seasonStart: '07-01',
     units: 'imperial',
-    timezone: 'America/New_York',
+    timezone: TIMEZONE,
     unlocked: false,
     unlockedAt: null,
     createdAt: NOW,

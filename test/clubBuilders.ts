@@ -1,11 +1,7 @@
-import type {ClubRecords, ClubSummary} from '../src/domain/records';
-import {ApiError} from '../src/services/errors';
+import type {ClubSummary} from '../src/domain/records';
 import type {Invite} from '../src/services/invites';
 import type {JoinRequest} from '../src/services/joinRequests';
-import {startSession} from '../src/store/sessionStore';
-import {buildUser, CLUB_ID} from './builders';
-import type {InMemoryApi} from './InMemoryApi';
-import {createDevice, createSignedInDevice} from './renderApp';
+import {CLUB_ID} from './builders';
 
 export const CLUB_PATH = `/clubs/${CLUB_ID}`;
 export const INVITE_TOKEN = 'Zk3_a9-QwErTy012345abc';
@@ -46,34 +42,4 @@ export function buildJoinRequest(
     decidedAt: null,
     ...fields,
   };
-}
-
-export function buildErrorHandler(status: number, code: string) {
-  return () => {
-    throw new ApiError(status, code, `code=${code}`);
-  };
-}
-
-/** Returns a device on which Sam Hollis is signed in and has no club. */
-export async function createDeviceWithoutClub() {
-  const device = createDevice();
-  await startSession(device.adapters, {token: 'token-1', user: buildUser()});
-  device.api.routes['GET /clubs'] = () => [];
-  device.api.routes['GET /me/join-requests'] = () => [];
-  return device;
-}
-
-/** Returns a signed-in device whose club has the returned, initially empty, admin lists. */
-export async function createClubDevice(records: Partial<ClubRecords> = {}) {
-  const device = await createSignedInDevice(records);
-  const joinRequests: JoinRequest[] = [];
-  const invites: Invite[] = [];
-  device.api.routes['GET /clubs'] = () => [];
-  device.api.routes[`GET ${CLUB_PATH}/join-requests`] = () => [...joinRequests];
-  device.api.routes[`GET ${CLUB_PATH}/invites`] = () => [...invites];
-  return {...device, joinRequests, invites};
-}
-
-export function revokeClubAccess(api: InMemoryApi) {
-  api.routes['GET /changes'] = buildErrorHandler(404, 'not_found');
 }

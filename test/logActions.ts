@@ -1,8 +1,13 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import type {ClubRecords} from '../src/domain/records';
 import {buildStand} from './builders';
 import {buildWeather} from './logBuilders';
-import {createSignedInDevice, renderApp, type TestDevice} from './renderApp';
+import {
+  createSignedInDevice,
+  renderApp,
+  restartApp,
+  type TestDevice,
+} from './renderApp';
 import {openTab, pressButton} from './userActions';
 
 export async function renderFeed(records: Partial<ClubRecords> = {}) {
@@ -23,13 +28,8 @@ export async function renderEditor(records: Partial<ClubRecords> = {}) {
 }
 
 export async function restartOnFeed(device: TestDevice) {
-  screen.unmount();
-  renderApp(device);
+  restartApp(device);
   await openTab('Logs');
-}
-
-export async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 /** Presses a button that saves a log, and returns the log that the API then has. */

@@ -1,8 +1,8 @@
 import type {ClubTime} from '../src/domain/huntTimes';
 import {buildDraftFromLog, type LogDraft} from '../src/domain/logDrafts';
-import type {Weather} from '../src/domain/records';
+import type {HuntLog, Weather} from '../src/domain/records';
 import {getInstantMs} from '../src/domain/slots';
-import {buildClub, buildHuntLog, TODAY} from './builders';
+import {buildClub, buildHuntLog, buildSighting, TODAY} from './builders';
 
 /** 38°F, partly cloudy, wind NW 7 mph, at 06:00 club time today. */
 export function buildWeather(fields: Partial<Weather> = {}): Weather {
@@ -29,4 +29,17 @@ export function buildClubTime(time: string, date = TODAY): ClubTime {
 
 export function buildLogDraft(fields: Partial<LogDraft> = {}): LogDraft {
   return {...buildDraftFromLog(buildHuntLog({id: 'log-id'})), ...fields};
+}
+
+/** Returns one log for each of `sightingCounts`. A count of 0 is a hunt without sightings. */
+export function buildHunts(
+  sightingCounts: number[],
+  fields: Partial<HuntLog> = {},
+): HuntLog[] {
+  return sightingCounts.map(count =>
+    buildHuntLog({
+      sightings: count > 0 ? [buildSighting({count})] : [],
+      ...fields,
+    }),
+  );
 }

@@ -4,6 +4,7 @@ import {
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
+import {ApiError} from '../src/services/errors';
 
 /** Returns or throws a response, as an axios adapter does for that `status`. */
 export function settleRequest(
@@ -38,3 +39,9 @@ export const NETWORK_FAULTS = {
   "a captive portal's JSON 200": createStaticAdapter(200, {captive: true}),
   "a proxy's 404": createStaticAdapter(404, '<h1>Not Found</h1>'),
 } satisfies Record<string, AxiosAdapter>;
+
+export function buildErrorHandler(status: number, code: string) {
+  return () => {
+    throw new ApiError(status, code, `code=${code}`);
+  };
+}

@@ -1,4 +1,4 @@
-import {render} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import axios from 'axios';
 import {App} from '../App';
 import type {ClubRecords} from '../src/domain/records';
@@ -30,8 +30,13 @@ export async function createSignedInDevice(records: Partial<ClubRecords> = {}) {
   return device;
 }
 
-/** Launches the app. To simulate a restart, call `screen.unmount()` and render the device again. */
 export function renderApp({adapters}: TestDevice) {
   useSlotStore.setState(useSlotStore.getInitialState());
   render(<App adapters={adapters} />);
+}
+
+/** Force-quits and launches the app. */
+export function restartApp(device: TestDevice) {
+  screen.unmount();
+  renderApp(device);
 }

@@ -1,7 +1,9 @@
-import {CommonActions} from '@react-navigation/native';
 import {act, screen, userEvent} from '@testing-library/react-native';
+import {CommonActions} from '@react-navigation/native';
+import type {ClubRecords} from '../src/domain/records';
 import {navigationRef} from '../src/navigation/clubNavigation';
-import type {StackParams} from '../src/navigation/stack';
+import type {StackParams, TabParams} from '../src/navigation/stack';
+import {createSignedInDevice, renderApp} from './renderApp';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(
@@ -23,4 +25,32 @@ export async function navigateTo(name: keyof StackParams, params?: object) {
 export async function openScreen(name: keyof StackParams, params?: object) {
   await screen.findByRole('tab', {name: 'Map'});
   await navigateTo(name, params);
+}
+
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function pressRadio(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('radio', {name}));
+}
+
+export async function renderTab(
+  name: keyof TabParams,
+  records: Partial<ClubRecords> = {},
+) {
+  const device = await createSignedInDevice(records);
+  renderApp(device);
+  await openTab(name);
+  return device;
+}
+
+export async function renderScreen(
+  name: keyof StackParams,
+  records: Partial<ClubRecords> = {},
+) {
+  const device = await createSignedInDevice(records);
+  renderApp(device);
+  await openScreen(name);
+  return device;
 }

@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {START_TIME, TODAY, TOMORROW} from '../support/TestApi';
 import {expect, test} from './support/fixtures';
-
-const LONG_STAND_NAME =
-  "Granddaddy's Double Ladder Behind the West Cutover Food Plot";
+import {
+  LONG_CLUB_NAME,
+  LONG_DISPLAY_NAME,
+  LONG_STAND_NAME,
+} from './support/longNames';
 
 test('a busy club', async ({api, launchDevice, inspectScreen}) => {
   const {owner} = await api.createDemoClub();
@@ -76,12 +78,9 @@ test('long names and many stands', async ({
   inspectScreen,
 }) => {
   const {clubId, owner, stands} = await api.createClub();
-  const member = await api.addMember(
-    clubId,
-    'Bartholomew Montgomery-Featherstonehaugh',
-  );
+  const member = await api.addMember(clubId, LONG_DISPLAY_NAME);
   await owner.client.patch(`/clubs/${clubId}`, {
-    name: 'Upper Rockfish Valley Sportsmen and Conservation Association',
+    name: LONG_CLUB_NAME,
   });
   await api.applyOperations(owner, [
     {

@@ -8,10 +8,8 @@ import {
   type TestMember,
 } from '../support/TestApi';
 import {expect, test} from './support/fixtures';
+import {LONG_DISPLAY_NAME, LONG_STAND_NAME} from './support/longNames';
 
-const LONG_MEMBER_NAME = 'Bartholomew Featherstonehaugh-Winchester';
-const LONG_STAND_NAME =
-  'The old ladder behind the collapsed tobacco barn by the pond';
 const COMPANIONS = ['Timothy Walker Jr.', 'Grandpa Montgomery', 'Alexandria'];
 
 /** Creates a stand south of Stand 1, 55 m further for each `index`. */
@@ -104,7 +102,7 @@ test('a check-in that is blocked, moved offline and rejected', async ({
   inspectScreen,
 }) => {
   const {clubId, owner, member, stands} = await api.createClub();
-  const neighbor = await api.addMember(clubId, LONG_MEMBER_NAME);
+  const neighbor = await api.addMember(clubId, LONG_DISPLAY_NAME);
   const standId = await createStand(api, owner, LONG_STAND_NAME);
   await createCheckIn(api, neighbor, stands[0].id);
   await bookWithCompanions(api, member, stands[1].id);
@@ -119,7 +117,7 @@ test('a check-in that is blocked, moved offline and rejected', async ({
   await expect(device.getSheet('Choose a stand')).toBeVisible();
   await inspectScreen(device, 'check-in-stand-list');
 
-  await device.getButton(/^The old ladder/).click();
+  await device.getButton(/^Granddaddy/).click();
   await expect(device.getText(/^Another hunter nearby/)).toBeVisible();
   await inspectScreen(device, 'check-in-nearby-location-denied');
 
@@ -187,14 +185,14 @@ test("Who's out on a busy morning, and with hunters overdue", async ({
     expectedCheckOutAt: getInstant('09:00'),
   });
   const standNamesByHunter = Object.entries({
-    [LONG_MEMBER_NAME]: LONG_STAND_NAME,
+    [LONG_DISPLAY_NAME]: LONG_STAND_NAME,
     'Ray Miller': 'Oak Flat',
     'Jo Turner': 'Beaver Pond',
   });
   for (const [index, [name, standName]] of standNamesByHunter.entries()) {
     const hunter = await api.addMember(clubId, name);
     const standId = await createStand(api, owner, standName, index);
-    if (name === LONG_MEMBER_NAME) {
+    if (name === LONG_DISPLAY_NAME) {
       await bookWithCompanions(api, hunter, standId);
     }
     await createCheckIn(api, hunter, standId);

@@ -179,7 +179,7 @@ test('Best bets, Insights and a summary with 150 stands and long names', async (
   await inspectScreen(device, 'insights-stand-picker');
 
   await device.closeSheet();
-  await device.getButton(/^The old box blind.*Morning/).click();
+  await device.getButton(/^Granddaddy.*Morning/).click();
   await inspectSections(device, 'summary-long-name', ['Seen by species']);
 });
 

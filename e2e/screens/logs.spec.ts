@@ -6,10 +6,9 @@ import type {Device} from '../support/Device';
 import {buildHuntSave} from '../support/hunts';
 import {buildJpeg, openLog, pickPhotos, saveLog} from '../support/logActions';
 import {expect, test} from './support/fixtures';
+import {LONG_DISPLAY_NAME, LONG_STAND_NAME} from './support/longNames';
 
 const MID_MORNING = getInstant('10:15:00');
-const LONG_STAND_NAME =
-  'The old ladder behind the second gate past the beaver dam';
 const LONG_SPECIES =
   'Piebald fox squirrel, the one that lives in the white oak';
 const SENTENCE = 'Came out of the cedars and fed along the creek. ';
@@ -178,10 +177,7 @@ test('a log at its limits, and a rejected edit', async ({
   inspectScreen,
 }) => {
   const {clubId, owner, stands} = await api.createClub();
-  const author = await api.addMember(
-    clubId,
-    'Bartholomew Montgomery-Fitzgerald III',
-  );
+  const author = await api.addMember(clubId, LONG_DISPLAY_NAME);
   const logId = randomUUID();
   await api.applyOperations(owner, [
     {

@@ -8,14 +8,15 @@ import {
   RING,
   SELF_INTERSECTING_RING,
 } from '../support/importFiles';
+import {openFromClubTab} from '../support/membership';
 import {expect, test} from './support/fixtures';
+import {LONG_STAND_NAME} from './support/longNames';
 import {suspendRequests} from './support/suspendRequests';
 
 const TRAIL = buildRoute('Walk in from the gate', 'Line', RING.slice(0, 2));
 
 async function openExport(device: Device) {
-  await device.openTab('Club');
-  await device.getButton(/^Club settings/).click();
+  await openFromClubTab(device, /^Club settings/);
   await device.getButton(/^Export/).click();
 }
 
@@ -66,11 +67,7 @@ test('the review of an imported file', async ({
   await chooseImportFile(
     device,
     buildGpx([
-      buildWaypoint(
-        "Grandpa Whitfield's Double Ladder Behind the Tobacco Barn",
-        'Tree Stand',
-        27,
-      ),
+      buildWaypoint(LONG_STAND_NAME, 'Tree Stand', 27),
       buildWaypoint('Bean Field Box', 'Blind', 44),
       buildWaypoint('Bean Field Box', 'Blind', 44),
       buildRoute('Home Farm', 'Area', SELF_INTERSECTING_RING),

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {splitIntoChunks} from '../../src/domain/collections';
 import type {Role} from '../../src/domain/records';
 import type {DateSlot} from '../../src/domain/slots';
 import type {Credentials} from '../../src/services/auth';
@@ -6,6 +7,7 @@ import {createApiClient, type ApiClient} from '../../src/services/client';
 import {createClub, saveBoundary} from '../../src/services/clubs';
 import {fetchChanges, sendOperations} from '../../src/services/sync';
 import type {OperationInput} from '../../src/sync/operations';
+import {MAX_OPERATION_COUNT} from '../../src/sync/sendBatch';
 
 /** Every test starts on a Saturday at 05:12 club time. */
 export const START_TIME = '2026-11-14T05:12:00-05:00';
@@ -112,16 +114,18 @@ export class TestApi {
     {client, clubId}: TestMember,
     inputs: OperationInput[],
   ) {
-    const results = await sendOperations(
-      client,
-      clubId,
-      inputs.map(input => ({...input, id: randomUUID()})),
-    );
-    const rejection = results.find(result => result.status === 'rejected');
-    if (rejection) {
-      throw new Error(
-        `operation was rejected with errorCode=${rejection.errorCode}`,
+    for (const batch of splitIntoChunks(inputs, MAX_OPERATION_COUNT)) {
+      const results = await sendOperations(
+        client,
+        clubId,
+        batch.map(input => ({...input, id: randomUUID()})),
       );
+      const rejection = results.find(result => result.status === 'rejected');
+      if (rejection) {
+        throw new Error(
+          `operation was rejected with errorCode=${rejection.errorCode}`,
+        );
+      }
     }
   }
 

@@ -1,6 +1,7 @@
 import {
   buildBooking,
   buildStand,
+  MORNING,
   OTHER_STAND_ID,
   OTHER_USER_ID,
   STAND_ID,
@@ -12,7 +13,6 @@ import {canBookAllDay, listFreeStands, listUpcomingBookings} from './bookings';
 import type {Booking} from './records';
 import {buildSlotIndex} from './slotStatus';
 
-const MORNING = {date: TODAY, slot: 'am'} as const;
 const AFTERNOON = {date: TODAY, slot: 'pm'} as const;
 
 function indexBookings(...bookings: Booking[]) {

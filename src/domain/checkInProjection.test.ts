@@ -11,7 +11,7 @@ import type {Booking, CheckIn} from './records';
 
 const AFTERNOON = buildBooking({slot: 'pm'});
 
-function projectAt(
+function projectCheckInAt(
   instant: string,
   bookings: Booking[] = [],
   fields: Partial<CheckIn> = {},
@@ -24,43 +24,47 @@ function projectAt(
 }
 
 test('a check-in is open until its slot ends', () => {
-  expect(projectAt(getInstant('11:59'))).toMatchObject([{endedAt: null}]);
+  expect(projectCheckInAt(getInstant('11:59'))).toMatchObject([
+    {endedAt: null},
+  ]);
 });
 
 test('a check-in closes at the end of its slot and stays unresolved', () => {
-  expect(projectAt(getInstant('12:00'))).toMatchObject([
+  expect(projectCheckInAt(getInstant('12:00'))).toMatchObject([
     {endedAt: getInstant('12:00'), checkedOutAt: null},
   ]);
 });
 
 test('a closed check-in expires after 7 days', () => {
-  expect(projectAt(getInstant('11:59', '2026-11-21'))).toHaveLength(1);
-  expect(projectAt(getInstant('12:00', '2026-11-21'))).toEqual([]);
+  expect(projectCheckInAt(getInstant('11:59', '2026-11-21'))).toHaveLength(1);
+  expect(projectCheckInAt(getInstant('12:00', '2026-11-21'))).toEqual([]);
 });
 
 test('an all-day check-in moves to the afternoon at noon and keeps its id', () => {
   expect(
-    projectAt(getInstant('12:00'), [AFTERNOON], {id: 'all-day'}),
+    projectCheckInAt(getInstant('12:00'), [AFTERNOON], {id: 'all-day'}),
   ).toMatchObject([
     {id: 'all-day', slot: 'pm', endedAt: null, closesAt: getInstant('24:00')},
   ]);
 });
 
 test('a moved check-in closes at midnight', () => {
-  expect(projectAt(getInstant('24:00'), [AFTERNOON])).toMatchObject([
+  expect(projectCheckInAt(getInstant('24:00'), [AFTERNOON])).toMatchObject([
     {endedAt: getInstant('24:00')},
   ]);
 });
 
 test('booking the afternoon postpones a default check-out time before noon', () => {
-  expect(projectAt(getInstant('09:00'), [AFTERNOON])).toMatchObject([
+  expect(projectCheckInAt(getInstant('09:00'), [AFTERNOON])).toMatchObject([
     {slot: 'am', expectedCheckOutAt: getInstant('18:04')},
   ]);
 });
 
 test('the noon move keeps a chosen check-out time', () => {
   expect(
-    projectAt(getInstant('12:00'), [AFTERNOON], {isCheckOutTimeChosen: true}),
+    projectCheckInAt(getInstant('12:00'), [AFTERNOON], {
+      isCheckOutTimeChosen: true,
+    }),
   ).toMatchObject([{slot: 'pm', expectedCheckOutAt: getInstant('12:00')}]);
 });
 
@@ -70,6 +74,6 @@ test.each([
   ['that the server lacks', {isPending: true, createdAt: getInstant('11:00')}],
 ])('an afternoon booking %s moves nothing', (_, fields) => {
   expect(
-    projectAt(getInstant('12:00'), [{...AFTERNOON, ...fields}]),
+    projectCheckInAt(getInstant('12:00'), [{...AFTERNOON, ...fields}]),
   ).toMatchObject([{slot: 'am', endedAt: getInstant('12:00')}]);
 });

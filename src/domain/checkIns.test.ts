@@ -1,7 +1,9 @@
 import {
   buildBooking,
   buildCheckIn,
+  MORNING,
   OTHER_USER_ID,
+  TIMEZONE,
   TODAY,
   TOMORROW,
 } from '../../test/builders';
@@ -13,9 +15,6 @@ import {
   listBookingsWithoutCheckIn,
   listCheckInSlots,
 } from './checkIns';
-
-const TIMEZONE = 'America/New_York';
-const MORNING = {date: TODAY, slot: 'am'} as const;
 
 test.each([
   ['09:59', 'onStand'],

@@ -5,7 +5,7 @@ import {
   OTHER_STAND_ID,
   STAND_ID,
 } from '../../test/builders';
-import {buildHunts} from '../../test/insightBuilders';
+import {buildHunts} from '../../test/logBuilders';
 import {
   computeInsights,
   getTemperatureBand,
@@ -115,7 +115,7 @@ test.each([-20, -10, 0, 10, 20, 30, 40, 60, 70])(
   },
 );
 
-test('sightings are counted by hour across midnight, and untimed ones apart', () => {
+test('sightings are counted by hour across midnight, and untimed ones separately', () => {
   const log = buildHuntLog({
     startTime: '22:00',
     endTime: '01:00',

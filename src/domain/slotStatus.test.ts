@@ -1,18 +1,16 @@
 import {
   buildBooking,
   buildCheckIn,
+  MORNING,
   NOW,
   OTHER_STAND_ID,
   OTHER_USER_ID,
   STAND_ID,
-  TODAY,
   TOMORROW,
   USER_ID,
 } from '../../test/builders';
 import type {Booking, CheckIn} from './records';
 import {buildSlotIndex} from './slotStatus';
-
-const MORNING = {date: TODAY, slot: 'am'} as const;
 
 function getMorningStatus(bookings: Booking[], checkIns: CheckIn[] = []) {
   return buildSlotIndex(bookings, checkIns, USER_ID).getSlotStatus(

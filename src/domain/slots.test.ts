@@ -1,4 +1,5 @@
 import {Settings} from 'luxon';
+import {TIMEZONE} from '../../test/builders';
 import {
   addDays,
   getLastBookableDate,
@@ -6,8 +7,6 @@ import {
   getSlotEndMs,
   hasSlotEnded,
 } from './slots';
-
-const TIMEZONE = 'America/New_York';
 
 afterEach(() => {
   Settings.defaultZone = 'system';

@@ -6,7 +6,7 @@ import {
   TODAY,
   USER_ID,
 } from '../../test/builders';
-import {buildHunts} from '../../test/insightBuilders';
+import {buildHunts} from '../../test/logBuilders';
 import {groupBy} from './collections';
 import type {HuntLog, Stand} from './records';
 import {buildSlotIndex} from './slotStatus';

@@ -20,16 +20,16 @@ test('useUnresolvedCheckIns keeps its identity until its content changes', async
       <SyncEngineContext value={engine}>{children}</SyncEngineContext>
     ),
   });
-  async function syncAt(time: string) {
+  async function readCheckInsAt(time: string) {
     adapters.clock.setTime(getInstant(time));
     await act(() => engine.sync());
     return result.current;
   }
 
-  const open = await syncAt('08:00');
-  const stillOpen = await syncAt('09:00');
-  const closed = await syncAt('12:00');
-  const stillClosed = await syncAt('13:00');
+  const open = await readCheckInsAt('08:00');
+  const stillOpen = await readCheckInsAt('09:00');
+  const closed = await readCheckInsAt('12:00');
+  const stillClosed = await readCheckInsAt('13:00');
 
   expect(stillOpen).toBe(open);
   expect(closed).not.toBe(open);

@@ -1,6 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {createDeviceWithoutClub} from '../../test/clubBuilders';
+import {createDeviceWithoutClub} from '../../test/clubActions';
 import {reconnectNetwork} from '../../test/networkActions';
 import {
   createSignedInDevice,

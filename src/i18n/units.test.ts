@@ -1,7 +1,6 @@
 import '.';
 import {convertToStoredUnits} from '../domain/units';
 import {formatQuantity} from './units';
-import {formatWind} from './weather';
 
 test.each([
   ['temperature', 3.3, '38°F', '3°C'],
@@ -20,23 +19,5 @@ test.each([165, 21.25, 0.5])(
     const weightKg = convertToStoredUnits('weight', pounds, 'imperial');
 
     expect(formatQuantity('weight', weightKg, 'imperial')).toBe(`${pounds} lb`);
-  },
-);
-
-test.each([
-  [337.4, 3.1, 'NW 7 mph'],
-  [337.5, 3.1, 'N 7 mph'],
-  [22.4, null, 'N'],
-  [22.5, null, 'NE'],
-  [360, null, 'N'],
-  [null, 3.1, '7 mph'],
-  [180, 0.1, 'Calm'],
-  [null, null, null],
-])(
-  'formats windFromDeg=%p, windSpeedMs=%p as %p',
-  (windFromDeg, windSpeedMs, expectedText) => {
-    expect(formatWind({windFromDeg, windSpeedMs}, 'imperial')).toBe(
-      expectedText,
-    );
   },
 );

@@ -70,7 +70,7 @@ test('retries after 1, 5 and 30 minutes across restarts, then fails', async () =
   expect(await runUploads()).toMatchObject([{uploadState: 'failed'}]);
 });
 
-test('spends no retry when the signal is lost during an upload', async () => {
+test('counts no failure when the signal is lost during an upload', async () => {
   const {harness, handleUpload, runUploads} = await queuePhoto();
   handleUpload.mockImplementation(() => {
     harness.api.isUnavailable = true;

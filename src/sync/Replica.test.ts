@@ -3,8 +3,8 @@ import {
   buildClubRecords,
   buildHuntLog,
 } from '../../test/builders';
-import {buildChanges} from '../../test/changesBuilders';
 import {MemoryStorage} from '../../test/fakes/MemoryStorage';
+import {buildChanges} from '../../test/syncBuilders';
 import type {Changes} from '../services/sync';
 import {Replica} from './Replica';
 import {ScopedStorage} from './ScopedStorage';

@@ -1,7 +1,7 @@
 import {buildBooking, buildHuntLog} from '../../test/builders';
 import {createSyncedHarness, EngineHarness} from '../../test/EngineHarness';
 import {createStaticAdapter, NETWORK_FAULTS} from '../../test/networkFaults';
-import {buildBookingCreate, buildLogSave} from '../../test/operationBuilders';
+import {buildBookingCreate, buildLogSave} from '../../test/syncBuilders';
 import {StorageWriteError} from './ScopedStorage';
 
 function createErrorAdapter(status: number, code: string) {

@@ -9,7 +9,7 @@ import {
   type EngineHarness,
 } from '../../test/EngineHarness';
 import {NETWORK_FAULTS} from '../../test/networkFaults';
-import {buildBookingCreate} from '../../test/operationBuilders';
+import {buildBookingCreate} from '../../test/syncBuilders';
 import type {ClubRecords} from '../domain/records';
 
 const OWN_LOG = buildHuntLog({id: 'own-log', notes: 'Two does at dawn'});

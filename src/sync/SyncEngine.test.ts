@@ -7,7 +7,7 @@ import {
 } from '../../test/builders';
 import {createSyncedHarness, EngineHarness} from '../../test/EngineHarness';
 import {NETWORK_FAULTS} from '../../test/networkFaults';
-import {buildBookingCreate, buildLogSave} from '../../test/operationBuilders';
+import {buildBookingCreate, buildLogSave} from '../../test/syncBuilders';
 import {buildQueuedUpload, getPhotoUploads} from './logStorage';
 import type {OperationInput} from './operations';
 

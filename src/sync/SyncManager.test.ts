@@ -9,7 +9,7 @@ import {FakeWebSocket} from '../../test/fakes/FakeWebSocket';
 import {MemoryFileStore} from '../../test/fakes/MemoryFileStore';
 import {ProcessStorage} from '../../test/fakes/ProcessStorage';
 import {createStaticAdapter} from '../../test/networkFaults';
-import {buildLogSave} from '../../test/operationBuilders';
+import {buildLogSave} from '../../test/syncBuilders';
 import {buildDraftFromLog} from '../domain/logDrafts';
 import {buildQueuedUpload, getLogDrafts, getPhotoUploads} from './logStorage';
 import {SyncManager} from './SyncManager';
@@ -118,7 +118,7 @@ describe('an ended membership', () => {
     expect(await files.hasFile(PHOTO_PATH)).toBe(false);
   });
 
-  test('stops the club for good, even if the manager starts during the erase', async () => {
+  test('stops the club permanently, even if the manager starts during the erase', async () => {
     const {manager, harness, engine, onClubRemoved} =
       await startManagerWithClub();
     onClubRemoved.mockImplementation(() => manager.start());

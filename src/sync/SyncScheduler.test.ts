@@ -1,5 +1,5 @@
 import {createSyncedHarness, EngineHarness} from '../../test/EngineHarness';
-import {buildBookingCreate} from '../../test/operationBuilders';
+import {buildBookingCreate} from '../../test/syncBuilders';
 import {SyncScheduler} from './SyncScheduler';
 
 jest.mock('./backoff', () => ({

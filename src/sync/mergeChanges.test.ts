@@ -1,5 +1,5 @@
 import {buildBooking, buildCheckIn, NOW} from '../../test/builders';
-import {buildChanges} from '../../test/changesBuilders';
+import {buildChanges} from '../../test/syncBuilders';
 import {mergeChanges} from './mergeChanges';
 
 test('an old check-in is kept only while it is unresolved', () => {

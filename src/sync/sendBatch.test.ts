@@ -1,6 +1,6 @@
 import {createSyncedHarness} from '../../test/EngineHarness';
 import {settleRequest} from '../../test/networkFaults';
-import {buildLogSave} from '../../test/operationBuilders';
+import {buildLogSave} from '../../test/syncBuilders';
 
 function buildLogSaves(length: number) {
   return Array.from({length}, (_, index) => buildLogSave({id: `log-${index}`}));

@@ -6,7 +6,7 @@ import {
   type OperationResult,
 } from '../services/sync';
 
-const MAX_OPERATION_COUNT = 50;
+export const MAX_OPERATION_COUNT = 50;
 // Far below the server's 8 MB, so that a weak signal can send a batch within the request timeout.
 const MAX_JSON_LENGTH = 100_000;
 /** These refuse the token, the membership, the route or the timing, whatever the body holds. */

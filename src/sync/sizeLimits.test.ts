@@ -10,7 +10,7 @@ import {
   createSyncedHarness,
   type EngineHarness,
 } from '../../test/EngineHarness';
-import {buildLogSave} from '../../test/operationBuilders';
+import {buildLogSave} from '../../test/syncBuilders';
 
 const POSITION = {lat: -37.123456789012344, lng: -178.12345678901235};
 

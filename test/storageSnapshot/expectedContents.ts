@@ -25,7 +25,7 @@ import {
   buildBookingCreate,
   buildLogSave,
   buildStandSave,
-} from '../operationBuilders';
+} from '../syncBuilders';
 
 const sightings = [
   buildSighting({id: 'sighting', time: '06:40', note: 'By the creek'}),

@@ -1,16 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import {splitIntoChunks} from '../../../src/domain/collections';
 import {addDays} from '../../../src/domain/slots';
 import {WIND_SECTORS} from '../../../src/domain/stands';
 import type {OperationInput} from '../../../src/sync/operations';
 import {buildHuntSave} from '../../support/hunts';
 import {START_TIME, TODAY, type TestApi} from '../../support/TestApi';
+import {LONG_STAND_NAME} from './longNames';
 
-const MAX_BATCH_SIZE = 50;
 const STAND_COUNT = 150;
 const LOG_COUNT = 240;
-const LONG_STAND_NAME =
-  'The old box blind behind the second gate past the beaver dam';
 const SPECIES = [
   'Whitetail',
   'Eastern wild turkey, the flock that roosts by the power line',
@@ -67,8 +64,6 @@ export async function createLargeClub(api: TestApi) {
     ...stands.map(payload => ({type: 'stand.save' as const, payload})),
     ...hunts,
   ];
-  for (const batch of splitIntoChunks(inputs, MAX_BATCH_SIZE)) {
-    await api.applyOperations(owner, batch);
-  }
+  await api.applyOperations(owner, inputs);
   return owner;
 }

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {buildClubSummary, createClubDevice} from '../../../test/clubBuilders';
+import {createClubDevice} from '../../../test/clubActions';
+import {buildClubSummary} from '../../../test/clubBuilders';
 import {renderApp} from '../../../test/renderApp';
 import {openScreen, pressButton} from '../../../test/userActions';
 import {ApiError} from '../../services/errors';

@@ -1,6 +1,10 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildCheckIn, USER_ID} from '../../../test/builders';
-import {createSignedInDevice, renderApp} from '../../../test/renderApp';
+import {
+  createSignedInDevice,
+  renderApp,
+  restartApp,
+} from '../../../test/renderApp';
 import {openScreen, openTab, pressButton} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';
 import {getSelectionKey} from '../../sync/storageKeys';
@@ -50,8 +54,7 @@ test('without signal, revokes the token once the server responds after a restart
     revokeToken(headers.Authorization);
   device.api.isUnavailable = true;
   await signOut();
-  screen.unmount();
-  renderApp(device);
+  restartApp(device);
   await screen.findByText('Send me a code');
   device.api.isUnavailable = false;
 

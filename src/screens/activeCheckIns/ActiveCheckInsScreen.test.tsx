@@ -8,9 +8,10 @@ import {
   OTHER_USER_ID,
   STAND_ID,
 } from '../../../test/builders';
-import {disconnectDevice, renderAppAt} from '../../../test/checkIns';
+import {renderAppAt} from '../../../test/checkInActions';
 import {getInstant} from '../../../test/clubTime';
 import {readMapState} from '../../../test/mapActions';
+import {disconnectNetwork} from '../../../test/networkActions';
 import {pressButton} from '../../../test/userActions';
 
 const CHECK_IN = buildCheckIn({userId: OTHER_USER_ID});
@@ -38,7 +39,7 @@ test('lists a booked member while everyone is back', async () => {
 test('shows its age offline', async () => {
   const device = await renderAppAt('08:00', {checkIns: [CHECK_IN]});
   device.adapters.clock.setTime(getInstant('08:20'));
-  await disconnectDevice(device);
+  await disconnectNetwork(device);
 
   await pressButton("Who's out: 1 out");
 

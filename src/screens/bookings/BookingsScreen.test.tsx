@@ -1,18 +1,15 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {expectOperations} from '../../../test/assertions';
 import {buildBooking, OTHER_USER_ID, TOMORROW} from '../../../test/builders';
-import {createSignedInDevice, renderApp} from '../../../test/renderApp';
-import {openTab, pressButton} from '../../../test/userActions';
-import type {ClubRecords} from '../../domain/records';
-
-async function renderBookings(records: Partial<ClubRecords> = {}) {
-  const device = await createSignedInDevice(records);
-  renderApp(device);
-  await openTab('Bookings');
-  return device;
-}
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  renderTab,
+} from '../../../test/userActions';
 
 test('a free cell is booked in two taps', async () => {
-  await renderBookings();
+  await renderTab('Bookings');
 
   await pressButton('Oak Flat, Afternoon, free');
   await pressButton('Book this afternoon');
@@ -21,20 +18,16 @@ test('a free cell is booked in two taps', async () => {
 });
 
 test('"All day" sends one operation for both slots', async () => {
-  const {api} = await renderBookings();
+  const {api} = await renderTab('Bookings');
 
   await pressButton('Oak Flat, Morning, free');
   await pressButton('Book all day');
 
-  await waitFor(() =>
-    expect(api.appliedOperations).toMatchObject([
-      {type: 'booking.createAllDay'},
-    ]),
-  );
+  await expectOperations(api, [{type: 'booking.createAllDay'}]);
 });
 
 test('a confirmed cancellation frees the slot', async () => {
-  await renderBookings({bookings: [buildBooking()]});
+  await renderTab('Bookings', {bookings: [buildBooking()]});
   await pressButton('Pine Ridge, Morning, yours');
 
   await pressButton('Cancel');
@@ -46,7 +39,7 @@ test('a confirmed cancellation frees the slot', async () => {
 });
 
 test("a member cannot cancel another member's booking", async () => {
-  await renderBookings({
+  await renderTab('Bookings', {
     role: 'member',
     bookings: [buildBooking({userId: OTHER_USER_ID})],
   });
@@ -58,14 +51,11 @@ test("a member cannot cancel another member's booking", async () => {
 });
 
 test('a companion is added to the booking', async () => {
-  const {api} = await renderBookings({bookings: [buildBooking()]});
+  const {api} = await renderTab('Bookings', {bookings: [buildBooking()]});
   await pressButton('Pine Ridge, Morning, yours');
   await pressButton('Bring someone along');
 
-  await userEvent.paste(
-    await screen.findByLabelText("Companion's name"),
-    ' Eli ',
-  );
+  await fillField("Companion's name", ' Eli ');
   await pressButton('Add companion');
 
   await waitFor(() =>
@@ -74,13 +64,11 @@ test('a companion is added to the booking', async () => {
 });
 
 test("the day strip shows another day's board", async () => {
-  await renderBookings({
+  await renderTab('Bookings', {
     bookings: [buildBooking({date: TOMORROW, userId: OTHER_USER_ID})],
   });
 
-  await userEvent.press(
-    screen.getByRole('radio', {name: 'Sunday, November 15, 2026'}),
-  );
+  await pressRadio('Sunday, November 15, 2026');
 
   expect(
     screen.getByRole('button', {
@@ -90,7 +78,7 @@ test("the day strip shows another day's board", async () => {
 });
 
 test('the calendar ends 60 days from today', async () => {
-  await renderBookings();
+  await renderTab('Bookings');
   await pressButton('November');
 
   await pressButton('Next month');
@@ -105,7 +93,7 @@ test('the calendar ends 60 days from today', async () => {
 });
 
 test('a club without stands offers its admin to add one', async () => {
-  await renderBookings({stands: []});
+  await renderTab('Bookings', {stands: []});
 
   expect(screen.getByText('No stands to book yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Add a stand'})).toBeOnTheScreen();

@@ -1,9 +1,11 @@
 import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildBooking, buildCheckIn, CLUB_ID} from '../../../test/builders';
-import {disconnectDevice, renderAppAt} from '../../../test/checkIns';
+import {renderAppAt} from '../../../test/checkInActions';
 import {getInstant} from '../../../test/clubTime';
 import {FakeClock} from '../../../test/fakes/FakeClock';
+import {disconnectNetwork} from '../../../test/networkActions';
+import {buildErrorHandler} from '../../../test/networkFaults';
 import {
   createSignedInDevice,
   renderApp,
@@ -11,7 +13,6 @@ import {
 } from '../../../test/renderApp';
 import {pressButton} from '../../../test/userActions';
 import {closeClub} from '../../navigation/clubNavigation';
-import {ApiError} from '../../services/errors';
 
 const ON_STAND = {checkIns: [buildCheckIn()]};
 
@@ -62,7 +63,7 @@ test('a check-out cancels the reminder', async () => {
 
 test('an unsent check-out has its own reminder', async () => {
   const device = await renderWithReminder();
-  await disconnectDevice(device);
+  await disconnectNetwork(device);
 
   await pressButton('Check out');
 
@@ -75,7 +76,7 @@ test('an unsent check-out has its own reminder', async () => {
 
 test('sending a queued check-out cancels its reminder', async () => {
   const device = await renderAppAt('12:10', ON_STAND);
-  await disconnectDevice(device);
+  await disconnectNetwork(device);
   await pressButton('Check out');
   await expectReminderTimes(device, ['12:25']);
 
@@ -96,9 +97,7 @@ test('an all-day hunter is reminded an hour after sunset', async () => {
 
 test('removal from the club cancels the reminder', async () => {
   const device = await renderWithReminder();
-  device.api.routes['GET /changes'] = () => {
-    throw new ApiError(404, 'not_found', 'clubId matches no club');
-  };
+  device.api.routes['GET /changes'] = buildErrorHandler(404, 'not_found');
 
   await act(async () => device.adapters.network.emitChange(true));
 
@@ -109,7 +108,7 @@ test('the prompt appears offline and gives the time of the alert', async () => {
   const device = await renderWithReminder();
 
   device.adapters.clock.setTime(getInstant('12:10'));
-  await disconnectDevice(device);
+  await disconnectNetwork(device);
 
   expect(
     await screen.findByText(/^At 12:30 PM, Creek Lease will be told/),
@@ -125,7 +124,7 @@ test('an extension moves the reminder', async () => {
 });
 
 test('an offline extension offers a text', async () => {
-  await disconnectDevice(await renderAppAt('12:10', ON_STAND));
+  await disconnectNetwork(await renderAppAt('12:10', ON_STAND));
 
   await pressButton('+1 hour');
 

@@ -1,5 +1,6 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
+import {expectPayloads} from '../../../test/assertions';
 import {
   buildBooking,
   buildCheckIn,
@@ -11,14 +12,10 @@ import {
   TODAY,
   TOMORROW,
 } from '../../../test/builders';
-import {
-  disconnectDevice,
-  expectPayloads,
-  openStandSheet,
-  renderAppAt,
-} from '../../../test/checkIns';
+import {openStandSheet, renderAppAt} from '../../../test/checkInActions';
 import {getInstant} from '../../../test/clubTime';
-import {openScreen, pressButton} from '../../../test/userActions';
+import {disconnectNetwork} from '../../../test/networkActions';
+import {openScreen, pressButton, pressRadio} from '../../../test/userActions';
 import {selectSlot} from '../../store/slotStore';
 
 const BOOKED = {bookings: [buildBooking()]};
@@ -79,7 +76,7 @@ test('the afternoon can be chosen from 11:00', async () => {
   const device = await renderAppAt('11:00');
   await openForm('Oak Flat');
 
-  await userEvent.press(await screen.findByRole('radio', {name: 'Afternoon'}));
+  await pressRadio('Afternoon');
   await pressButton('Check in now');
 
   await expectPayloads(device, [{standId: OTHER_STAND_ID, slot: 'pm'}]);
@@ -130,7 +127,7 @@ test('an offline check-in offers a prefilled text', async () => {
   const device = await renderAppAt('07:00', {
     bookings: [buildBooking({companions: ['Tim']})],
   });
-  await disconnectDevice(device);
+  await disconnectNetwork(device);
   await pressButton('Check in');
   await pressButton('Check in now');
 

@@ -7,7 +7,7 @@ import {
   OTHER_STAND_ID,
   OTHER_USER_ID,
 } from '../../../test/builders';
-import {openStandSheet, renderAppAt} from '../../../test/checkIns';
+import {openStandSheet, renderAppAt} from '../../../test/checkInActions';
 import {pressButton} from '../../../test/userActions';
 
 // Oak Flat is 100 m north of Pine Ridge.

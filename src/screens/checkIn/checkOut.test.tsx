@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {expectPayloads} from '../../../test/assertions';
 import {
   buildBooking,
   buildCheckIn,
@@ -7,12 +8,9 @@ import {
   OTHER_USER_ID,
   STAND_ID,
 } from '../../../test/builders';
-import {
-  disconnectDevice,
-  expectPayloads,
-  renderAppAt,
-} from '../../../test/checkIns';
+import {renderAppAt} from '../../../test/checkInActions';
 import {getInstant} from '../../../test/clubTime';
+import {disconnectNetwork} from '../../../test/networkActions';
 import {pressButton} from '../../../test/userActions';
 
 const ON_STAND = {bookings: [buildBooking()], checkIns: [buildCheckIn()]};
@@ -68,7 +66,7 @@ test('a check-out offers to log the hunt', async () => {
 
 test('an offline check-out offers a prefilled text', async () => {
   const device = await renderAppAt('09:30', ON_STAND);
-  await disconnectDevice(device);
+  await disconnectNetwork(device);
   await pressButton('Check out');
 
   await pressButton('Send a text');
@@ -79,7 +77,7 @@ test('an offline check-out offers a prefilled text', async () => {
 });
 
 test('the map offers the text again while a check-out is unsent', async () => {
-  await disconnectDevice(await renderAppAt('09:30', ON_STAND));
+  await disconnectNetwork(await renderAppAt('09:30', ON_STAND));
   await pressButton('Check out');
   await pressButton('Continue');
   await pressButton('Not now');

@@ -1,12 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {buildCheckIn, CLUB_ID} from '../../../test/builders';
-import {renderClubTab} from '../../../test/clubActions';
-import {
-  buildErrorHandler,
-  CLUB_PATH,
-  revokeClubAccess,
-} from '../../../test/clubBuilders';
+import {renderClubTab, revokeClubAccess} from '../../../test/clubActions';
+import {CLUB_PATH} from '../../../test/clubBuilders';
 import {reconnectNetwork} from '../../../test/networkActions';
+import {buildErrorHandler} from '../../../test/networkFaults';
 import type {TestDevice} from '../../../test/renderApp';
 import {pressButton} from '../../../test/userActions';
 

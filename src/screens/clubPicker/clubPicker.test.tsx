@@ -1,10 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildClub} from '../../../test/builders';
-import {
-  buildClubSummary,
-  buildJoinRequest,
-  createDeviceWithoutClub,
-} from '../../../test/clubBuilders';
+import {createDeviceWithoutClub} from '../../../test/clubActions';
+import {buildClubSummary, buildJoinRequest} from '../../../test/clubBuilders';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
 import {pressButton} from '../../../test/userActions';
 

@@ -1,4 +1,5 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {expectOperations} from '../../../test/assertions';
 import {
   buildBooking,
   buildStand,
@@ -8,7 +9,7 @@ import {
   TOMORROW,
 } from '../../../test/builders';
 import {renderMapWithForecast} from '../../../test/forecasts';
-import {buildHunts} from '../../../test/insightBuilders';
+import {buildHunts} from '../../../test/logBuilders';
 import {pressButton} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';
 
@@ -60,11 +61,9 @@ test('books the first stand in two taps', async () => {
   await pressButton(/Best bets/);
   await pressButton('Book this morning');
 
-  await waitFor(() =>
-    expect(api.appliedOperations).toMatchObject([
-      {type: 'booking.create', payload: {standId: STAND_ID}},
-    ]),
-  );
+  await expectOperations(api, [
+    {type: 'booking.create', payload: {standId: STAND_ID}},
+  ]);
 });
 
 test('books a lower-ranked stand for the selected date', async () => {
@@ -75,11 +74,9 @@ test('books a lower-ranked stand for the selected date', async () => {
   await pressButton(/Oak Flat/);
   await pressButton('Book tomorrow morning');
 
-  await waitFor(() =>
-    expect(api.appliedOperations).toMatchObject([
-      {payload: {standId: OTHER_STAND_ID, date: TOMORROW}},
-    ]),
-  );
+  await expectOperations(api, [
+    {payload: {standId: OTHER_STAND_ID, date: TOMORROW}},
+  ]);
 });
 
 test("replaces itself with the stand's sheet on request", async () => {
@@ -103,11 +100,9 @@ test('moves an existing booking, then closes', async () => {
 
   await pressButton('Move here');
 
-  await waitFor(() =>
-    expect(api.appliedOperations).toMatchObject([
-      {type: 'booking.move', payload: {standId: OTHER_STAND_ID}},
-    ]),
-  );
+  await expectOperations(api, [
+    {type: 'booking.move', payload: {standId: OTHER_STAND_ID}},
+  ]);
   expect(screen.queryByText('Best bets')).toBeNull();
 });
 

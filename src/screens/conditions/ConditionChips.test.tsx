@@ -1,7 +1,7 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildForecast, renderMapWithForecast} from '../../../test/forecasts';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
-import {pressButton} from '../../../test/userActions';
+import {pressButton, pressRadio} from '../../../test/userActions';
 import {HOUR_MS} from '../../domain/slots';
 
 async function renderStoredForecast(ageHours: number) {
@@ -72,7 +72,7 @@ test('the sun and the moon are shown without a forecast', async () => {
 test('the afternoon shows the sunset', async () => {
   await renderMapWithForecast();
 
-  await userEvent.press(screen.getByRole('radio', {name: 'PM'}));
+  await pressRadio('PM');
 
   expect(screen.getByLabelText(/^Sunset 5:0\d PM$/)).toBeOnTheScreen();
 });

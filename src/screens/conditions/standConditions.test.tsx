@@ -6,7 +6,7 @@ import {
   STAND_ID,
 } from '../../../test/builders';
 import {renderMapWithForecast} from '../../../test/forecasts';
-import {buildHunts} from '../../../test/insightBuilders';
+import {buildHunts} from '../../../test/logBuilders';
 import {emitMapEvents, readMapState} from '../../../test/mapActions';
 import type {TestDevice} from '../../../test/renderApp';
 import {pressButton} from '../../../test/userActions';

@@ -1,14 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {buildClub, buildHuntLog} from '../../../test/builders';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
-import {openScreen, pressButton} from '../../../test/userActions';
+import {openScreen, pressButton, renderScreen} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';
 
 async function renderExport(records: Partial<ClubRecords> = {}) {
-  const device = await createSignedInDevice(records);
-  renderApp(device);
-  await openScreen('Export');
-  return device.adapters;
+  return (await renderScreen('Export', records)).adapters;
 }
 
 test("a file is shared under a name made from the club's", async () => {

@@ -1,4 +1,5 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
+import {expectOperations} from '../../../test/assertions';
 import {buildStand, CLUB_ID} from '../../../test/builders';
 import {
   buildArea,
@@ -6,7 +7,7 @@ import {
   buildWaypoint,
 } from '../../../test/importBuilders';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
-import {openScreen, pressButton} from '../../../test/userActions';
+import {openScreen, pressButton, pressRadio} from '../../../test/userActions';
 import type {ImportPreview} from '../../domain/imports';
 import type {ClubRecords} from '../../domain/records';
 import {ApiError} from '../../services/errors';
@@ -38,10 +39,6 @@ async function renderImport(
   return {...device, handlePreview, handleBoundary};
 }
 
-async function pressRadio(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', {name}));
-}
-
 test('only likely stands that are not on the map are added', async () => {
   const {api} = await renderImport({
     waypoints: [
@@ -58,14 +55,12 @@ test('only likely stands that are not on the map are added', async () => {
 
   await pressButton('Add 1 stand');
 
-  await waitFor(() =>
-    expect(api.appliedOperations).toMatchObject([
-      {
-        type: 'stand.save',
-        payload: {name: 'Beaver Pond', type: 'tripod', notes: '16 ft'},
-      },
-    ]),
-  );
+  await expectOperations(api, [
+    {
+      type: 'stand.save',
+      payload: {name: 'Beaver Pond', type: 'tripod', notes: '16 ft'},
+    },
+  ]);
 });
 
 test('a waypoint is added with the type that the admin chose', async () => {
@@ -79,11 +74,7 @@ test('a waypoint is added with the type that the admin chose', async () => {
   await pressButton('Ground blind');
   await pressButton('Add 1 stand');
 
-  await waitFor(() =>
-    expect(api.appliedOperations).toMatchObject([
-      {payload: {type: 'ground_blind'}},
-    ]),
-  );
+  await expectOperations(api, [{payload: {type: 'ground_blind'}}]);
 });
 
 test('an existing boundary is kept unless an area is picked', async () => {

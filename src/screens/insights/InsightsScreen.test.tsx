@@ -8,21 +8,18 @@ import {
   OTHER_STAND_ID,
   OTHER_USER_ID,
 } from '../../../test/builders';
-import {buildHunts} from '../../../test/insightBuilders';
+import {buildHunts} from '../../../test/logBuilders';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
-import {openTab, pressButton} from '../../../test/userActions';
-import type {ClubRecords} from '../../domain/records';
+import {
+  openTab,
+  pressButton,
+  pressRadio,
+  renderTab,
+} from '../../../test/userActions';
 import type {Changes} from '../../services/sync';
 
-async function renderInsights(records: Partial<ClubRecords>) {
-  const device = await createSignedInDevice(records);
-  renderApp(device);
-  await openTab('Insights');
-  return device;
-}
-
 test('a deleted log does not count toward the 3 that Insights needs', async () => {
-  await renderInsights({
+  await renderTab('Insights', {
     logs: [...buildHunts([1, 2]), buildHuntLog({deleted: true})],
   });
 
@@ -30,7 +27,9 @@ test('a deleted log does not count toward the 3 that Insights needs', async () =
 });
 
 test('an empty season has its own message and offers the last one with logs', async () => {
-  await renderInsights({logs: buildHunts([1, 2, 3], {date: '2026-06-30'})});
+  await renderTab('Insights', {
+    logs: buildHunts([1, 2, 3], {date: '2026-06-30'}),
+  });
   await screen.findByText('No hunts in 2026–27');
 
   await pressButton('See 2025–26');
@@ -39,7 +38,7 @@ test('an empty season has its own message and offers the last one with logs', as
 });
 
 test("the season selector shows another season's logs", async () => {
-  await renderInsights({
+  await renderTab('Insights', {
     logs: [...buildHunts([1, 2]), ...buildHunts([7], {date: '2025-11-01'})],
   });
 
@@ -51,11 +50,11 @@ test("the season selector shows another season's logs", async () => {
 
 test('the species filter divides by every hunt', async () => {
   const sightings = [buildSighting({species: 'Coyote', count: 2})];
-  await renderInsights({
+  await renderTab('Insights', {
     logs: [...buildHunts([5, 5]), buildHuntLog({sightings})],
   });
 
-  await userEvent.press(await screen.findByRole('radio', {name: 'Coyote'}));
+  await pressRadio('Coyote');
 
   expect(screen.getByText('0.7 seen per hunt, over 3 hunts')).toBeOnTheScreen();
 });
@@ -74,7 +73,7 @@ describe('weather charts', () => {
   ] as const)(
     '"%s" has its total, rate and hunt count',
     async (group, units) => {
-      await renderInsights({club: buildClub({units}), logs});
+      await renderTab('Insights', {club: buildClub({units}), logs});
 
       expect(
         await screen.findByLabelText(
@@ -84,8 +83,8 @@ describe('weather charts', () => {
     },
   );
 
-  test('a hunt without weather is counted apart', async () => {
-    await renderInsights({logs});
+  test('a hunt without weather is counted separately', async () => {
+    await renderTab('Insights', {logs});
 
     expect(
       await screen.findByLabelText(/From 2 hunts. 1 more hunt has no wind/),
@@ -96,7 +95,7 @@ describe('weather charts', () => {
   });
 
   test('the sectors below the best 3 are listed on request', async () => {
-    await renderInsights({
+    await renderTab('Insights', {
       logs: [1, 2, 3, 4, 5].flatMap(count =>
         buildHunts([count], {weather: {windFromDeg: 45 * count}}),
       ),
@@ -114,7 +113,7 @@ test('the hour chart names the hour with the most animals', async () => {
     buildSighting({time: '23:30', count: 2}),
     buildSighting({time: '22:10'}),
   ];
-  await renderInsights({
+  await renderTab('Insights', {
     logs: [buildHuntLog({sightings}), ...buildHunts([0, 0])],
   });
 
@@ -131,7 +130,7 @@ test('the harvest chart names the stand with the most harvests', async () => {
     standId: OTHER_STAND_ID,
     harvests: [buildHarvest()],
   });
-  await renderInsights({logs: [log, ...buildHunts([0, 0])]});
+  await renderTab('Insights', {logs: [log, ...buildHunts([0, 0])]});
 
   expect(
     await screen.findByText('Oak Flat has the most harvests'),
@@ -139,7 +138,7 @@ test('the harvest chart names the stand with the most harvests', async () => {
 });
 
 test('a season of empty hunts has no best stand', async () => {
-  await renderInsights({logs: buildHunts([0, 0, 0])});
+  await renderTab('Insights', {logs: buildHunts([0, 0, 0])});
 
   expect(
     await screen.findByLabelText(
@@ -149,7 +148,7 @@ test('a season of empty hunts has no best stand', async () => {
 });
 
 test('a chart explains why a higher rate over 1 hunt is not the best', async () => {
-  await renderInsights({
+  await renderTab('Insights', {
     logs: [
       ...buildHunts([1, 1, 1]),
       ...buildHunts([9], {standId: OTHER_STAND_ID}),
@@ -164,7 +163,7 @@ test('a chart explains why a higher rate over 1 hunt is not the best', async () 
 });
 
 test("an archived stand's logs still count", async () => {
-  await renderInsights({
+  await renderTab('Insights', {
     stands: [buildStand({archived: true})],
     logs: buildHunts([1, 2, 3]),
   });
@@ -175,7 +174,7 @@ test("an archived stand's logs still count", async () => {
 });
 
 test("a deleted account's logs still count", async () => {
-  await renderInsights({logs: buildHunts([1, 2, 3], {userId: null})});
+  await renderTab('Insights', {logs: buildHunts([1, 2, 3], {userId: null})});
 
   expect(await screen.findByLabelText('Seen: 6')).toBeOnTheScreen();
 });
@@ -184,7 +183,7 @@ test('a chart of 150 stands starts with the best 5 and shows more on request', a
   const stands = Array.from({length: 150}, (_, index) =>
     buildStand({id: `stand-${index}`, name: `Stand ${index}`}),
   );
-  await renderInsights({
+  await renderTab('Insights', {
     stands,
     logs: stands.flatMap(({id}, index) => buildHunts([index], {standId: id})),
   });
@@ -198,7 +197,7 @@ test('a chart of 150 stands starts with the best 5 and shows more on request', a
 });
 
 test("the member picker shows each member's hunts in the season", async () => {
-  await renderInsights({
+  await renderTab('Insights', {
     logs: [
       ...buildHunts([1, 2, 3]),
       ...buildHunts([1, 1], {userId: OTHER_USER_ID}),
@@ -227,7 +226,7 @@ test('the figures carry a warning until the log history has arrived', async () =
 });
 
 test('Insights works after an offline start', async () => {
-  const device = await renderInsights({logs: buildHunts([1, 2, 3])});
+  const device = await renderTab('Insights', {logs: buildHunts([1, 2, 3])});
   await screen.findByLabelText('Seen: 6');
   screen.unmount();
   device.api.isUnavailable = true;

@@ -1,12 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildUser, CLUB_ID} from '../../../test/builders';
+import {createDeviceWithoutClub} from '../../../test/clubActions';
 import {
-  buildErrorHandler,
   buildJoinRequest,
-  createDeviceWithoutClub,
   INVITE_TOKEN,
   INVITE_URL,
 } from '../../../test/clubBuilders';
+import {buildErrorHandler} from '../../../test/networkFaults';
 import {
   createDevice,
   renderApp,

@@ -1,13 +1,12 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {OTHER_STAND_ID, TODAY} from '../../../test/builders';
 import {
-  fillField,
   renderEditor,
   renderFeed,
   restartOnFeed,
   submitLog,
 } from '../../../test/logActions';
-import {pressButton} from '../../../test/userActions';
+import {fillField, pressButton, pressRadio} from '../../../test/userActions';
 
 async function pickValue(fieldName: RegExp, value: string) {
   await pressButton(fieldName);
@@ -63,7 +62,7 @@ test("a harvest starts with the club's usual species", async () => {
   const device = await renderEditor();
 
   await pressButton('Add harvest');
-  await userEvent.press(await screen.findByRole('radio', {name: 'Doe'}));
+  await pressRadio('Doe');
   await fillField('Weight (lb)', '110,5');
   await pressButton('Done');
 

@@ -5,8 +5,8 @@ import {
   OTHER_USER_ID,
 } from '../../../test/builders';
 import {renderFeed, submitLog} from '../../../test/logActions';
+import {buildErrorHandler} from '../../../test/networkFaults';
 import {pressButton} from '../../../test/userActions';
-import {ApiError} from '../../services/errors';
 
 const OWN_LOG = buildHuntLog({sightings: [buildSighting({count: 4})]});
 const OTHER_LOG = buildHuntLog({
@@ -64,8 +64,7 @@ test('a log without an author is labelled "Former member"', async () => {
 
 test('no weather is promised by a server that has no source', async () => {
   const {api} = await renderFeed({logs});
-  api.routes['GET /weather'] = () =>
-    Promise.reject(new ApiError(503, 'weather_not_configured', ''));
+  api.routes['GET /weather'] = buildErrorHandler(503, 'weather_not_configured');
 
   await pressButton(/2 coyotes/);
 

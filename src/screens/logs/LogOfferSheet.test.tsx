@@ -6,7 +6,7 @@ import {
   STAND_ID,
   TODAY,
 } from '../../../test/builders';
-import {renderAppAt} from '../../../test/checkIns';
+import {renderAppAt} from '../../../test/checkInActions';
 import {submitLog} from '../../../test/logActions';
 import {openScreen, openTab, pressButton} from '../../../test/userActions';
 

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildCheckIn} from '../../../test/builders';
-import {renderAppAt} from '../../../test/checkIns';
+import {renderAppAt} from '../../../test/checkInActions';
 import {getInstant} from '../../../test/clubTime';
 import {submitLog} from '../../../test/logActions';
-import {renderApp} from '../../../test/renderApp';
+import {restartApp} from '../../../test/renderApp';
 import {openScreen, pressButton} from '../../../test/userActions';
 
 async function tallyDoe() {
@@ -30,8 +30,7 @@ test("each tally reaches the hunt's log with its own time", async () => {
 test('a tally survives a force-quit', async () => {
   const device = await tallyDoe();
 
-  screen.unmount();
-  renderApp(device);
+  restartApp(device);
 
   await openScreen('CheckIn');
   expect(await screen.findByText('Whitetail · 7:05 AM')).toBeOnTheScreen();

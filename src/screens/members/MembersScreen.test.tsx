@@ -5,15 +5,15 @@ import {
   buildMember,
   OTHER_USER_ID,
 } from '../../../test/builders';
+import {createClubDevice} from '../../../test/clubActions';
 import {
-  buildErrorHandler,
   buildInvite,
   buildJoinRequest,
   CLUB_PATH,
-  createClubDevice,
   INVITE_URL,
 } from '../../../test/clubBuilders';
 import {reconnectNetwork} from '../../../test/networkActions';
+import {buildErrorHandler} from '../../../test/networkFaults';
 import {renderApp} from '../../../test/renderApp';
 import {openTab, pressButton} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createDeviceWithoutClub} from '../../../test/clubBuilders';
+import {createDeviceWithoutClub} from '../../../test/clubActions';
 import {
   buildNotification,
   serveNotifications,

@@ -5,7 +5,7 @@ import {
   CLUB_ID,
   OTHER_USER_ID,
 } from '../../../test/builders';
-import {createDeviceWithoutClub} from '../../../test/clubBuilders';
+import {createDeviceWithoutClub} from '../../../test/clubActions';
 import {reconnectNetwork} from '../../../test/networkActions';
 import {
   buildNotification,
@@ -16,21 +16,14 @@ import {
   renderApp,
   type TestDevice,
 } from '../../../test/renderApp';
-import {openTab, pressButton} from '../../../test/userActions';
-
-async function renderMap() {
-  const device = await createSignedInDevice();
-  renderApp(device);
-  await openTab('Map');
-  return device;
-}
+import {openTab, pressButton, renderTab} from '../../../test/userActions';
 
 async function tapPush({adapters}: TestDevice, data: Record<string, unknown>) {
   await act(async () => adapters.push.emitOpen(data));
 }
 
 test("a silent push pulls the club's changes", async () => {
-  const {api, adapters} = await renderMap();
+  const {api, adapters} = await renderTab('Map');
   await openTab('Bookings');
   api.records = {
     ...api.records,
@@ -45,7 +38,7 @@ test("a silent push pulls the club's changes", async () => {
 });
 
 test('a push refreshes the unread count', async () => {
-  const device = await renderMap();
+  const device = await renderTab('Map');
   const notification = buildNotification();
   serveNotifications(device, [notification]);
 
@@ -57,7 +50,7 @@ test('a push refreshes the unread count', async () => {
 });
 
 test('the unread count refreshes without a push', async () => {
-  const device = await renderMap();
+  const device = await renderTab('Map');
   serveNotifications(device, [buildNotification()]);
 
   await reconnectNetwork(device);
@@ -81,7 +74,7 @@ test('the tap that launches the app opens its stand and marks the notification r
 });
 
 test("a tap switches to the notification's club", async () => {
-  const device = await renderMap();
+  const device = await renderTab('Map');
   const club = buildClub({id: 'club-2', name: 'Ridge Farm'});
   device.api.records = {...device.api.records, club};
 
@@ -105,7 +98,7 @@ test('a tap for another club asks before it discards typed input', async () => {
 });
 
 test('a tap shows its screen although a sheet was open', async () => {
-  const device = await renderMap();
+  const device = await renderTab('Map');
   await tapPush(device, {target: buildNotification().target});
   await screen.findByText('Book tomorrow afternoon');
 
@@ -116,7 +109,7 @@ test('a tap shows its screen although a sheet was open', async () => {
 });
 
 test('a tap with an unknown target stays on the current screen', async () => {
-  const device = await renderMap();
+  const device = await renderTab('Map');
   await openTab('Bookings');
 
   await tapPush(device, {target: {screen: 'unknown', clubId: CLUB_ID}});

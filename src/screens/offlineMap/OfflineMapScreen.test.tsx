@@ -49,13 +49,23 @@ test('a paused download shows a chip, and resumes when the network returns', asy
   expect(await screen.findByText('Ready for no signal')).toBeOnTheScreen();
 });
 
-test('a removed map can be downloaded again', async () => {
+async function removeOfflineMap() {
   const device = await createDeviceWithImagery();
   await renderPropertyScreen(device, 'OfflineMap');
   await pressButton('Remove from this phone');
   await pressButton('Remove map');
   await screen.findByText('Not on this phone');
-  expect(device.adapters.files.listPaths()).toEqual([]);
+  return device;
+}
+
+test('a removed map leaves no file', async () => {
+  const {adapters} = await removeOfflineMap();
+
+  expect(adapters.files.listPaths()).toEqual([]);
+});
+
+test('a removed map can be downloaded again', async () => {
+  await removeOfflineMap();
 
   await pressButton('Download the map');
 

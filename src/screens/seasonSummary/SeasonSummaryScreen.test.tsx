@@ -9,7 +9,7 @@ import {
   STAND_ID,
   USER_ID,
 } from '../../../test/builders';
-import {buildHunts} from '../../../test/insightBuilders';
+import {buildHunts} from '../../../test/logBuilders';
 import {createSignedInDevice, renderApp} from '../../../test/renderApp';
 import {openScreen, openTab, pressButton} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';

@@ -1,9 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildUser} from '../../../test/builders';
+import {buildErrorHandler} from '../../../test/networkFaults';
 import {
   createDevice,
   createSignedInDevice,
   renderApp,
+  restartApp,
   type TestDevice,
 } from '../../../test/renderApp';
 import {openTab, pressButton} from '../../../test/userActions';
@@ -123,9 +125,10 @@ describe('by e-mail', () => {
 
   test('the last code can still be entered at the rate limit', async () => {
     const device = renderSignIn();
-    device.api.routes['POST /auth/codes'] = () => {
-      throw new ApiError(429, 'rate_limited', 'email reached the limit');
-    };
+    device.api.routes['POST /auth/codes'] = buildErrorHandler(
+      429,
+      'rate_limited',
+    );
     await requestCode();
     await screen.findByText(/^Too many codes this hour/);
 
@@ -216,8 +219,7 @@ test('work that was unsent at a 401 is sent after a restart and a new sign-in', 
   await pressButton('Oak Flat, Morning, free');
   await pressButton('Book this morning');
   await screen.findByText("You've been signed out");
-  screen.unmount();
-  renderApp(device);
+  restartApp(device);
   await screen.findByText("You've been signed out");
 
   await pressButton('Send me a code');

@@ -1,4 +1,5 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
+import {expectOperations} from '../../../test/assertions';
 import {buildStand, STAND_ID} from '../../../test/builders';
 import {
   emitMapEvents,
@@ -10,7 +11,12 @@ import {
   renderApp,
   type TestDevice,
 } from '../../../test/renderApp';
-import {openScreen, pressButton} from '../../../test/userActions';
+import {
+  fillField,
+  openScreen,
+  pressButton,
+  pressRadio,
+} from '../../../test/userActions';
 
 const INSIDE_POSITION = {lat: 37.997, lng: -78.937};
 
@@ -25,23 +31,15 @@ async function placePin(device: TestDevice, position = INSIDE_POSITION) {
   await pressButton('Use this spot');
 }
 
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 async function expectSavedPayload({api}: TestDevice, payload: object) {
-  await waitFor(() =>
-    expect(api.appliedOperations).toMatchObject([
-      {type: 'stand.save', payload},
-    ]),
-  );
+  await expectOperations(api, [{type: 'stand.save', payload}]);
 }
 
 test('saves a new stand with its position, type, winds and notes', async () => {
   const device = await renderEditor();
   await placePin(device);
   await fillField('Name', ' Beaver\tPond ');
-  await userEvent.press(screen.getByRole('radio', {name: 'Ground blind'}));
+  await pressRadio('Ground blind');
   await userEvent.press(screen.getByRole('checkbox', {name: 'northwest'}));
   await userEvent.press(screen.getByRole('checkbox', {name: 'north'}));
   await fillField('Notes', 'Second gate');

@@ -1,8 +1,8 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildStand, CLUB_ID, STAND_ID} from '../../../test/builders';
 import {renderPropertyScreen} from '../../../test/mapActions';
 import {createSignedInDevice} from '../../../test/renderApp';
-import {pressButton} from '../../../test/userActions';
+import {fillField, pressButton, pressRadio} from '../../../test/userActions';
 import type {ClubRecords} from '../../domain/records';
 
 async function renderStands(records: Partial<ClubRecords> = {}) {
@@ -25,7 +25,7 @@ test('a restored stand returns to the active list', async () => {
     api.records.stands = [buildStand()];
     return buildStand();
   };
-  await userEvent.press(screen.getByRole('radio', {name: 'Archived · 1'}));
+  await pressRadio('Archived · 1');
 
   await pressButton('Restore Pine Ridge');
 
@@ -37,7 +37,7 @@ test('a restored stand returns to the active list', async () => {
 test('a member can neither add nor restore a stand', async () => {
   await renderStands({role: 'member', stands: [buildStand({archived: true})]});
 
-  await userEvent.press(screen.getByRole('radio', {name: 'Archived · 1'}));
+  await pressRadio('Archived · 1');
 
   expect(await screen.findByText('Pine Ridge')).toBeOnTheScreen();
   expect(
@@ -51,7 +51,7 @@ test('a long list can be searched', async () => {
   );
   await renderStands({stands});
 
-  await userEvent.paste(screen.getByLabelText('Search stands'), 'stand 37');
+  await fillField('Search stands', 'stand 37');
 
   expect(await screen.findByText(/^Stand \d+$/)).toHaveTextContent('Stand 37');
 });

@@ -1,11 +1,11 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {buildErrorHandler} from '../../../test/networkFaults';
 import {
   createSignedInDevice,
   renderApp,
-  type TestDevice,
+  restartApp,
 } from '../../../test/renderApp';
 import {openTab, pressButton} from '../../../test/userActions';
-import {ApiError} from '../../services/errors';
 
 async function renderStandSheet() {
   const device = await createSignedInDevice();
@@ -13,11 +13,6 @@ async function renderStandSheet() {
   await openTab('Bookings');
   await pressButton('Oak Flat, Morning, free');
   return device;
-}
-
-function restartApp(device: TestDevice) {
-  screen.unmount();
-  renderApp(device);
 }
 
 async function bookDuringOutage() {
@@ -39,9 +34,10 @@ async function renderRejection(errorCode: string) {
 
 async function revokeMembership({api, adapters}: TestDevice) {
   api.isUnavailable = false;
-  api.routes['POST /sync'] = api.routes['GET /changes'] = () => {
-    throw new ApiError(404, 'not_found', 'clubId matches no club');
-  };
+  api.routes['POST /sync'] = api.routes['GET /changes'] = buildErrorHandler(
+    404,
+    'not_found',
+  );
   await act(async () => adapters.network.emitChange(true));
 }
 

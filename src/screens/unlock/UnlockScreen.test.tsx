@@ -1,11 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildClub, CLUB_ID} from '../../../test/builders';
-import {
-  buildErrorHandler,
-  CLUB_PATH,
-  createClubDevice,
-} from '../../../test/clubBuilders';
+import {createClubDevice} from '../../../test/clubActions';
+import {CLUB_PATH} from '../../../test/clubBuilders';
 import {reconnectNetwork} from '../../../test/networkActions';
+import {buildErrorHandler} from '../../../test/networkFaults';
 import {renderApp, type TestDevice} from '../../../test/renderApp';
 import {openScreen, pressButton} from '../../../test/userActions';
 

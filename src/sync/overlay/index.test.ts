@@ -15,7 +15,7 @@ import {
   buildBookingCreate,
   buildLogSave,
   buildStandSave,
-} from '../../../test/operationBuilders';
+} from '../../../test/syncBuilders';
 import type {ClubRecords} from '../../domain/records';
 import type {OperationInput} from '../operations';
 import {overlayOutbox} from '.';

@@ -1,13 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildClub, buildStand} from '../../../../test/builders';
-import {
-  fillField,
-  renderEditor,
-  renderFeed,
-  submitLog,
-} from '../../../../test/logActions';
+import {renderEditor, renderFeed, submitLog} from '../../../../test/logActions';
 import {buildWeather} from '../../../../test/logBuilders';
-import {pressButton} from '../../../../test/userActions';
+import {fillField, pressButton} from '../../../../test/userActions';
 
 test("the card shows the fetched weather in the club's units", async () => {
   await renderEditor({club: buildClub({units: 'metric'})});

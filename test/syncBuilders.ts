@@ -1,5 +1,6 @@
 import type {Schemas} from '../src/domain/records';
-import {NOW, STAND_ID, TODAY} from './builders';
+import type {Changes} from '../src/services/sync';
+import {buildClubRecords, NOW, STAND_ID, TODAY} from './builders';
 
 export function buildStandSave(
   fields: Partial<Schemas['StandSavePayload']> = {},
@@ -45,4 +46,17 @@ export function buildLogSave(
     ...fields,
   };
   return {type: 'log.save' as const, payload};
+}
+
+/** Returns a last page of `/changes` that has no rows, except those in `fields`. */
+export function buildChanges(fields: Partial<Changes>): Changes {
+  return {
+    ...buildClubRecords({boundary: null, members: [], stands: []}),
+    epoch: 'epoch-1',
+    cursor: 1,
+    logsCursor: 1,
+    hasMore: false,
+    serverTime: NOW,
+    ...fields,
+  };
 }

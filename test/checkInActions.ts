@@ -1,7 +1,7 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {ClubRecords} from '../src/domain/records';
 import {getInstant} from './clubTime';
-import {createSignedInDevice, renderApp, type TestDevice} from './renderApp';
+import {createSignedInDevice, renderApp} from './renderApp';
 import {openTab, pressButton} from './userActions';
 
 /** Launches the app at `time` on the club's wall clock. */
@@ -16,21 +16,7 @@ export async function renderAppAt(
   return device;
 }
 
-export async function disconnectDevice({adapters, api}: TestDevice) {
-  api.isUnavailable = true;
-  await act(async () => adapters.network.emitChange(false));
-  await screen.findAllByText(/^Offline/, {includeHiddenElements: true});
-}
-
 export async function openStandSheet(standName: string) {
   await openTab('Bookings');
   await pressButton(new RegExp(`^${standName}, Morning`));
-}
-
-export function expectPayloads({api}: TestDevice, expected: object[]) {
-  return waitFor(() =>
-    expect(api.appliedOperations.map(({payload}) => payload)).toMatchObject(
-      expected,
-    ),
-  );
 }

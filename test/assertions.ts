@@ -1,0 +1,16 @@
+import {waitFor} from '@testing-library/react-native';
+import type {InMemoryApi} from './InMemoryApi';
+import type {TestDevice} from './renderApp';
+
+/** Waits until the operations that the API has applied match `expected`. */
+export function expectOperations(api: InMemoryApi, expected: object[]) {
+  return waitFor(() => expect(api.appliedOperations).toMatchObject(expected));
+}
+
+export function expectPayloads({api}: TestDevice, expected: object[]) {
+  return waitFor(() =>
+    expect(api.appliedOperations.map(({payload}) => payload)).toMatchObject(
+      expected,
+    ),
+  );
+}
