@@ -22,23 +22,13 @@ interface SectionFixtures {
   ): Promise<void>;
 }
 
-async function scrollToText(device: Device, text: string | RegExp) {
-  await device
-    .getText(text)
-    .last()
-    .evaluate(element => {
-      element.style.scrollMarginTop = '20px';
-      element.scrollIntoView();
-    });
-}
-
 const test = base.extend<SectionFixtures>({
   inspectSections: ({inspectScreen}, provideFixture) =>
     provideFixture(async (device, stateName, titles) => {
       await expect(device.getText(titles[0]).last()).toBeVisible();
       await inspectScreen(device, stateName);
       for (const title of titles) {
-        await scrollToText(device, title);
+        await device.scrollTo(device.getText(title).last(), 'start');
         await inspectScreen(
           device,
           `${stateName}-${title.toLowerCase().replaceAll(' ', '-')}`,
@@ -132,7 +122,7 @@ test('Insights and summaries of a club with 2 stands and its first logs', async 
   await api.runJobs();
   await expect(device.getText(/^Best with wind/)).toBeVisible();
   await device.goOffline();
-  await scrollToText(device, 'All species');
+  await device.scrollTo(device.getText('All species').last(), 'start');
   await inspectSections(device, 'insights-2-stands', [
     'By wind',
     'By temperature',
@@ -150,7 +140,10 @@ test('Insights and summaries of a club with 2 stands and its first logs', async 
     times: 2,
   });
   await device.goOnline();
-  await scrollToText(device, /these numbers may change/);
+  await device.scrollTo(
+    device.getText(/these numbers may change/).last(),
+    'start',
+  );
   await inspectScreen(device, 'insights-incomplete-history');
 });
 

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import type {Locator} from '@playwright/test';
 import {uploadPhoto} from '../../src/services/photos';
 import {createCheckIn, getInstant} from '../support/checkIns';
 import type {Device} from '../support/Device';
@@ -12,10 +11,6 @@ const MID_MORNING = getInstant('10:15:00');
 const LONG_SPECIES =
   'Piebald fox squirrel, the one that lives in the white oak';
 const SENTENCE = 'Came out of the cedars and fed along the creek. ';
-
-function scrollToCenter(locator: Locator) {
-  return locator.evaluate(element => element.scrollIntoView({block: 'center'}));
-}
 
 async function selectOption(device: Device, field: RegExp, option: string) {
   await device.getButton(field).click();
@@ -119,10 +114,10 @@ test('a first log without signal, and a photo that fails', async ({
     window.adapters.photoPicker.pickPhotos = async () => ({status: 'denied'});
   });
   await device.getButton('Take a photo').click();
-  await scrollToCenter(device.getText(/^The camera is off/));
+  await device.scrollTo(device.getText(/^The camera is off/));
   await inspectScreen(device, 'log-editor-camera-denied');
 
-  await scrollToCenter(device.getText('Will fill when online'));
+  await device.scrollTo(device.getText('Will fill when online'));
   await inspectScreen(device, 'log-editor-offline');
 
   await saveLog(device);
@@ -141,7 +136,7 @@ test('a first log without signal, and a photo that fails', async ({
   await device.getButton(/Nothing seen/).click();
   await device.goOnline();
   await expect(device.getButton('Retry')).toHaveCount(2);
-  await scrollToCenter(device.getButton('Retry').first());
+  await device.scrollTo(device.getButton('Retry').first());
   await inspectScreen(device, 'log-detail-photos-failed');
 });
 
@@ -157,7 +152,7 @@ test('a tally and the offer at check-out', async ({
   await device.getButton(/On stand until/).click();
   await device.getButton('+ Doe').dblclick();
   await device.getButton('+ Buck').click();
-  await scrollToCenter(device.getButton('Buck, one more'));
+  await device.scrollTo(device.getButton('Buck, one more'));
   await inspectScreen(device, 'log-tally');
 
   await device.getButton('Check out').click();
@@ -229,7 +224,7 @@ test('a log at its limits, and a rejected edit', async ({
 
   await device.getButton('Close').click();
   await device.getButton('Edit log').click();
-  await scrollToCenter(device.getButton(/, one more$/).first());
+  await device.scrollTo(device.getButton(/, one more$/).first());
   await inspectScreen(device, 'log-editor-long-text');
 
   await device.goOffline();

@@ -1,4 +1,9 @@
-import type {Browser, BrowserContextOptions, Page} from '@playwright/test';
+import type {
+  Browser,
+  BrowserContextOptions,
+  Locator,
+  Page,
+} from '@playwright/test';
 import type {ThemeName} from '../../src/theme/palettes';
 import {NetworkProxy} from './NetworkProxy';
 import {CLUB_TIMEZONE, type TestUser} from './TestApi';
@@ -90,6 +95,16 @@ export class Device {
   /** A pin has the attributes `data-status`, `data-pending` and `data-pulsing`. */
   getPin(standName: string) {
     return this.getMap().getByRole('button', {name: `${standName},`});
+  }
+
+  async scrollTo(locator: Locator, block: 'start' | 'center' = 'center') {
+    await locator.evaluate(
+      (element, options) => {
+        element.style.scrollMarginTop = '20px';
+        element.scrollIntoView(options);
+      },
+      {block},
+    );
   }
 
   async openTab(name: string) {

@@ -9,16 +9,16 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import Animated, {FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SyncEngineContext} from '../hooks/contexts';
+import {useBackButton} from '../hooks/useBackButton';
 import {registerSheet, useSheetStore} from '../store/sheetStore';
 
 const DEFAULT_TOP_MARGIN = 24;
@@ -71,16 +71,12 @@ function PresentedSheet({
   );
   useEffect(() => registerSheet(sheetId), [sheetId]);
 
-  const handleBackPress = useEffectEvent(() => {
+  useBackButton(() => {
     onClose();
     return true;
   });
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
   }, []);
 
   const renderBackdrop = useCallback(

@@ -40,14 +40,20 @@ export function splitIntoChunks<Item>(
   );
 }
 
+export function getOrCreate<Key extends object, Value>(
+  cache: WeakMap<Key, Value>,
+  key: Key,
+  createValue: (key: Key) => Value,
+): Value {
+  const value = cache.get(key) ?? createValue(key);
+  cache.set(key, value);
+  return value;
+}
+
 /** Caches `compute` by the identity of its argument, so that all callers share one result. */
 export function memoizeByIdentity<Input extends object, Output>(
   compute: (input: Input) => Output,
 ): (input: Input) => Output {
   const cache = new WeakMap<Input, Output>();
-  return input => {
-    const output = cache.get(input) ?? compute(input);
-    cache.set(input, output);
-    return output;
-  };
+  return input => getOrCreate(cache, input, compute);
 }

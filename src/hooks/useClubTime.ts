@@ -1,4 +1,5 @@
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import type {ClubTime} from '../domain/huntTimes';
 import {
   getSlotAt,
   hasSlotEnded,
@@ -52,4 +53,8 @@ export function useSelectedSlot(): DateSlot {
   return selectedSlot && !hasSlotEnded(selectedSlot, currentSlot)
     ? selectedSlot
     : currentSlot;
+}
+
+export function useClubTime(): ClubTime {
+  return {nowMs: useCurrentTimeMs(), timezone: useClub().timezone};
 }

@@ -5,18 +5,7 @@ import {serializeInstant} from '../domain/slots';
 import type {PickedDocument} from '../platform/files';
 import {previewImport} from '../services/imports';
 import type {OperationInput} from '../sync/operations';
-import {useAdapters, useApiClient, useSyncEngine} from './contexts';
-
-/** `onPick` is not called when the user cancels. */
-export function usePickDocument(
-  onPick: (file: PickedDocument) => void,
-): UseMutationResult<PickedDocument | null, Error, void> {
-  const {documentPicker} = useAdapters();
-  return useMutation({
-    mutationFn: () => documentPicker.pickDocument(),
-    onSuccess: file => file && onPick(file),
-  });
-}
+import {useApiClient, useSyncEngine} from './contexts';
 
 export function usePreviewImport(): UseMutationResult<
   ImportPreview,

@@ -1,6 +1,7 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useCallback, useEffect} from 'react';
 import {useStore} from 'zustand';
+import {getOrCreate} from '../domain/collections';
 import {
   OfflineDownloader,
   type OfflineMapState,
@@ -18,11 +19,11 @@ function useDownloader(): OfflineDownloader {
   const {files} = useAdapters();
   const {storage} = useSyncEngine();
   const cache = useTileCache();
-  const downloader =
-    downloadersByCache.get(cache) ??
-    new OfflineDownloader(cache, files, storage);
-  downloadersByCache.set(cache, downloader);
-  return downloader;
+  return getOrCreate(
+    downloadersByCache,
+    cache,
+    () => new OfflineDownloader(cache, files, storage),
+  );
 }
 
 /** Keeps the selected club's imagery downloaded. One component calls it while the club is open. */

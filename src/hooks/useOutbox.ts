@@ -1,10 +1,9 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useShallow} from 'zustand/react/shallow';
-import {formatInstant} from '../i18n/dates';
 import {isRejected, isUnsent, type OutboxEntry} from '../sync/Outbox';
 import {useSyncEngine} from './contexts';
-import {useClub, useSyncState} from './useClubRecords';
-import {useToday} from './useClubTime';
+import {useSyncState} from './useClubRecords';
+import {useInstantText} from './useInstantText';
 
 export function useUnsentEntries(): OutboxEntry[] {
   return useSyncState(useShallow(state => state.outbox.filter(isUnsent)));
@@ -29,5 +28,5 @@ export function useDismissRejections(): UseMutationResult<
 /** Returns the time of the last successful pull: "4:48 AM", or "Nov 13, 4:48 AM". */
 export function useLastSyncText(): string {
   const syncedAtMs = useSyncState(state => state.syncedAtMs);
-  return formatInstant(syncedAtMs ?? 0, useClub().timezone, useToday());
+  return useInstantText()(syncedAtMs ?? 0);
 }

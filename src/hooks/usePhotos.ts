@@ -1,5 +1,6 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useCallback} from 'react';
+import {getOrCreate} from '../domain/collections';
 import {PhotoCache, type PhotoSize} from '../sync/PhotoCache';
 import type {SyncEngine} from '../sync/SyncEngine';
 import {useAdapters, useApiClient, useSyncEngine} from './contexts';
@@ -11,10 +12,11 @@ export function usePhotoCache(): PhotoCache {
   const engine = useSyncEngine();
   const client = useApiClient();
   const {files} = useAdapters();
-  const cache =
-    cachesByEngine.get(engine) ?? new PhotoCache(engine, client, files);
-  cachesByEngine.set(engine, cache);
-  return cache;
+  return getOrCreate(
+    cachesByEngine,
+    engine,
+    () => new PhotoCache(engine, client, files),
+  );
 }
 
 export function usePhotoUri(

@@ -1,4 +1,5 @@
 import {useCallback} from 'react';
+import {getOrCreate} from '../domain/collections';
 import type {Tileset} from '../map/messages';
 import {TileCache} from '../map/TileCache';
 import {listTilesets} from '../services/tiles';
@@ -15,11 +16,11 @@ export function useTileCache(): TileCache {
   const {files} = useAdapters();
   const client = useApiClient();
   const engine = useSyncEngine();
-  const cache =
-    cachesByEngine.get(engine) ??
-    new TileCache(files, client, getClubDirectory('tiles', engine.scope));
-  cachesByEngine.set(engine, cache);
-  return cache;
+  return getOrCreate(
+    cachesByEngine,
+    engine,
+    () => new TileCache(files, client, getClubDirectory('tiles', engine.scope)),
+  );
 }
 
 /** Returns undefined until the list has been read from storage or fetched. */

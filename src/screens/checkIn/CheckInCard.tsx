@@ -9,13 +9,13 @@ import {
   useIsUndelivered,
   useOwnCheckIns,
 } from '../../hooks/useCheckIns';
-import {useCheckOutTimeText} from '../../hooks/useCheckInText';
 import {useSelectedSlot, useToday} from '../../hooks/useClubTime';
 import {useSlotIndex} from '../../hooks/useSlotIndex';
 import {formatSlotPhrase} from '../../i18n/dates';
 import {CheckOutButton} from './components/CheckOutButton';
 import {MapStandCard} from './components/MapStandCard';
 import {UndeliveredCheckOutChip} from './components/UndeliveredCheckOutChip';
+import {useCheckOutTimeText} from './hooks/useCheckOutTimeText';
 import {useIsAllDay} from './hooks/useIsAllDay';
 
 function OnStandCard({checkIn}: {checkIn: CheckIn}): ReactNode {

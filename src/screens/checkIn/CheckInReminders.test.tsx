@@ -153,7 +153,7 @@ test('a denied reminder is scheduled once notifications are allowed', async () =
 
   focusManager.setFocused(false);
   device.adapters.reminders.isPermissionGranted = true;
-  focusManager.setFocused(true);
+  await act(async () => focusManager.setFocused(true));
 
   await expectReminderTimes(device, ['12:00']);
 });

@@ -8,9 +8,9 @@ import type {CheckIn, Stand} from '../../domain/records';
 import {isSameSlot, type DateSlot} from '../../domain/slots';
 import {useCurrentUser} from '../../hooks/contexts';
 import {useUnresolvedCheckIns} from '../../hooks/useCheckIns';
-import {useInstantText} from '../../hooks/useCheckInText';
 import {useMemberNames} from '../../hooks/useClubRecords';
 import {useCurrentTimeMs} from '../../hooks/useClubTime';
+import {useInstantText} from '../../hooks/useInstantText';
 
 function OccupantNotice({
   checkIn,

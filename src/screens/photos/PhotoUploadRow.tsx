@@ -5,10 +5,9 @@ import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {LinkButton} from '../../components/LinkButton';
 import {ListRow} from '../../components/ListRow';
-import {useClub, useIsOffline} from '../../hooks/useClubRecords';
-import {useToday} from '../../hooks/useClubTime';
+import {useIsOffline} from '../../hooks/useClubRecords';
+import {useInstantText} from '../../hooks/useInstantText';
 import {useRemoveUpload, useRetryUpload} from '../../hooks/usePhotoUploads';
-import {formatInstant} from '../../i18n/dates';
 import {getErrorCodeMessage} from '../../i18n/errorMessages';
 import type {PhotoUpload} from '../../sync/logStorage';
 import {confirmPhotoRemoval} from './confirmPhotoRemoval';
@@ -20,8 +19,7 @@ function useStatusText({
   retryAtMs,
 }: PhotoUpload): string {
   const {t} = useTranslation('translation', {keyPrefix: 'photos'});
-  const {timezone} = useClub();
-  const today = useToday();
+  const formatTime = useInstantText();
   const isOffline = useIsOffline();
   if (uploadState === 'failed') {
     return errorCode ? getErrorCodeMessage(errorCode) : t('uploadFailed');
@@ -33,7 +31,7 @@ function useStatusText({
     return t('needsSignal');
   }
   return retryAtMs > 0
-    ? t('nextRetry', {time: formatInstant(retryAtMs, timezone, today)})
+    ? t('nextRetry', {time: formatTime(retryAtMs)})
     : t('inQueue');
 }
 

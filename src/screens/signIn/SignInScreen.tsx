@@ -12,7 +12,7 @@ import {
   useIsAppleSignInOffered,
   useSignInWithApple,
 } from '../../hooks/useSignIn';
-import {useTokenRevocation} from '../../hooks/useSignOut';
+import {useTokenRevocation} from '../../hooks/useTokenRevocation';
 import {useInviteStore} from '../../store/inviteStore';
 import {useSessionStore} from '../../store/sessionStore';
 import {EmailForm} from './components/EmailForm';

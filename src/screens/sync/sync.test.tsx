@@ -4,6 +4,7 @@ import {
   createSignedInDevice,
   renderApp,
   restartApp,
+  type TestDevice,
 } from '../../../test/renderApp';
 import {openTab, pressButton} from '../../../test/userActions';
 

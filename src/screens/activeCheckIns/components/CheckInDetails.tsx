@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {formatCoordinates} from '../../../domain/coordinates';
 import type {CheckIn} from '../../../domain/records';
-import {useInstantText} from '../../../hooks/useCheckInText';
 import {useStandsById} from '../../../hooks/useClubRecords';
+import {useInstantText} from '../../../hooks/useInstantText';
 
 function DetailRow({label, value}: {label: string; value: string}): ReactNode {
   return (

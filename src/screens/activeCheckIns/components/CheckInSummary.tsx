@@ -6,9 +6,9 @@ import {Avatar} from '../../../components/Avatar';
 import {isOverdue} from '../../../domain/checkIns';
 import type {CheckIn} from '../../../domain/records';
 import {useCompanionBooking} from '../../../hooks/useCheckIns';
-import {useInstantText} from '../../../hooks/useCheckInText';
 import {useMemberNames, useStandNames} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs} from '../../../hooks/useClubTime';
+import {useInstantText} from '../../../hooks/useInstantText';
 import {formatCompanions} from '../../../i18n/companions';
 import {CheckInStatusBadge} from '../../checkIn/components/CheckInStatusBadge';
 

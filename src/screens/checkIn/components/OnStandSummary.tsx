@@ -7,12 +7,10 @@ import {LinkButton} from '../../../components/LinkButton';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {getElapsedFraction} from '../../../domain/checkIns';
 import type {CheckIn} from '../../../domain/records';
-import {
-  useCheckOutTimeText,
-  useInstantText,
-} from '../../../hooks/useCheckInText';
 import {useStandNames} from '../../../hooks/useClubRecords';
 import {useCurrentTimeMs} from '../../../hooks/useClubTime';
+import {useInstantText} from '../../../hooks/useInstantText';
+import {useCheckOutTimeText} from '../hooks/useCheckOutTimeText';
 import {CheckInStatusBadge} from './CheckInStatusBadge';
 import {CheckOutTimeSheet} from './CheckOutTimeSheet';
 import {ExtensionChips} from './ExtensionChips';

@@ -4,13 +4,13 @@ import {formatCoordinates} from '../../../domain/coordinates';
 import type {CheckIn} from '../../../domain/records';
 import {useAdapters} from '../../../hooks/contexts';
 import {useCompanionBooking} from '../../../hooks/useCheckIns';
-import {useInstantText} from '../../../hooks/useCheckInText';
 import {
   useClub,
   useMemberNames,
   useStandNames,
   useStandsById,
 } from '../../../hooks/useClubRecords';
+import {useInstantText} from '../../../hooks/useInstantText';
 
 function useCheckInMessage(checkIn: CheckIn): string {
   const {t} = useTranslation('translation', {keyPrefix: 'checkIn.message'});

@@ -6,8 +6,7 @@ import {changeSlot, changeStartTime} from '../../../domain/huntTimes';
 import type {LogDraft} from '../../../domain/logDrafts';
 import {SLOTS} from '../../../domain/slots';
 import {useAdapters} from '../../../hooks/contexts';
-import {useClub} from '../../../hooks/useClubRecords';
-import {useCurrentTimeMs, useToday} from '../../../hooks/useClubTime';
+import {useClubTime, useToday} from '../../../hooks/useClubTime';
 import {useStandOptions} from '../../../hooks/useStandOptions';
 import {formatHuntDate} from '../../../i18n/hunts';
 import {OptionField} from './OptionField';
@@ -23,7 +22,7 @@ export function HuntFields({draft, onChange}: HuntFieldsProps): ReactNode {
   const {t} = useTranslation();
   const {DateTimePicker} = useAdapters();
   const today = useToday();
-  const clubTime = {nowMs: useCurrentTimeMs(), timezone: useClub().timezone};
+  const clubTime = useClubTime();
   const standOptions = useStandOptions();
 
   return (

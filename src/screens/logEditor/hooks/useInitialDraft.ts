@@ -4,12 +4,8 @@ import {buildNewDraft} from '../../../domain/logDefaults';
 import {findDraft, type LogDraft} from '../../../domain/logDrafts';
 import type {HuntLog} from '../../../domain/records';
 import {useCurrentUser} from '../../../hooks/contexts';
-import {
-  useActiveStands,
-  useClub,
-  useClubRecords,
-} from '../../../hooks/useClubRecords';
-import {useCurrentTimeMs} from '../../../hooks/useClubTime';
+import {useActiveStands, useClubRecords} from '../../../hooks/useClubRecords';
+import {useClubTime} from '../../../hooks/useClubTime';
 import type {LogParams} from '../../../navigation/routes/logs';
 
 /** Returns what the editor opens with: the requested log or draft, else a new one. */
@@ -18,7 +14,7 @@ export function useInitialDraft(
   drafts: LogDraft[],
   logs: HuntLog[],
 ): LogDraft {
-  const clubTime = {nowMs: useCurrentTimeMs(), timezone: useClub().timezone};
+  const clubTime = useClubTime();
   const records = {
     userId: useCurrentUser().id,
     checkIns: useClubRecords('checkIns'),

@@ -1,16 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler} from 'react-native';
 import {Button} from '../../../components/Button';
 import {formatCoordinates} from '../../../domain/coordinates';
 import type {Coordinates} from '../../../domain/records';
+import {useBackButton} from '../../../hooks/useBackButton';
 import {useClub, useClubRecords} from '../../../hooks/useClubRecords';
 import {formatDistance} from '../../../i18n/measures';
 import {EditorSummary} from '../../../map/editor/EditorSummary';
@@ -55,19 +49,13 @@ export function PositionPicker({
     }
   }
 
-  const handleBackPress = useEffectEvent(() => {
+  useBackButton(() => {
     const isFocused = navigation.isFocused();
     if (isFocused) {
       cancelPicking();
     }
     return isFocused;
   });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <MapEditor
