@@ -39,6 +39,20 @@ test('an extension past noon offers the afternoon booking', async () => {
   ]);
 });
 
+test('a hunter who stayed past noon checks in for the afternoon', async () => {
+  const device = await renderAppAt('12:10', {
+    checkIns: [buildCheckIn({expectedCheckOutAt: getInstant('13:00')})],
+  });
+  await pressButton(/On stand until/);
+
+  await pressButton('Check in for the afternoon');
+  await pressButton('Check in now');
+
+  await expectPayloads(device, [
+    {standId: STAND_ID, slot: 'pm', startedAt: getInstant('12:10')},
+  ]);
+});
+
 test('an extension past noon names the holder of the afternoon', async () => {
   await renderAppAt('08:00', {
     checkIns: [buildCheckIn()],

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +13,7 @@ import {useSlotIndex} from '../../../hooks/useSlotIndex';
 /** Shown to a morning hunter who plans to stay past noon without holding the afternoon. */
 export function AfternoonNotice({checkIn}: {checkIn: CheckIn}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'checkIn.afternoon'});
+  const navigation = useNavigation();
   const {mutate: bookStand} = useBookStand();
   const slotIndex = useSlotIndex();
   const isMorning = useCurrentSlot().slot === 'am';
@@ -28,14 +30,17 @@ export function AfternoonNotice({checkIn}: {checkIn: CheckIn}): ReactNode {
     // From noon, `StandTakenNotice` reports the holder.
     return isMorning && <Notice glyph={Clock} message={t('booked', {name})} />;
   }
+  const {standId} = checkIn;
+  // A booking made after noon would not reopen the check-in, which has closed.
+  const action = isMorning
+    ? {label: t('book'), onPress: () => bookStand({...afternoon, standId})}
+    : {
+        label: t('checkIn'),
+        onPress: () => navigation.navigate('CheckIn', {standId}),
+      };
   return (
     <Notice glyph={Clock} message={t('free')}>
-      {!slotIndex.findOwnBooking(afternoon) && (
-        <NoticeAction
-          label={t('book')}
-          onPress={() => bookStand({...afternoon, standId: checkIn.standId})}
-        />
-      )}
+      {!slotIndex.findOwnBooking(afternoon) && <NoticeAction {...action} />}
     </Notice>
   );
 }
