@@ -12,6 +12,7 @@ from standboard.app import create_app
 from standboard.clubs.writes import begin_club_write
 from standboard.context import AppContext
 from standboard.database import create_database_engine, create_session_factory
+from standboard.settings import Settings
 from tests.authorization.scenario import create_scenario
 from tests.support.actors import Actor
 from tests.support.builders import START_TIME, build_check_in, build_stand
@@ -20,15 +21,25 @@ from tests.support.tables import replace_tables
 
 @pytest.fixture(scope="session")
 def database_url():
-    with create_temporary_database() as url:
+    with create_temporary_database() as url, pytest.MonkeyPatch.context() as monkeypatch:
+        # No test may depend on the settings in the developer's shell or .env, or on a proxy.
+        for name in Settings.model_fields:
+            monkeypatch.delenv(name.upper(), raising=False)
+        monkeypatch.setenv("no_proxy", "*")
         yield url
 
 
 @pytest.fixture(scope="session")
-async def engine(database_url):
-    engine = create_database_engine(database_url)
-    yield engine
-    await engine.dispose()
+def shared_engine(database_url):
+    """Compiling statements is slow, so tests share one engine and its statement cache."""
+    return create_database_engine(database_url)
+
+
+@pytest.fixture(scope="module")
+async def engine(shared_engine):
+    yield shared_engine
+    # Parallel test processes share PostgreSQL's connection limit, so none keeps a full pool.
+    await shared_engine.dispose()
 
 
 @pytest.fixture(scope="session")

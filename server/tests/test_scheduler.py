@@ -3,6 +3,7 @@ import asyncio
 from sqlalchemy import select
 
 from standboard.scheduler import run_scheduler
+from tests.support.polling import TIMEOUT_SECONDS
 
 
 async def test_shutdown_waits_for_running_job(context, monkeypatch):
@@ -15,6 +16,7 @@ async def test_shutdown_waits_for_running_job(context, monkeypatch):
             await session.execute(select(1))
         has_finished.set()
 
+    monkeypatch.setattr("standboard.scheduler.SHUTDOWN_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
     monkeypatch.setattr("standboard.scheduler.INTERVAL_SECONDS_BY_JOB", {run_job: 3600})
 
     async with run_scheduler(context):

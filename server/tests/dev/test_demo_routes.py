@@ -10,8 +10,6 @@ from dev.app import create_dev_app
 
 @pytest.fixture
 async def client(context):
-    """A client of the dev app, without configured imagery."""
-    context.settings.tiles_directory = context.settings.tiles_upstream_url = None
     app = create_dev_app(context.settings)
     app.state.context = replace(context, adapters=app.state.context.adapters)
     return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")

@@ -19,6 +19,7 @@ from tests.support.live import (
     receive_close_code,
     receive_message,
 )
+from tests.support.polling import wait_until
 
 IS_LISTENING = "query LIKE 'LISTEN%' AND state = 'idle'"
 
@@ -155,7 +156,8 @@ async def test_commit_during_listener_outage_is_sent_after_reconnect(socket, own
 
 
 async def test_open_socket_holds_no_database_connection(socket, engine):
-    assert engine.pool.checkedout() == 0
+    # The relay borrows a connection for each notification.
+    assert await wait_until(lambda: engine.pool.checkedout() == 0)
 
 
 async def test_stalled_subscriber_does_not_block_others(relay, socket, owner):

@@ -3,8 +3,7 @@ import asyncio
 from standboard.app import create_app
 from tests.support.check_ins import set_club_time
 from tests.support.notifications import register_device
-
-TIMEOUT_SECONDS = 60
+from tests.support.polling import TIMEOUT_SECONDS
 
 
 async def test_scheduler_sends_alert_that_came_due_before_startup(

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import httpx
 
-TIMEOUT_SECONDS = 60
+from tests.support.polling import TIMEOUT_SECONDS
 
 
 class Actor(httpx.AsyncClient):

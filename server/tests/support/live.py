@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager
 
 from websockets.asyncio.client import connect
 
-TIMEOUT_SECONDS = 25
+from tests.support.polling import TIMEOUT_SECONDS
 
 
 def open_socket(port):

@@ -10,7 +10,6 @@ from standboard.tiles.factory import create_tile_source
 @pytest.fixture
 def settings(settings, tmp_path):
     settings.tiles_directory = tmp_path
-    settings.tiles_upstream_url = None
     return settings
 
 

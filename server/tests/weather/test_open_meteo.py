@@ -50,8 +50,6 @@ async def fetch_forecast(server, settings):
 
 
 def test_source_needs_weather_url(settings):
-    settings.weather_url = None
-
     assert create_weather_source(settings) is None
 
 
