@@ -1,6 +1,5 @@
 from uuid import UUID
 
-import httpx
 import pytest
 
 from dev.adapters import FakeAdapters
@@ -14,8 +13,9 @@ from standboard.context import AppContext
 from standboard.database import create_database_engine, create_session_factory
 from standboard.settings import Settings
 from tests.authorization.scenario import create_scenario
-from tests.support.actors import Actor
-from tests.support.builders import START_TIME, build_check_in, build_stand
+from tests.support.actors import Actor, create_anonymous_client
+from tests.support.builders import START_TIME, build_booking, build_check_in, build_stand
+from tests.support.logs import build_log
 from tests.support.tables import replace_tables
 
 
@@ -57,8 +57,13 @@ async def scenario(shared_app, database_url, engine, tmp_path_factory):
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
-    return build_dev_settings(database_url, tmp_path / "media")
+def media_directory(tmp_path):
+    return tmp_path / "media"
+
+
+@pytest.fixture
+def settings(database_url, media_directory):
+    return build_dev_settings(database_url, media_directory)
 
 
 @pytest.fixture
@@ -69,6 +74,16 @@ def clock():
 @pytest.fixture
 def adapters(clock):
     return FakeAdapters(clock=clock)
+
+
+@pytest.fixture
+def sent_pushes(adapters):
+    return adapters.push_gateway.sent_pushes
+
+
+@pytest.fixture
+def sent_emails(adapters):
+    return adapters.email_sender.sent_emails
 
 
 @pytest.fixture
@@ -85,14 +100,14 @@ def app(shared_app, context):
 
 @pytest.fixture
 def anonymous(app):
-    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+    return create_anonymous_client(app)
 
 
 @pytest.fixture
 def create_actor(app, context, clock):
     """Return a function that creates a signed-in user, optionally as a member of a club."""
 
-    async def create(display_name, club_id=None, role="member"):
+    async def create_signed_in_actor(display_name, club_id=None, role="member"):
         now = clock.get_current_time()
         async with context.session_factory.begin() as session:
             credentials = await create_signed_in_user(session, display_name, now)
@@ -103,7 +118,7 @@ def create_actor(app, context, clock):
         actor.club_id = club_id
         return actor
 
-    return create
+    return create_signed_in_actor
 
 
 @pytest.fixture
@@ -121,6 +136,11 @@ async def admin(create_actor, owner):
 @pytest.fixture
 async def member(create_actor, owner):
     return await create_actor("Ray Miller", owner.club_id)
+
+
+@pytest.fixture
+async def other_member(create_actor, owner):
+    return await create_actor("Lee Cole", owner.club_id)
 
 
 @pytest.fixture
@@ -142,6 +162,16 @@ async def second_stand(owner):
 
 
 @pytest.fixture
+async def booking(member, stand):
+    return await member.apply_operation("booking.create", build_booking(stand))
+
+
+@pytest.fixture
 async def check_in(member, stand):
     """A walk-up check-in at 05:00, with the default expected check-out time of noon."""
     return await member.apply_operation("checkIn.start", build_check_in(stand))
+
+
+@pytest.fixture
+async def log(member, stand):
+    return await member.apply_operation("log.save", build_log(stand))

@@ -13,12 +13,12 @@ def run_cli(database_url, monkeypatch, capsys):
     """Return a function that runs the command and returns its standard output."""
     monkeypatch.setenv("DATABASE_URL", database_url)
 
-    async def run(*arguments):
+    async def run_command(*arguments):
         # The command starts its own event loop, so it needs its own thread.
         await asyncio.to_thread(main, arguments)
         return capsys.readouterr().out
 
-    return run
+    return run_command
 
 
 async def test_list_clubs_shows_only_clubs_of_owner(run_cli, owner, non_member):

@@ -44,12 +44,12 @@ def adapters(adapters, settings):
 
 @pytest.fixture
 def build_sign_in_body(anonymous):
-    async def build(**token_overrides):
+    async def build_body(**token_overrides):
         nonce = (await anonymous.post("/auth/apple/nonces")).json()["nonce"]
         identity_token = sign_identity_token(nonce, **token_overrides)
         return {"identityToken": identity_token, "authorizationCode": "code-1", "nonce": nonce}
 
-    return build
+    return build_body
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from starlette.responses import JSONResponse, Response
 from standboard.apple.identity import AppleUnavailableError, create_apple_identity_provider
 from tests.support.apple_server import sign_identity_token
 from tests.support.ports import find_free_port
+from tests.support.responses import get_error
 
 
 async def test_first_sign_in_creates_account(anonymous, sign_in):
@@ -78,7 +79,7 @@ async def test_concurrent_first_sign_ins_share_one_account(sign_in, email):
 async def test_invalid_identity_token_is_refused(sign_in, token_overrides):
     response = await sign_in(**token_overrides)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_apple_credential")
+    assert get_error(response) == (401, "invalid_apple_credential")
 
 
 @pytest.mark.parametrize(
@@ -142,7 +143,7 @@ async def test_failure_at_apple_returns_503(sign_in, apple_server, path, apple_r
 
     response = await sign_in()
 
-    assert (response.status_code, response.json()["code"]) == (503, "apple_unavailable")
+    assert get_error(response) == (503, "apple_unavailable")
 
 
 async def test_unreachable_key_server_is_an_outage(settings):

@@ -7,17 +7,18 @@ from sqlalchemy import func, select
 
 from standboard.auth.jobs import delete_expired_codes
 from standboard.auth.models import BearerToken, SignInCode
+from tests.support.responses import get_error
 
 EMAIL = "sam@example.com"
 
 
 @pytest.fixture
 def request_code(anonymous, adapters):
-    async def request(email=EMAIL):
+    async def post_code_request(email=EMAIL):
         (await anonymous.post("/auth/codes", json={"email": email})).raise_for_status()
         return re.search(r"\d{6}", adapters.email_sender.sent_emails[-1].body).group()
 
-    return request
+    return post_code_request
 
 
 async def submit_code(client, code, email=EMAIL):
@@ -52,7 +53,7 @@ async def test_email_is_trimmed_and_case_insensitive(anonymous, request_code, ow
 async def test_incorrect_code_is_unauthorized(anonymous, request_code):
     response = await submit_code(anonymous, build_incorrect_code(await request_code()))
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_code")
+    assert get_error(response) == (401, "invalid_code")
 
 
 async def test_code_is_single_use_under_concurrency(anonymous, request_code):

@@ -3,7 +3,6 @@
 import re
 from dataclasses import dataclass
 
-import httpx
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from dev.adapters import FakeAdapters
@@ -13,7 +12,7 @@ from standboard.context import AppContext
 from standboard.database import create_session_factory
 from standboard.tiles.sources import Tile
 from tests.authorization.policies import ALLOWED, CALLERS
-from tests.support.actors import Actor
+from tests.support.actors import Actor, create_anonymous_client
 from tests.support.builders import START_TIME, build_booking, build_check_in, build_stand
 from tests.support.clubs import remove_member
 from tests.support.invites import approve_join_request, create_invite, create_join_request
@@ -77,11 +76,7 @@ def fill_placeholders(value, placeholders):
 
 
 async def create_clients(app):
-    clients = {
-        "anonymous": httpx.AsyncClient(
-            transport=httpx.ASGITransport(app), base_url="http://localhost"
-        )
-    }
+    clients = {"anonymous": create_anonymous_client(app)}
     async with app.state.context.session_factory.begin() as session:
         for caller in ("non_member", "removed_member", "member", "author", "admin", "owner"):
             clients[caller] = Actor(app, await create_signed_in_user(session, caller, START_TIME))

@@ -3,15 +3,13 @@ import asyncio
 import pytest
 
 from tests.support.actors import generate_id
+from tests.support.bookings import list_confirmed_bookings
 from tests.support.builders import (
     TODAY,
     build_all_day_booking,
     build_booking,
 )
-from tests.support.check_ins import (
-    list_confirmed_bookings,
-    list_notification_kinds,
-)
+from tests.support.notifications import list_notification_kinds
 
 
 async def list_statuses(actor):

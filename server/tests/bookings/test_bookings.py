@@ -8,16 +8,12 @@ from sqlalchemy.exc import IntegrityError
 
 from standboard.bookings.models import Booking
 from tests.support.builders import TODAY, build_booking
+from tests.support.stands import archive_stand
 
 
 async def get_status(actor, booking):
     rows = (await actor.pull_changes())["bookings"]
     return next(row["status"] for row in rows if row["id"] == booking["id"])
-
-
-@pytest.fixture
-async def booking(member, stand):
-    return await member.apply_operation("booking.create", build_booking(stand))
 
 
 async def test_booking_is_visible_to_other_members(owner, booking):
@@ -80,7 +76,7 @@ async def test_booking_window_follows_club_timezone(member, stand, clock):
 
 
 async def test_archived_stand_cannot_be_booked(owner, stand):
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
 
     result = await owner.send_operation("booking.create", build_booking(stand))
 

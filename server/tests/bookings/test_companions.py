@@ -1,7 +1,7 @@
 import pytest
 
+from tests.support.bookings import list_confirmed_bookings
 from tests.support.builders import build_all_day_booking, build_booking
-from tests.support.check_ins import list_confirmed_bookings
 
 
 async def send_companions(actor, booking, companions):

@@ -61,9 +61,7 @@ async def test_admin_clears_check_in_and_keeps_automatic_end_time(context, admin
     assert await get_end_times(admin, check_in) == (build_instant("12:00"), build_instant("14:00"))
 
 
-async def test_member_cannot_check_out_another_member(create_actor, owner, check_in):
-    other_member = await create_actor("Lee Cole", owner.club_id)
-
+async def test_member_cannot_check_out_another_member(other_member, check_in):
     result = await send_check_out(other_member, check_in, "05:00")
 
     assert result["errorCode"] == "forbidden"

@@ -5,11 +5,11 @@ from tests.support.check_ins import (
     build_instant,
     get_check_in,
     get_end_times,
-    list_notification_kinds,
     run_check_in_job,
     send_extension,
     start_check_in,
 )
+from tests.support.notifications import list_notification_kinds
 
 
 async def book_afternoon(actor, stand):

@@ -2,13 +2,9 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from tests.support.bookings import list_confirmed_bookings
 from tests.support.builders import build_all_day_booking, build_check_in, build_stand
-from tests.support.check_ins import (
-    build_instant,
-    get_check_in,
-    list_confirmed_bookings,
-    set_club_time,
-)
+from tests.support.check_ins import build_instant, get_check_in, set_club_time
 
 ALMANAC_TOLERANCE = timedelta(minutes=2)
 

@@ -1,18 +1,18 @@
 import pytest
 
 from tests.support.actors import build_operation
+from tests.support.bookings import list_confirmed_bookings
 from tests.support.builders import TODAY, build_all_day_booking, build_booking, build_check_in
 from tests.support.check_ins import (
     build_instant,
     get_check_in,
     get_end_times,
-    list_confirmed_bookings,
-    list_notification_kinds,
     send_check_out,
     set_club_time,
     start_check_in,
 )
-from tests.support.notifications import list_notifications
+from tests.support.notifications import list_notification_kinds, list_notifications
+from tests.support.stands import archive_stand
 
 
 @pytest.fixture
@@ -75,7 +75,7 @@ async def test_replayed_conflict_notifies_once(owner, member, taken_stand, clock
 
 
 async def test_late_check_in_on_archived_stand_is_stored_unresolved(owner, member, stand, clock):
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
     check_in = build_check_in(stand)
     set_club_time(clock, "07:00")
 

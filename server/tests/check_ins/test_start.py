@@ -4,15 +4,16 @@ from collections import Counter
 import pytest
 
 from tests.support.actors import generate_id
+from tests.support.bookings import list_confirmed_bookings
 from tests.support.builders import TODAY, TOMORROW, build_booking, build_check_in
 from tests.support.check_ins import (
     build_instant,
     get_check_in,
     get_end_times,
-    list_confirmed_bookings,
     send_check_out,
     set_club_time,
 )
+from tests.support.stands import archive_stand
 
 
 async def cancel_only_booking(actor):
@@ -95,13 +96,13 @@ async def test_stand_is_free_after_check_out_and_cancellation(owner, member, sta
 
 
 async def test_archiving_keeps_check_in_open(owner, stand, check_in):
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
 
     assert await get_end_times(owner, check_in) == (None, None)
 
 
 async def test_archived_stand_refuses_check_in(owner, stand):
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
 
     result = await owner.send_operation("checkIn.start", build_check_in(stand))
 
@@ -210,9 +211,8 @@ async def test_stand_of_another_club_refuses_check_in(non_member, stand):
 
 
 async def test_only_hunter_and_admins_receive_coordinates(
-    create_actor, owner, admin, member, stand
+    owner, admin, member, other_member, stand
 ):
-    other_member = await create_actor("Lee Cole", owner.club_id)
     payload = build_check_in(stand, lat=37.9, lng=-78.9)
 
     await member.apply_operation("checkIn.start", payload)

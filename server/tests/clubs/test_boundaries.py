@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.builders import build_ring
+from tests.support.responses import get_error
 
 SQUARE = build_ring((0, 0), (0, 1), (1, 1), (1, 0))
 
@@ -41,4 +42,4 @@ async def test_repeated_and_closing_vertices_are_removed(owner):
 async def test_invalid_ring_is_refused(owner, vertices, expected_code):
     response = await put_boundary(owner, build_ring(*vertices))
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)

@@ -40,12 +40,12 @@ async def test_confirmation_ignores_keyboard_differences(owner, name):
 
 
 async def test_no_table_or_directory_holds_purged_club(
-    owner, non_member, context, engine, tmp_path
+    owner, non_member, context, engine, media_directory
 ):
     await create_owner_activity(context, owner, non_member)
     await delete_club(owner)
     identifiers = (owner.club_id, "Creek Lease", "Pine Ridge")
-    club_directory = tmp_path / "media" / "clubs" / owner.club_id
+    club_directory = media_directory / "clubs" / owner.club_id
     assert await list_tables_containing(engine, *identifiers) >= list_referring_tables(Club)
     assert len(list(club_directory.iterdir())) == 4
 

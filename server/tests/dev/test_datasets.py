@@ -12,7 +12,7 @@ SIZE = DatasetSize(member_count=5, stand_count=8, log_count=120)
 
 @pytest.fixture
 def create_dataset_member(app, context):
-    async def create(seed):
+    async def create_member(seed):
         async with context.session_factory.begin() as session:
             dataset = await create_dataset(
                 session, Random(seed), SIZE, START_TIME, context.settings.media_url
@@ -21,7 +21,7 @@ def create_dataset_member(app, context):
         member.club_id = str(dataset.club_id)
         return member
 
-    return create
+    return create_member
 
 
 async def summarize_logs(member):

@@ -1,18 +1,18 @@
 from dataclasses import replace
 from io import BytesIO
 
-import httpx
 import pytest
 from PIL import Image
 
 from dev.app import create_dev_app
+from tests.support.actors import create_anonymous_client
 
 
 @pytest.fixture
 async def client(context):
     app = create_dev_app(context.settings)
     app.state.context = replace(context, adapters=app.state.context.adapters)
-    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+    return create_anonymous_client(app)
 
 
 async def test_demo_club_copies_share_no_user(client):

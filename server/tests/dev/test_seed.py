@@ -23,7 +23,7 @@ MIN_WATER_DISTANCE_PIXELS = 10
 def run_seed(app, context, clock):
     """Return a function that seeds the demo club at the clock's time and returns its owner."""
 
-    async def run():
+    async def seed_club():
         now = clock.get_current_time()
         async with context.session_factory.begin() as session:
             await ensure_demo_club(session, now, context.settings.media_url)
@@ -32,7 +32,7 @@ def run_seed(app, context, clock):
         actor.club_id = str(DEMO_CLUB_ID)
         return actor
 
-    return run
+    return seed_club
 
 
 def convert_to_pixel(position):

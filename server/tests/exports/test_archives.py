@@ -8,6 +8,7 @@ from tests.support.clubs import remove_member
 from tests.support.database import record_statements
 from tests.support.exports import download_export, extract_zip, get_column, parse_csv
 from tests.support.logs import build_log, upload_photo
+from tests.support.stands import archive_stand
 
 OWN_RECORDS_PATH = "/me/exports/records.zip"
 
@@ -52,15 +53,15 @@ async def test_club_archive_links_each_photo_to_its_hunt(owner, photo):
     assert files[row["File"]] == (await owner.get(f"/photos/{photo['id']}")).content
 
 
-async def test_club_archive_skips_photo_without_file(owner, photo, tmp_path):
-    next(tmp_path.rglob("*-full.jpg")).unlink()
+async def test_club_archive_skips_photo_without_file(owner, photo, media_directory):
+    next(media_directory.rglob("*-full.jpg")).unlink()
 
     assert parse_csv((await download_club_files(owner))["photos.csv"]) == []
 
 
 async def test_club_archive_includes_past_seasons_and_archived_stands(owner, stand):
     await owner.apply_operation("log.save", build_log(stand, date="2019-11-02"))
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
 
     files = await download_club_files(owner)
 

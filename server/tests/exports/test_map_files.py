@@ -5,6 +5,7 @@ from lxml import etree
 from tests.support.builders import build_ring, build_stand
 from tests.support.exports import download_export
 from tests.support.imports import post_import_file
+from tests.support.stands import archive_stand
 
 RING = build_ring((38.000000123456789, -79), (38, -78.9), (37.9, -78.9))
 STAND_FIELDS = ("name", "type", "lat", "lng", "notes", "preferredWindSectors")
@@ -49,7 +50,7 @@ async def test_round_trip_keeps_boundary(owner, file_name):
 
 @parametrize_files
 async def test_archived_stand_is_excluded(owner, stand, second_stand, file_name):
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
 
     preview = await export_and_import(owner, file_name)
 

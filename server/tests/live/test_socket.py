@@ -12,6 +12,7 @@ from standboard.live.listener import run_version_relay
 from tests.support.actors import generate_id
 from tests.support.builders import build_stand
 from tests.support.check_ins import build_instant, get_check_in, set_club_time
+from tests.support.clubs import delete_club, remove_member
 from tests.support.database import wait_for_backends
 from tests.support.live import (
     open_socket,
@@ -104,13 +105,13 @@ async def test_missing_first_message_times_out(port, monkeypatch):
 
 
 async def test_removal_closes_socket(socket, owner, member):
-    await owner.delete(f"{owner.club_path}/members/{member.user_id}")
+    await remove_member(owner, member)
 
     assert await receive_close_code(socket) == 4404
 
 
 async def test_club_deletion_closes_socket(socket, owner):
-    await owner.delete(owner.club_path, params={"name": "Creek Lease"})
+    await delete_club(owner)
 
     assert await receive_close_code(socket) == 4404
 

@@ -6,6 +6,7 @@ import pytest
 from standboard.mail.sender import SmtpEmailSender
 from tests.support.builders import build_booking, build_stand
 from tests.support.notifications import deliver_notifications, set_club_preferences
+from tests.support.responses import get_error
 from tests.support.smtp_server import RecordingHandler, serve_smtp
 
 
@@ -40,12 +41,12 @@ async def test_starttls_setting_refuses_plaintext_server(anonymous, settings):
 
     response = await anonymous.post("/auth/codes", json={"email": "sam@example.com"})
 
-    assert (response.status_code, response.json()["code"]) == (503, "email_unavailable")
+    assert get_error(response) == (503, "email_unavailable")
 
 
 @pytest.fixture
 def send_booking_email(owner, member, context, smtp_handler):
-    async def send(name):
+    async def send_email(name):
         """Give `name` to the club, a stand and a member, and return the e-mail that names them."""
         (await owner.patch(owner.club_path, json={"name": name})).raise_for_status()
         (await member.patch("/me", json={"displayName": name})).raise_for_status()
@@ -56,7 +57,7 @@ def send_booking_email(owner, member, context, smtp_handler):
         [message] = smtp_handler.messages
         return message
 
-    return send
+    return send_email
 
 
 @pytest.mark.parametrize("name", ['<a href="x">Oak</a> &amp;', "{club} {{ 1 }} %s", "René 🦌 =41"])

@@ -14,13 +14,3 @@ async def second_device(app, context, owner):
     async with context.session_factory.begin() as session:
         token = issue_token(session, UUID(owner.user_id), START_TIME)
     return Actor(app, TokenResponse(token=token, user=(await owner.get("/me")).json()))
-
-
-@pytest.fixture
-def sent_pushes(adapters):
-    return adapters.push_gateway.sent_pushes
-
-
-@pytest.fixture
-def sent_emails(adapters):
-    return adapters.email_sender.sent_emails

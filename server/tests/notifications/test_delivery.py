@@ -7,6 +7,7 @@ import pytest
 from standboard.notifications.dispatch import dispatch_notifications
 from standboard.notifications.queue import lease_deliveries
 from tests.support.builders import START_TIME, build_booking
+from tests.support.clubs import remove_member
 from tests.support.failures import fail_first_call
 from tests.support.notifications import (
     add_notifications,
@@ -18,11 +19,11 @@ from tests.support.notifications import (
 
 @pytest.fixture
 def deliver_after(context, clock):
-    async def deliver(**duration):
+    async def advance_and_deliver(**duration):
         clock.advance_time(timedelta(**duration))
         await deliver_notifications(context)
 
-    return deliver
+    return advance_and_deliver
 
 
 async def test_registered_device_gets_push_only(context, owner, member, sent_pushes, sent_emails):
@@ -162,7 +163,7 @@ async def test_lease_of_stopped_worker_expires(context, owner, sent_emails, deli
 async def test_removed_member_gets_no_queued_delivery(context, owner, member, sent_emails):
     await add_notifications(context, member)
     await dispatch_notifications(context)
-    await owner.delete(f"{owner.club_path}/members/{member.user_id}")
+    await remove_member(owner, member)
 
     await deliver_notifications(context)
 

@@ -7,13 +7,13 @@ from tests.support.notifications import add_notifications, deliver_notifications
 def collect_pushed_tokens(context, adapters):
     """Return a function that notifies a user and lists the device tokens that got the push."""
 
-    async def collect(recipient):
+    async def collect_tokens(recipient):
         adapters.push_gateway.sent_pushes.clear()
         await add_notifications(context, recipient)
         await deliver_notifications(context)
         return [push.token for push in adapters.push_gateway.sent_pushes]
 
-    return collect
+    return collect_tokens
 
 
 async def test_registration_is_idempotent(collect_pushed_tokens, owner):

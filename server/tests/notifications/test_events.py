@@ -13,18 +13,19 @@ from standboard.notifications.events import (
 )
 from standboard.notifications.models import Notification
 from tests.support.builders import START_TIME
+from tests.support.clubs import remove_member
 from tests.support.notifications import set_club_preferences
 
 
 @pytest.fixture
 def collect_recipient_ids(context, owner):
-    async def collect(condition, actor_id=None):
+    async def collect_ids(condition, actor_id=None):
         async with context.session_factory() as session:
             write = await begin_club_write(session, UUID(owner.club_id), START_TIME)
             await notify_members(write, NotificationEvent("join_request", actor_id), condition)
             return set(map(str, await session.scalars(select(Notification.user_id))))
 
-    return collect
+    return collect_ids
 
 
 async def test_actor_and_other_clubs_are_skipped(collect_recipient_ids, owner, member, non_member):
@@ -34,7 +35,7 @@ async def test_actor_and_other_clubs_are_skipped(collect_recipient_ids, owner, m
 
 
 async def test_removed_member_is_skipped(collect_recipient_ids, owner, member):
-    await owner.delete(f"{owner.club_path}/members/{member.user_id}")
+    await remove_member(owner, member)
 
     assert await collect_recipient_ids(true()) == {owner.user_id}
 

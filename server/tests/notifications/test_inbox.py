@@ -7,6 +7,7 @@ import pytest
 
 from standboard.notifications.jobs import delete_expired_notifications
 from standboard.notifications.kinds import NotificationKind
+from tests.support.clubs import remove_member
 from tests.support.notifications import add_notifications, list_notifications
 
 
@@ -138,7 +139,7 @@ async def test_other_user_can_neither_list_nor_mark(context, owner, member):
 async def test_removal_hides_club_notifications(context, owner, member):
     await add_notifications(context, member)
 
-    await owner.delete(f"{owner.club_path}/members/{member.user_id}")
+    await remove_member(owner, member)
 
     assert await get_page(member) == {"notifications": [], "nextCursor": None, "unreadCount": 0}
 

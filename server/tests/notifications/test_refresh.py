@@ -6,6 +6,7 @@ import pytest
 from standboard.notifications.jobs import send_refresh_pushes
 from standboard.notifications.push import Push
 from tests.support.builders import build_booking, build_stand
+from tests.support.clubs import remove_member
 from tests.support.notifications import register_device
 
 
@@ -57,7 +58,7 @@ async def test_concurrent_workers_send_one_push(context, sent_pushes):
 
 
 async def test_removed_member_gets_no_push(context, owner, member, sent_pushes):
-    await owner.delete(f"{owner.club_path}/members/{member.user_id}")
+    await remove_member(owner, member)
 
     await send_refresh_pushes(context)
 

@@ -1,18 +1,12 @@
-import pytest
-
 from tests.support.builders import build_check_in
-from tests.support.check_ins import list_notification_kinds, run_check_in_job
+from tests.support.check_ins import run_check_in_job
 from tests.support.clubs import delete_club, remove_member
 from tests.support.notifications import (
     deliver_notifications,
+    list_notification_kinds,
     list_notifications,
     set_club_preferences,
 )
-
-
-@pytest.fixture
-async def other_member(create_actor, owner):
-    return await create_actor("Lee Cole", owner.club_id)
 
 
 async def count_alerts(*actors):

@@ -1,14 +1,13 @@
 import pytest
 
 from tests.support.check_ins import (
-    list_notification_kinds,
     run_check_in_job,
     send_check_out,
     send_extension,
     set_club_time,
     start_check_in,
 )
-from tests.support.notifications import list_notifications
+from tests.support.notifications import list_notification_kinds, list_notifications
 
 
 @pytest.fixture(autouse=True)

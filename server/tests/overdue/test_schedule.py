@@ -10,7 +10,6 @@ from tests.support.builders import TODAY, TOMORROW, build_booking, build_check_i
 from tests.support.check_ins import (
     build_instant,
     get_end_times,
-    list_notification_kinds,
     run_check_in_job,
     send_check_out,
     send_extension,
@@ -18,6 +17,7 @@ from tests.support.check_ins import (
 )
 from tests.support.failures import fail_first_call
 from tests.support.notifications import (
+    list_notification_kinds,
     list_notifications,
 )
 

@@ -4,14 +4,14 @@ from uuid import UUID
 
 import pytest
 
-from standboard.clubs.writes import begin_club_write
 from standboard.photos.deletion import delete_user_photos
 from standboard.photos.jobs import delete_unreferenced_files
 from standboard.photos.storage import delete_club_files, write_photo_files
 from tests.support.actors import generate_id
-from tests.support.builders import START_TIME
+from tests.support.database import lock_club
 from tests.support.failures import fail_first_call
 from tests.support.logs import build_log, create_photo, post_photo, pull_only_log, upload_photo
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -73,7 +73,7 @@ async def test_retried_upload_does_not_restore_deleted_photo(member, log, photo)
 
     response = await post_photo(member, log, photo_id=photo["id"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "photo_deleted")
+    assert get_error(response) == (409, "photo_deleted")
 
 
 async def test_delete_before_first_upload_wins(member, log):
@@ -99,7 +99,7 @@ async def test_log_delete_during_upload_wins(member, log, apply_during_upload):
 
     response = await post_photo(member, log)
 
-    assert (response.status_code, response.json()["code"]) == (409, "log_deleted")
+    assert get_error(response) == (409, "log_deleted")
 
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_file_count"), [(59, 2), (60, 0)])
@@ -161,8 +161,7 @@ async def test_delete_user_photos_covers_uploads_and_own_logs(
     await upload_photo(admin, log)
     cursor = (await owner.pull_changes())["logsCursor"]
 
-    async with context.session_factory.begin() as session:
-        write = await begin_club_write(session, UUID(admin.club_id), START_TIME)
+    async with lock_club(context, admin.club_id) as write:
         await delete_user_photos(write, UUID(admin.user_id))
 
     changed_logs = (await owner.pull_changes(logsSince=cursor))["logs"]

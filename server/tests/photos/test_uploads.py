@@ -16,6 +16,7 @@ from tests.support.logs import (
     pull_only_log,
     upload_photo,
 )
+from tests.support.responses import get_error
 
 MAX_BYTE_COUNT = 12 * 1024 * 1024
 
@@ -101,7 +102,7 @@ async def test_file_over_size_limit_is_refused(member, log):
 async def test_non_image_stores_nothing(member, log, list_stored_files):
     response = await post_photo(member, log, b"%PDF-1.7")
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_image")
+    assert get_error(response) == (422, "invalid_image")
     assert list_stored_files() == []
 
 
@@ -183,7 +184,7 @@ async def test_unwritable_store_returns_503_and_accepts_retry(member, log, media
     media_directory.unlink()
     await upload_photo(member, log, photo_id=photo_id)
 
-    assert (failure.status_code, failure.json()["code"]) == (503, "storage_unavailable")
+    assert get_error(failure) == (503, "storage_unavailable")
     assert (await member.get(f"/photos/{photo_id}")).status_code == 200
 
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from tests.support.actors import generate_id
 from tests.support.builders import TODAY, build_booking, build_stand
+from tests.support.stands import archive_stand
 
 
 async def test_later_edit_replaces_stand(owner, member, stand):
@@ -53,7 +54,7 @@ async def test_archive_cancels_only_unfinished_bookings(owner, member, stand, cl
     await member.apply_operation("booking.create", build_booking(stand, date=TODAY, slot="pm"))
     clock.advance_time(timedelta(hours=7))
 
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
 
     bookings = (await member.pull_changes())["bookings"]
     assert {row["slot"]: row["status"] for row in bookings} == {
@@ -63,7 +64,7 @@ async def test_archive_cancels_only_unfinished_bookings(owner, member, stand, cl
 
 
 async def test_edit_keeps_stand_archived(owner, stand):
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
 
     await owner.apply_operation("stand.save", {**stand, "updatedAt": "2026-11-14T09:30:00Z"})
 
@@ -71,7 +72,7 @@ async def test_edit_keeps_stand_archived(owner, stand):
 
 
 async def test_restored_stand_can_be_booked(owner, stand):
-    await owner.post(f"{owner.club_path}/stands/{stand['id']}/archive")
+    await archive_stand(owner, stand)
     await owner.post(f"{owner.club_path}/stands/{stand['id']}/restore")
 
     result = await owner.send_operation("booking.create", build_booking(stand))

@@ -55,6 +55,10 @@ class Actor(httpx.AsyncClient):
         return response.raise_for_status().json()
 
 
+def create_anonymous_client(app):
+    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+
+
 def generate_id():
     return str(uuid4())
 

@@ -3,7 +3,6 @@ from zoneinfo import ZoneInfo
 
 from standboard.check_ins.jobs import process_due_check_ins
 from tests.support.builders import TODAY, build_check_in
-from tests.support.notifications import list_notifications
 
 
 def build_instant(club_time, date=TODAY):
@@ -31,11 +30,6 @@ async def start_check_in(actor, stand, clock, club_time, date=TODAY, **overrides
     return await actor.apply_operation("checkIn.start", payload)
 
 
-async def list_notification_kinds(actor):
-    """List the kinds of `actor`'s notifications, oldest first."""
-    return [row["kind"] for row in reversed(await list_notifications(actor))]
-
-
 async def get_check_in(actor, check_in):
     rows = (await actor.pull_changes(since=1))["checkIns"]
     return next((row for row in rows if row["id"] == check_in["id"]), None)
@@ -44,10 +38,6 @@ async def get_check_in(actor, check_in):
 async def get_end_times(actor, check_in):
     row = await get_check_in(actor, check_in)
     return row["endedAt"], row["checkedOutAt"]
-
-
-async def list_confirmed_bookings(actor):
-    return [row for row in (await actor.pull_changes())["bookings"] if row["status"] == "confirmed"]
 
 
 async def send_check_out(actor, check_in, club_time):

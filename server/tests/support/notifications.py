@@ -1,8 +1,8 @@
 from uuid import UUID, uuid4
 
-from standboard.clubs.writes import begin_club_write
 from standboard.notifications.events import NotificationEvent, notify_user
 from standboard.notifications.jobs import deliver_emails, deliver_pushes
+from tests.support.database import lock_club
 
 
 async def register_device(actor, token=None, platform="ios"):
@@ -18,6 +18,11 @@ async def list_notifications(actor):
     return response.raise_for_status().json()["notifications"]
 
 
+async def list_notification_kinds(actor):
+    """List the kinds of `actor`'s notifications, oldest first."""
+    return [row["kind"] for row in reversed(await list_notifications(actor))]
+
+
 async def set_club_preferences(actor, **preferences):
     response = await actor.patch(f"{actor.club_path}/notification-preferences", json=preferences)
     return response.raise_for_status().json()
@@ -25,9 +30,7 @@ async def set_club_preferences(actor, **preferences):
 
 async def add_notifications(context, recipient, kind="request_approved", count=1, **references):
     """Insert notifications directly, without their cause."""
-    now = context.adapters.clock.get_current_time()
-    async with context.session_factory.begin() as session:
-        write = await begin_club_write(session, UUID(recipient.club_id), now)
+    async with lock_club(context, recipient.club_id) as write:
         for _ in range(count):
             notify_user(write, NotificationEvent(kind, **references), UUID(recipient.user_id))
 

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from tests.support.builders import TODAY, TOMORROW, build_booking, build_stand
+from tests.support.responses import get_error
 
 
 async def test_pull_returns_only_rows_after_cursor(owner, stand):
@@ -36,4 +37,4 @@ async def test_pull_forbids_http_caching(owner):
 async def test_unknown_route_code_differs_from_not_found(owner):
     response = await owner.get("/v2/changes")
 
-    assert (response.status_code, response.json()["code"]) == (404, "unknown_route")
+    assert get_error(response) == (404, "unknown_route")

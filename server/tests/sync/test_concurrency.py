@@ -6,13 +6,11 @@ from standboard.members import service as member_service
 from standboard.stands.service import set_stand_archived
 from standboard.sync import changes as changes_module
 from tests.support.actors import build_operation
+from tests.support.bookings import list_confirmed_bookings
 from tests.support.builders import (
     TOMORROW,
     build_booking,
     build_stand,
-)
-from tests.support.check_ins import (
-    list_confirmed_bookings,
 )
 from tests.support.database import (
     lock_club,

@@ -17,7 +17,7 @@ def settings(settings, tmp_path):
 def write_mbtiles(tmp_path):
     """Return a function that writes a file. A key of `tiles` is (zoom, column, MBTiles row)."""
 
-    def write(tiles, file_name="property.mbtiles", **metadata):
+    def write_file(tiles, file_name="property.mbtiles", **metadata):
         path = tmp_path / file_name
         with closing(sqlite3.connect(path)) as connection, connection:
             connection.execute("CREATE TABLE metadata (name, value)")
@@ -32,18 +32,18 @@ def write_mbtiles(tmp_path):
             )
         return path
 
-    return write
+    return write_file
 
 
 @pytest.fixture
 def load_tile_source(app, context):
     """Return a function that builds the app's tile source from the current settings."""
 
-    def load():
+    def load_source():
         adapters = replace(context.adapters, tile_source=create_tile_source(context.settings))
         app.state.context = replace(context, adapters=adapters)
 
-    return load
+    return load_source
 
 
 @pytest.fixture

@@ -1,10 +1,9 @@
 import asyncio
-from uuid import UUID
 
-from standboard.clubs.writes import begin_club_write
-from tests.support.builders import START_TIME, build_booking
+from tests.support.builders import build_booking
 from tests.support.check_ins import get_end_times
 from tests.support.clubs import delete_club, get_membership, get_poll_status_code, remove_member
+from tests.support.database import lock_club
 from tests.support.invites import (
     approve_join_request,
     create_invite,
@@ -106,8 +105,7 @@ async def test_concurrent_approval_leaves_no_deleted_member(owner, member):
 async def test_deletion_does_not_wait_for_lock_of_former_club(owner, member, context):
     await remove_member(owner, member)
 
-    async with context.session_factory.begin() as session:
-        await begin_club_write(session, UUID(owner.club_id), START_TIME)
+    async with lock_club(context, owner.club_id):
         response = await asyncio.wait_for(member.delete("/me"), TIMEOUT_SECONDS)
 
     assert response.status_code == 204

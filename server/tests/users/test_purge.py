@@ -21,13 +21,13 @@ from tests.support.tables import count_rows, list_referring_tables, list_tables_
 
 @pytest.fixture
 def purge_account(context):
-    async def purge(actor):
+    async def delete_and_purge(actor):
         (await actor.delete("/me")).raise_for_status()
         # Every worker runs the job.
         await asyncio.gather(purge_deleted_users(context), purge_deleted_users(context))
         await delete_unreferenced_files(context)
 
-    return purge
+    return delete_and_purge
 
 
 @pytest.fixture
@@ -49,19 +49,19 @@ async def start_both_sign_ins(anonymous, email):
 
 
 async def test_no_table_or_directory_holds_purged_user(
-    anonymous, owner, admin, non_member, context, engine, tmp_path, purge_account
+    anonymous, owner, admin, non_member, context, engine, media_directory, purge_account
 ):
     await start_both_sign_ins(anonymous, owner.email)
     await create_owner_activity(context, owner, non_member)
     identifiers = (owner.user_id, owner.email, "Sam Hale")
     assert await list_tables_containing(engine, *identifiers) >= list_referring_tables(User)
-    assert len(list(tmp_path.rglob("*.jpg"))) == 4
+    assert len(list(media_directory.rglob("*.jpg"))) == 4
 
     await owner.post(f"{owner.club_path}/transfer", json={"userId": admin.user_id})
     await purge_account(owner)
 
     assert await list_tables_containing(engine, *identifiers) == set()
-    assert list(tmp_path.rglob("*.jpg")) == []
+    assert list(media_directory.rglob("*.jpg")) == []
 
 
 async def test_log_keeps_counts_and_loses_author_and_text(owner, member, log, purge_account):

@@ -33,11 +33,6 @@ def source(adapters):
 
 
 @pytest.fixture
-async def log(member, stand):
-    return await member.apply_operation("log.save", build_log(stand))
-
-
-@pytest.fixture
 async def filled_log(context, log):
     await fill_queued_weather(context)
     return log

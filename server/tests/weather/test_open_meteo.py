@@ -40,13 +40,13 @@ def server():
 async def fetch_forecast(server, settings):
     """Yield a function that fetches the steps up to `START_TIME` from `server`."""
 
-    async def fetch(lat=37.99838, start=START_TIME, end=START_TIME, now=START_TIME):
+    async def fetch_steps(lat=37.99838, start=START_TIME, end=START_TIME, now=START_TIME):
         return await source.fetch_forecast(Coordinates(lat=lat, lng=-78.9366), start, end, now)
 
     async with serve_app(server) as base_url:
         settings.weather_url = f"{base_url}/meteo"
         source = create_weather_source(settings)
-        yield fetch
+        yield fetch_steps
 
 
 def test_source_needs_weather_url(settings):

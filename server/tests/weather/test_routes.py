@@ -1,10 +1,9 @@
 from dataclasses import replace
 
-import httpx
 import pytest
 
-from dev.app import create_dev_app
 from standboard.weather.schemas import WeatherValues
+from tests.support.responses import get_error
 
 POSITION = {"lat": 37.998, "lng": -78.938}
 QUERY = {**POSITION, "at": "2026-11-13T06:10:00-05:00"}
@@ -50,7 +49,7 @@ async def test_outage_returns_503(owner, adapters, path):
 
     response = await owner.get(path, params=QUERY)
 
-    assert (response.status_code, response.json()["code"]) == (503, "weather_unavailable")
+    assert get_error(response) == (503, "weather_unavailable")
 
 
 @pytest.mark.parametrize("path", PATHS)
@@ -59,7 +58,7 @@ async def test_unconfigured_source_returns_503(owner, app, context, adapters, pa
 
     response = await owner.get(path, params=QUERY)
 
-    assert (response.status_code, response.json()["code"]) == (503, "weather_not_configured")
+    assert get_error(response) == (503, "weather_not_configured")
 
 
 @pytest.mark.parametrize("path", PATHS)
@@ -86,16 +85,3 @@ async def test_no_connection_is_held_during_fetch(owner, engine, run_during_fetc
 )
 async def test_invalid_query_is_refused(owner, overrides):
     assert (await owner.get("/weather", params={**QUERY, **overrides})).status_code == 422
-
-
-async def test_dev_route_sets_and_resets_overrides(settings):
-    app = create_dev_app(settings)
-    source = app.state.context.adapters.weather_source
-    client = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
-
-    await client.put("/dev/weather", json={"isUnavailable": True, "fixedValues": {"tempC": 7}})
-    overridden = (source.is_unavailable, source.fixed_values)
-    await client.put("/dev/weather", json={})
-
-    assert overridden == (True, WeatherValues(temp_c=7))
-    assert (source.is_unavailable, source.fixed_values) == (False, None)
