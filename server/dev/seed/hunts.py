@@ -8,19 +8,17 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from random import Random
-from typing import get_args
 
 from astral import Observer, sun
 
 from dev.fakes.weather_source import generate_weather
 from dev.seed.people import MEMBERS, DemoPerson
 from dev.seed.stands import STANDS, TIMEZONE, DemoStand
+from standboard.exports.log_tables import get_wind_sector
 from standboard.schemas import Slot
-from standboard.stands.models import WindSector
 from standboard.weather.schemas import Weather
 
 SLOTS: tuple[Slot, ...] = ("am", "pm")
-WIND_SECTORS: tuple[WindSector, ...] = get_args(WindSector)
 COLD_FRONT_SECTORS = ("N", "NW")
 # The probability that one member hunts on a weekday.
 HUNT_PROBABILITY_BY_MONTH = {10: 0.08, 11: 0.14, 12: 0.08, 1: 0.02, 4: 0.03, 5: 0.015}
@@ -47,7 +45,7 @@ def sample_binomial(random: Random, trial_count: int, probability: float) -> int
 
 
 def compute_sighting_rate(stand: DemoStand, day: date, slot: Slot, weather: Weather) -> float:
-    wind = WIND_SECTORS[round((weather.wind_from_deg or 0) / 45) % len(WIND_SECTORS)]
+    wind = get_wind_sector(weather.wind_from_deg)
     return (
         (stand.am_sighting_rate if slot == "am" else stand.pm_sighting_rate)
         * (1.3 if wind in stand.preferred_wind_sectors else 0.65)

@@ -4,9 +4,8 @@ from datetime import timedelta
 from dev.seed.context import SeedContext
 from dev.seed.people import ALEX, DALE, JO, RAY, SAM, DemoPerson
 from dev.seed.stands import BIG_FIELD, CREEK_BOTTOM, OAK_FLAT, PINE_RIDGE, POWER_LINE, DemoStand
-from standboard.notifications.events import NotificationEvent, build_column_values
+from standboard.notifications.events import NotificationEvent, notify_user
 from standboard.notifications.kinds import NotificationKind
-from standboard.notifications.models import Notification
 from standboard.schemas import Slot
 
 # Age in hours, recipient and kind; then the booking's days after today, slot and stand.
@@ -26,11 +25,6 @@ def add_past_notifications(seed: SeedContext) -> None:
         write = replace(seed.write, now=seed.write.now - timedelta(hours=age_hours))
         day = seed.today + timedelta(days=day_offset)
         event = NotificationEvent(kind, stand_id=seed.stand_ids[stand], date=day, slot=slot)
-        write.session.add(
-            Notification(
-                **build_column_values(write, event),
-                user_id=seed.user_ids[person],
-                read_at=write.now,
-                is_dispatched=True,
-            )
-        )
+        notification = notify_user(write, event, seed.user_ids[person])
+        notification.read_at = write.now
+        notification.is_dispatched = True

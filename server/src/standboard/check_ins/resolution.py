@@ -78,7 +78,7 @@ async def resolve_earlier_check_ins(write: MemberWrite, started_at: datetime) ->
     await write.session.flush()
 
 
-async def close_member_check_ins(write: ClubWrite, user_id: UUID) -> None:
+async def resolve_member_check_ins(write: ClubWrite, user_id: UUID) -> None:
     """Resolve the check-ins of a member who leaves, is removed or deletes the account."""
     check_ins = await list_unresolved_check_ins(write, CheckIn.user_id == user_id)
     for check_in in check_ins:

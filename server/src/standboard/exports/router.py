@@ -42,7 +42,7 @@ AdministeredClub = Annotated[Club, Depends(get_administered_club)]
 async def resolve_season(
     club: AdministeredClub, now: CurrentTime, season: Annotated[int | None, SEASON_QUERY] = None
 ) -> int:
-    return season or service.find_season(club, get_local_date(now, club.timezone))
+    return season or service.get_season(club, get_local_date(now, club.timezone))
 
 
 Season = Annotated[int, Depends(resolve_season)]

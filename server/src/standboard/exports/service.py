@@ -18,7 +18,7 @@ def get_season_start(club: Club, season: int) -> date:
     return date.fromisoformat(f"{season}-{club.season_start}")
 
 
-def find_season(club: Club, local_date: date) -> int:
+def get_season(club: Club, local_date: date) -> int:
     """Return the year in which the season that contains `local_date` starts."""
     has_started = local_date >= get_season_start(club, local_date.year)
     return local_date.year if has_started else local_date.year - 1

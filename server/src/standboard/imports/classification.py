@@ -45,7 +45,7 @@ def read_icon(feature: Feature) -> str:
     return normalize_words(re.sub(r"^.*cfg=|%2C.*|\.\w+$", "", icon))
 
 
-def list_keyword_verdicts(words: str) -> list[bool]:
+def classify_keywords(words: str) -> list[bool]:
     """Return, for each keyword in `words`, whether it denotes a stand."""
     return [match["stand"] is not None for match in KEYWORD_PATTERN.finditer(words)]
 
@@ -56,12 +56,12 @@ def find_stand_evidence(feature: Feature) -> StandEvidence:
     icon = read_icon(feature)
     for words in (icon, normalize_words(feature.get_property("folder"))):
         # A folder such as "Stands and cameras" decides nothing.
-        if len(verdicts := set(list_keyword_verdicts(words))) == 1:
-            return "tagged" if True in verdicts else "contrary"
+        if len(stand_flags := set(classify_keywords(words))) == 1:
+            return "tagged" if True in stand_flags else "contrary"
     # The last keyword before a preposition is the head noun: "Gate Stand", "Camera by Box 2".
     subject = PREPOSITION_PATTERN.split(normalize_words(feature.name))[0]
-    if name_verdicts := list_keyword_verdicts(subject):
-        return "named" if name_verdicts[-1] else "contrary"
+    if name_stand_flags := classify_keywords(subject):
+        return "named" if name_stand_flags[-1] else "contrary"
     return "none" if GENERIC_ICON_PATTERN.search(icon) else "contrary"
 
 

@@ -1,6 +1,6 @@
+from standboard.body_limit import BYTES_PER_MEGABYTE
 from standboard.errors import PayloadTooLargeError
 
-BYTES_PER_MEGABYTE = 1024 * 1024
 MAX_FILE_MEGABYTES = 10
 MAX_UNPACKED_MEGABYTES = 50
 MAX_FEATURE_COUNT = 10_000

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from standboard.bookings.cancellation import cancel_unfinished_bookings
 from standboard.bookings.models import Booking
-from standboard.check_ins.resolution import close_member_check_ins
+from standboard.check_ins.resolution import resolve_member_check_ins
 from standboard.clubs.models import Membership, Role
 from standboard.clubs.writes import ClubWrite
 from standboard.errors import ConflictError, NotFoundError
@@ -93,7 +93,7 @@ async def remove_member(write: ClubWrite, user_id: UUID) -> None:
     membership = await get_active_membership(write, user_id)
     membership.removed_at = write.now
     membership.version = write.version
-    await close_member_check_ins(write, user_id)
+    await resolve_member_check_ins(write, user_id)
     await cancel_unfinished_bookings(write, Booking.user_id == user_id)
 
 

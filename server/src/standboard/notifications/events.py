@@ -2,10 +2,9 @@
 
 import datetime as dt
 from dataclasses import dataclass, field
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, insert, literal, select
+from sqlalchemy import ColumnElement, exists, select
 
 from standboard.bookings.models import Booking
 from standboard.clubs.models import Membership
@@ -41,27 +40,26 @@ def build_booking_event(
     return NotificationEvent(kind, actor_id, booking.stand_id, booking.date, booking.slot)
 
 
-def build_column_values(write: ClubWrite, event: NotificationEvent) -> dict[str, Any]:
-    return {**vars(event), "club_id": write.club.id, "created_at": write.now}
-
-
-def notify_user(write: ClubWrite, event: NotificationEvent, user_id: UUID) -> None:
+def notify_user(write: ClubWrite, event: NotificationEvent, user_id: UUID) -> Notification:
     """Notify one user. Repeated calls share one INSERT at the next flush."""
-    write.session.add(Notification(user_id=user_id, **build_column_values(write, event)))
+    notification = Notification(
+        **vars(event), user_id=user_id, club_id=write.club.id, created_at=write.now
+    )
+    write.session.add(notification)
+    return notification
 
 
 async def notify_members(
     write: ClubWrite, event: NotificationEvent, condition: ColumnElement[bool]
 ) -> None:
     """Notify each active member whose `Membership` matches `condition`, except the actor."""
-    values = build_column_values(write, event)
-    columns = Notification.__table__.columns
-    rows = select(
-        Membership.user_id, *(literal(value, columns[name].type) for name, value in values.items())
-    ).where(
-        condition,
-        Membership.club_id == write.club.id,
-        Membership.removed_at.is_(None),
-        Membership.user_id.is_distinct_from(event.actor_id),
+    user_ids = await write.session.scalars(
+        select(Membership.user_id).where(
+            condition,
+            Membership.club_id == write.club.id,
+            Membership.removed_at.is_(None),
+            Membership.user_id.is_distinct_from(event.actor_id),
+        )
     )
-    await write.session.execute(insert(Notification).from_select(["user_id", *values], rows))
+    for user_id in user_ids:
+        notify_user(write, event, user_id)

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Form, Path, Response, UploadFile
 
 from standboard.auth.dependencies import CurrentUserId
+from standboard.body_limit import BYTES_PER_MEGABYTE
 from standboard.dependencies import Context, Session
 from standboard.errors import PayloadTooLargeError
 from standboard.photos.schemas import PhotoResponse
@@ -29,7 +30,7 @@ async def upload_photo(
     session: Session,
     context: Context,
 ) -> PhotoResponse:
-    if file.size and file.size > MAX_PHOTO_MEGABYTES * 1024 * 1024:
+    if file.size and file.size > MAX_PHOTO_MEGABYTES * BYTES_PER_MEGABYTE:
         raise PayloadTooLargeError(
             f"file size={file.size} bytes exceeds max_size={MAX_PHOTO_MEGABYTES} MB",
             code="photo_too_large",
