@@ -1,5 +1,9 @@
-import pytest
+import asyncio
 
+import pytest
+from sqlalchemy import event
+
+from standboard.logs.models import HuntLog
 from tests.support.builders import build_stand
 from tests.support.clubs import remove_member
 from tests.support.exports import download_export, download_rows, get_column
@@ -149,3 +153,22 @@ async def test_user_text_is_never_a_formula(owner, text):
     (row,) = await download_rows(owner, "sightings.csv")
 
     assert {row[name] for name in ("Stand", "Hunter", "Species", "Note")} == {f"'{text}"}
+
+
+async def test_event_loop_runs_between_batches_of_logs(owner, stand, monkeypatch):
+    monkeypatch.setattr("standboard.exports.records.BATCH_SIZE", 1)
+    for _ in range(3):
+        await owner.apply_operation("log.save", build_log(stand))
+    steps = []
+
+    def record_load(*_):
+        steps.append("load")
+        asyncio.get_running_loop().call_soon(steps.append, "callback")
+
+    event.listen(HuntLog, "load", record_load)
+    try:
+        await download_export(owner, "hunts.csv")
+    finally:
+        event.remove(HuntLog, "load", record_load)
+
+    assert steps == ["load", "callback"] * 3

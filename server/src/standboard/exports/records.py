@@ -3,10 +3,11 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 from datetime import date
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.ext.asyncio import AsyncScalarResult, AsyncSession
 
 from standboard.bookings.models import Booking
 from standboard.check_ins.models import CheckIn
@@ -18,8 +19,10 @@ from standboard.stands.models import Stand
 from standboard.users.models import User
 
 FORMER_MEMBER_NAME = "Former member"
+BATCH_SIZE = 500
 
 Condition = ColumnElement[bool]
+Model = TypeVar("Model")
 
 
 @dataclass
@@ -48,12 +51,12 @@ class RecordLoader:
         self.records_by_club = {club.id: ClubRecords(club) for club in clubs}
 
     async def load_logs(self, *conditions: Condition) -> None:
-        logs = await self._session.scalars(
+        logs = await self._stream_rows(
             select(HuntLog)
             .where(HuntLog.club_id.in_(self.records_by_club), ~HuntLog.deleted, *conditions)
             .order_by(HuntLog.date, HuntLog.start_time, HuntLog.id)
         )
-        for log in logs:
+        async for log in logs:
             self.records_by_club[log.club_id].logs.append(log)
 
     async def load_photos(self, *conditions: Condition) -> None:
@@ -67,21 +70,21 @@ class RecordLoader:
             self.records_by_club[photo.club_id].photos.append((photo, log_date))
 
     async def load_bookings(self, *conditions: Condition) -> None:
-        bookings = await self._session.scalars(
+        bookings = await self._stream_rows(
             select(Booking)
             .where(Booking.club_id.in_(self.records_by_club), *conditions)
             .order_by(Booking.date, Booking.slot, Booking.created_at, Booking.id)
         )
-        for booking in bookings:
+        async for booking in bookings:
             self.records_by_club[booking.club_id].bookings.append(booking)
 
     async def load_check_ins(self, *conditions: Condition) -> None:
-        check_ins = await self._session.scalars(
+        check_ins = await self._stream_rows(
             select(CheckIn)
             .where(CheckIn.club_id.in_(self.records_by_club), *conditions)
             .order_by(CheckIn.started_at, CheckIn.id)
         )
-        for check_in in check_ins:
+        async for check_in in check_ins:
             self.records_by_club[check_in.club_id].check_ins.append(check_in)
 
     async def load_members(self, *conditions: Condition) -> None:
@@ -114,3 +117,7 @@ class RecordLoader:
         for boundary in boundaries:
             ring = [Coordinates.model_validate(vertex) for vertex in boundary.ring]
             self.records_by_club[boundary.club_id].ring = ring
+
+    async def _stream_rows(self, query: Select[Model]) -> AsyncScalarResult[Model]:
+        """Fetch in batches, because decoding a whole history would block the event loop."""
+        return await self._session.stream_scalars(query.execution_options(yield_per=BATCH_SIZE))
