@@ -15,6 +15,7 @@ import {useActiveStands} from '../../hooks/useClubRecords';
 import {useCurrentSlot} from '../../hooks/useClubTime';
 import {useSlotIndex} from '../../hooks/useSlotIndex';
 import {NearbyHuntersNotice} from '../checkIn/NearbyHuntersNotice';
+import {StandOccupancyNotice} from '../checkIn/StandOccupancyNotice';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
@@ -80,6 +81,7 @@ export function FreeStandOffers({
                 />
               }
             />
+            <StandOccupancyNotice stand={stand} dateSlot={firstSlot} />
             <NearbyHuntersNotice stand={stand} dateSlot={firstSlot} />
           </Fragment>
         ))}

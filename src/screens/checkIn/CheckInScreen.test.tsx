@@ -155,6 +155,26 @@ test('a rejected check-in leads to a check-in on a free stand', async () => {
   ]);
 });
 
+test("a rejection's offer warns that the stand may be occupied", async () => {
+  const device = await renderAppAt('07:00', {
+    checkIns: [
+      buildCheckIn({
+        standId: OTHER_STAND_ID,
+        userId: OTHER_USER_ID,
+        endedAt: NOW,
+      }),
+    ],
+  });
+  device.api.rejectionCode = 'stand_taken';
+  await openForm('Pine Ridge');
+
+  await pressButton('Check in now');
+
+  expect(
+    await screen.findByText('This stand may be occupied'),
+  ).toBeOnTheScreen();
+});
+
 test('a check-in is for the current slot, whatever the map shows', async () => {
   const device = await renderAppAt('07:00');
   act(() => selectSlot({date: TOMORROW, slot: 'pm'}));
