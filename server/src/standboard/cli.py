@@ -6,51 +6,14 @@ from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import Connection, func, inspect, select, update
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from standboard.clock import SystemClock
-from standboard.clubs.models import Club
-from standboard.clubs.writes import begin_club_write
-from standboard.database import Base, create_database_engine, create_session_factory
+from standboard.database import create_database_engine, create_session_factory
 from standboard.main import run_server
+from standboard.operator_commands import run_list_clubs, run_replace_epochs, run_unlock_club
+from standboard.schema_check import list_outdated_tables
 from standboard.settings import MAX_PORT, DatabaseSettings, Settings, load_settings
-from standboard.unlock.service import unlock_club
-from standboard.users.models import User
-
-
-def format_club(club: Club) -> str:
-    return f"{club.id}  {'unlocked' if club.unlocked else 'locked':8}  {club.name}"
-
-
-async def run_list_clubs(session: AsyncSession, arguments: Namespace) -> str:
-    clubs = await session.scalars(
-        select(Club)
-        .join(User)
-        .where(User.email == arguments.owner_email.strip().lower(), Club.deleted_at.is_(None))
-        .order_by(Club.name)
-    )
-    lines = [format_club(club) for club in clubs]
-    if not lines:
-        raise SystemExit(f"owner_email={arguments.owner_email} matches no club")
-    return "\n".join(lines)
-
-
-async def run_unlock_club(session: AsyncSession, arguments: Namespace) -> str:
-    club = await session.get(Club, arguments.club_id)
-    if club is None or club.deleted_at is not None:
-        raise SystemExit(f"club_id={arguments.club_id} matches no club")
-    write = await begin_club_write(session, club.id, SystemClock().get_current_time())
-    unlock_club(write)
-    return format_club(write.club)
-
-
-async def run_replace_epochs(session: AsyncSession, _: Namespace) -> str:
-    club_ids = await session.scalars(
-        update(Club).values(epoch=func.gen_random_uuid()).returning(Club.id)
-    )
-    return f"Replaced epochs: club_count={len(club_ids.all())}"
 
 
 def parse_port(text: str) -> int:
@@ -103,19 +66,6 @@ async def begin_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
         raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from None
     finally:
         await engine.dispose()
-
-
-def list_outdated_tables(connection: Connection) -> list[str]:
-    """List the tables that are missing from the database or lack a column of their model."""
-    column_names_by_table = {
-        table_name: {column["name"] for column in columns}
-        for (_, table_name), columns in inspect(connection).get_multi_columns().items()
-    }
-    return [
-        name
-        for name, table in Base.metadata.tables.items()
-        if not column_names_by_table.get(name, set()).issuperset(table.columns.keys())
-    ]
 
 
 async def require_migrated_database(database_url: str) -> None:
