@@ -1,14 +1,12 @@
-import json
-
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from dev.export_openapi import OPENAPI_PATH
 from standboard.database import Base
+from tests.support.openapi import OPENAPI
 
 
 def test_openapi_file_matches_routes(shared_app):
-    assert json.loads(OPENAPI_PATH.read_text()) == shared_app.openapi(), "run `npm run generate`"
+    assert shared_app.openapi() == OPENAPI, "run `npm run generate`"
 
 
 async def test_migrations_match_models(engine):

@@ -1,16 +1,14 @@
-import json
 import re
 
 import pytest
 
-from dev.export_openapi import OPENAPI_PATH
 from tests.authorization.operation_cases import OPERATION_CASES, OperationCase
 from tests.authorization.policies import ALLOWED, CALLERS
 from tests.authorization.route_cases import ROUTE_CASES, parametrize_cases
 from tests.support.actors import generate_id
 from tests.support.clubs import delete_club
+from tests.support.openapi import OPERATION_TYPES, ROUTES
 
-OPENAPI = json.loads(OPENAPI_PATH.read_text())
 ALL_CASES = [*ROUTE_CASES, *OPERATION_CASES]
 MEMBER_ROUTE_CASES = [case for case in ROUTE_CASES if case.policy["non_member"] == 404]
 RECORD_ROUTE_CASES = [case for case in ROUTE_CASES if re.search(r"\{clubId\}.*Id\}", case.route)]
@@ -32,20 +30,11 @@ def get_outcome(case, response):
 
 
 def test_every_route_has_case():
-    routes = {
-        f"{method.upper()} {path}"
-        for path, methods in OPENAPI["paths"].items()
-        for method in methods
-    }
-
-    assert {case.name for case in ROUTE_CASES} == routes, "update ROUTE_CASES"
+    assert {case.name for case in ROUTE_CASES} == ROUTES, "update ROUTE_CASES"
 
 
 def test_every_operation_type_has_case():
-    schema = OPENAPI["components"]["schemas"]["SyncRequest"]["properties"]["operations"]["items"]
-    operation_types = set(schema["discriminator"]["mapping"])
-
-    assert {case.name for case in OPERATION_CASES} == operation_types, "update OPERATION_CASES"
+    assert {case.name for case in OPERATION_CASES} == OPERATION_TYPES, "update OPERATION_CASES"
 
 
 @parametrize_cases(ALL_CASES)

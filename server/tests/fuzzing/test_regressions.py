@@ -1,9 +1,7 @@
-import json
-
 import pytest
 
-from dev.export_openapi import OPENAPI_PATH
 from tests.support.logs import build_log
+from tests.support.openapi import OPENAPI
 from tests.support.responses import get_error
 
 
@@ -25,6 +23,6 @@ async def test_email_address_with_encoded_word_is_refused(anonymous, local_part)
 
 
 def test_errors_of_download_are_documented_as_json():
-    operation = json.loads(OPENAPI_PATH.read_text())["paths"]["/photos/{photoId}"]["get"]
+    operation = OPENAPI["paths"]["/photos/{photoId}"]["get"]
 
     assert list(operation["responses"]["4XX"]["content"]) == ["application/json"]

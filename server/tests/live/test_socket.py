@@ -1,9 +1,7 @@
-import asyncio
-from socket import create_server
+from urllib.parse import urlsplit
 from uuid import UUID
 
 import pytest
-import uvicorn
 from sqlalchemy import func, select
 from websockets import ConnectionClosed
 
@@ -14,6 +12,7 @@ from tests.support.builders import build_stand
 from tests.support.check_ins import build_instant, get_check_in, set_club_time
 from tests.support.clubs import delete_club, remove_member
 from tests.support.database import wait_for_backends
+from tests.support.http_server import serve_app
 from tests.support.live import (
     open_socket,
     open_subscription,
@@ -40,12 +39,8 @@ async def relay(app, context, engine):
 
 @pytest.fixture
 async def port(app, relay):
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with create_server(("127.0.0.1", 0)) as listener:
-        task = asyncio.create_task(server.serve([listener]))
-        yield listener.getsockname()[1]
-        server.should_exit = True
-        await task
+    async with serve_app(app) as url:
+        yield urlsplit(url).port
 
 
 @pytest.fixture

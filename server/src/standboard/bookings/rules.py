@@ -28,7 +28,7 @@ async def get_editable_booking(write: MemberWrite, booking_id: UUID) -> Booking:
     booking = await write.session.get(Booking, booking_id)
     if booking is None or booking.club_id != write.club.id:
         raise NotFoundError(f"id={booking_id} matches no booking of this club")
-    require_self_or_admin(write, booking.user_id)
+    require_self_or_admin(write.user_id, write.role, record_user_id=booking.user_id)
     return booking
 
 

@@ -41,7 +41,7 @@ def mark_resolved(write: ClubWrite, check_in: CheckIn, resolved_at: datetime) ->
 async def end_check_in(write: MemberWrite, payload: CheckInEndPayload) -> None:
     """Check the member out, or clear another member's check-in as an admin."""
     check_in = await get_check_in(write, payload.id)
-    require_self_or_admin(write, check_in.user_id)
+    require_self_or_admin(write.user_id, write.role, record_user_id=check_in.user_id)
     if check_in.checked_out_at is not None:
         return
 

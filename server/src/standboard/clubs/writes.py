@@ -66,9 +66,9 @@ def require_role(role: Role, allowed_roles: tuple[Role, ...]) -> None:
         raise ForbiddenError(f"role={role} is not in allowed_roles={','.join(allowed_roles)}")
 
 
-def require_self_or_admin(write: MemberWrite, record_user_id: UUID) -> None:
-    if record_user_id != write.user_id:
-        require_role(write.role, ADMIN_ROLES)
+def require_self_or_admin(user_id: UUID, role: Role, *, record_user_id: UUID | None) -> None:
+    if record_user_id != user_id:
+        require_role(role, ADMIN_ROLES)
 
 
 async def begin_club_write(session: AsyncSession, club_id: UUID, now: datetime) -> ClubWrite:

@@ -1,8 +1,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from standboard.clubs.models import Role
-from standboard.clubs.writes import ADMIN_ROLES, MemberWrite, require_role
+from standboard.clubs.writes import MemberWrite, require_self_or_admin
 from standboard.errors import ConflictError, InvalidInputError, NotFoundError
 from standboard.logs.models import HuntLog
 from standboard.logs.schemas import HuntLogDeletePayload, HuntLogSavePayload
@@ -31,15 +30,10 @@ def get_weather_key(log: HuntLog | HuntLogSavePayload) -> tuple[UUID, date, str]
     return log.stand_id, log.date, log.start_time
 
 
-def require_author_or_admin(log: HuntLog, user_id: UUID, role: Role) -> None:
-    if log.user_id != user_id:
-        require_role(role, ADMIN_ROLES)
-
-
 def require_editable_log(write: MemberWrite, log: HuntLog | None) -> HuntLog:
     if log is None or log.club_id != write.club.id:
         raise LogNotFoundError
-    require_author_or_admin(log, write.user_id, write.role)
+    require_self_or_admin(write.user_id, write.role, record_user_id=log.user_id)
     return log
 
 

@@ -10,11 +10,11 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from standboard.clubs.writes import ClubWrite, begin_club_write
+from standboard.clubs.writes import ClubWrite, begin_club_write, require_self_or_admin
 from standboard.context import AppContext
 from standboard.errors import ConflictError, InvalidInputError
 from standboard.logs.models import HuntLog
-from standboard.logs.service import LogDeletedError, LogNotFoundError, require_author_or_admin
+from standboard.logs.service import LogDeletedError, LogNotFoundError
 from standboard.photos.images import ProcessedImage, process_image
 from standboard.photos.models import Photo, PhotoTombstone, UnreferencedFile
 from standboard.photos.service import PhotoNotFoundError, build_role_subquery
@@ -41,7 +41,7 @@ async def authorize_upload(session: AsyncSession, upload: PhotoUpload) -> HuntLo
     if row is None or row.role is None:
         raise LogNotFoundError
     log: HuntLog = row.HuntLog
-    require_author_or_admin(log, upload.user_id, row.role)
+    require_self_or_admin(upload.user_id, row.role, record_user_id=log.user_id)
     if log.deleted:
         raise LogDeletedError(log.id)
     return log
