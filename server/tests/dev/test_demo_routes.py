@@ -25,11 +25,13 @@ async def test_demo_club_copies_share_no_user(client):
     assert [response.status_code for response in responses] == [200, 404]
 
 
-async def test_generated_imagery_is_served_and_labelled(client, owner):
-    client.headers = owner.headers
-
-    [tileset] = (await client.get("/tilesets")).json()
-    response = await client.get("/tiles/17/36795/50559")
+async def test_generated_imagery_is_labelled(client, owner):
+    [tileset] = (await client.get("/tilesets", headers=owner.headers)).json()
 
     assert tileset["attribution"] == "Demo imagery"
+
+
+async def test_generated_imagery_is_served(client, owner):
+    response = await client.get("/tiles/17/36795/50559", headers=owner.headers)
+
     assert Image.open(BytesIO(response.content)).size == (256, 256)

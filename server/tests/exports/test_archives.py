@@ -59,13 +59,20 @@ async def test_club_archive_skips_photo_without_file(owner, photo, media_directo
     assert parse_csv((await download_club_files(owner))["photos.csv"]) == []
 
 
-async def test_club_archive_includes_past_seasons_and_archived_stands(owner, stand):
+async def test_club_archive_includes_past_season_of_archived_stand(owner, stand):
     await owner.apply_operation("log.save", build_log(stand, date="2019-11-02"))
     await archive_stand(owner, stand)
 
     files = await download_club_files(owner)
 
     assert get_column(parse_csv(files["hunts.csv"]), "Date") == ["2019-11-02"]
+
+
+async def test_club_archive_marks_archived_stand(owner, stand):
+    await archive_stand(owner, stand)
+
+    files = await download_club_files(owner)
+
     assert get_column(parse_csv(files["stands.csv"]), "Archived") == ["yes"]
 
 

@@ -48,15 +48,37 @@ async def test_member_cannot_request_to_join(member, invite):
     assert get_error(response) == (409, "already_member")
 
 
-async def test_approval_adds_member_to_incremental_pull(admin, invitee, join_request):
+async def test_approval_adds_member_to_incremental_pull(admin, join_request):
     cursor = (await admin.pull_changes())["cursor"]
 
     await approve_join_request(admin, join_request)
 
     [membership] = (await admin.pull_changes(since=cursor))["members"]
     assert (membership["displayName"], membership["role"]) == ("Casey Boone", "member")
-    assert await list_request_statuses(invitee) == [("Creek Lease", "approved")]
-    assert await get_poll_status_code(invitee, admin.club_id) == 200
+
+
+@pytest.mark.parametrize(
+    ("decide_request", "expected_status"),
+    [(approve_join_request, "approved"), (deny_join_request, "denied")],
+)
+async def test_requester_sees_decision(
+    admin, invitee, join_request, decide_request, expected_status
+):
+    await decide_request(admin, join_request)
+
+    assert await list_request_statuses(invitee) == [("Creek Lease", expected_status)]
+
+
+@pytest.mark.parametrize(
+    ("decide_request", "expected_status_code"),
+    [(approve_join_request, 200), (deny_join_request, 404)],
+)
+async def test_only_approval_grants_access(
+    admin, invitee, join_request, decide_request, expected_status_code
+):
+    await decide_request(admin, join_request)
+
+    assert await get_poll_status_code(invitee, admin.club_id) == expected_status_code
 
 
 async def test_request_can_be_approved_after_invite_is_revoked(owner, invite, join_request):
@@ -77,12 +99,10 @@ async def test_repeated_approval_does_not_restore_removed_member(owner, invitee,
     assert await get_poll_status_code(invitee, owner.club_id) == 404
 
 
-async def test_denial_empties_queue_and_grants_no_access(owner, invitee, join_request):
+async def test_denial_empties_queue(owner, join_request):
     await deny_join_request(owner, join_request)
 
     assert await list_pending_join_requests(owner) == []
-    assert await list_request_statuses(invitee) == [("Creek Lease", "denied")]
-    assert await get_poll_status_code(invitee, owner.club_id) == 404
 
 
 async def test_new_request_replaces_denied_request_in_list(owner, invitee, invite, join_request):

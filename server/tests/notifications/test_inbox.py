@@ -126,13 +126,18 @@ async def test_mark_read_through_id_leaves_newer_unread(context, owner):
     assert unread_flags == [True, False, False]
 
 
-async def test_other_user_can_neither_list_nor_mark(context, owner, member):
+async def test_notification_of_another_user_is_not_listed(context, owner, member):
+    await add_notifications(context, member)
+
+    assert await list_notifications(owner) == []
+
+
+async def test_notification_of_another_user_cannot_be_marked_read(context, owner, member):
     await add_notifications(context, member)
     [notification] = await list_notifications(member)
 
     await owner.post("/me/notifications/read", json={"ids": [notification["id"]]})
 
-    assert await list_notifications(owner) == []
     assert (await get_page(member))["unreadCount"] == 1
 
 

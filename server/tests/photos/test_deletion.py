@@ -34,12 +34,17 @@ def apply_during_upload(member, engine, monkeypatch):
     return schedule_operation
 
 
-async def test_delete_restamps_log_and_ends_access(owner, member, photo):
+async def test_delete_restamps_log(owner, member, photo):
     cursor = (await owner.pull_changes())["logsCursor"]
 
     await member.apply_operation("photo.delete", {"id": photo["id"]})
 
     assert (await pull_only_log(owner, logsSince=cursor))["photos"] == []
+
+
+async def test_deleted_photo_is_not_served(owner, member, photo):
+    await member.apply_operation("photo.delete", {"id": photo["id"]})
+
     assert (await owner.get(f"/photos/{photo['id']}")).status_code == 404
 
 
@@ -169,7 +174,7 @@ async def test_delete_user_photos_covers_uploads_and_own_logs(
     assert photos_by_log_id == {log["id"]: [photo], admin_log["id"]: []}
 
 
-async def test_delete_club_files_is_idempotent_and_keeps_other_clubs(
+async def test_repeated_deletion_of_club_files_keeps_other_clubs(
     settings, non_member, photo, list_stored_files
 ):
     expected_files = list_stored_files()

@@ -27,6 +27,11 @@ async def test_purchase_unlocks_club_for_every_member(owner, member, leaf):
     await purchase_unlock(owner, leaf)
 
     assert (await member.pull_changes(since=cursor))["club"]["unlocked"] is True
+
+
+async def test_unlocked_club_is_offered_no_product(owner, leaf):
+    await purchase_unlock(owner, leaf)
+
     assert await get_offer(owner) == {"status": "already_unlocked", "productId": None}
 
 
