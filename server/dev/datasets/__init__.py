@@ -1,1 +1,1 @@
-"""Large generated clubs for the benchmarks. A seed fixes everything but ids and tokens."""
+"""Large generated clubs for the benchmarks. A seed fixes all but ids, addresses and tokens."""
