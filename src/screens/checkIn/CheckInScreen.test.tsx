@@ -50,8 +50,10 @@ test('a check-in records the time and the position', async () => {
 
 test('locking the phone during the position fix stores the check-in', async () => {
   const device = await renderAppAt('07:00', BOOKED);
-  device.adapters.location.getCurrentPosition = () => new Promise(() => {});
   await pressButton('Check in');
+  // Set after the form's own fix: a mutation that never settles keeps Jest from exiting.
+  await screen.findByRole('button', {name: 'Check in now'});
+  device.adapters.location.getCurrentPosition = () => new Promise(() => {});
   await pressButton('Check in now');
 
   await act(async () =>
