@@ -1,6 +1,7 @@
 /** Predicts the server's periodic job: the noon move, automatic closing and expiry. */
 
 import {getDefaultCheckOutMs} from './checkOutTimes';
+import {groupBy, memoizeByIdentity} from './collections';
 import type {Booking, CheckIn, ClubRecords} from './records';
 import {DAY_MS, getSlotEndMs, serializeInstant} from './slots';
 
@@ -13,17 +14,22 @@ type CheckInStart = Pick<
   'date' | 'slot' | 'standId' | 'startedAt' | 'userId'
 >;
 
+const groupByUserId = memoizeByIdentity((bookings: Booking[]) =>
+  groupBy(bookings, booking => booking.userId),
+);
+
 function findAfternoonBooking(
   {date, standId, userId}: CheckInStart,
   bookings: Booking[],
 ): Booking | undefined {
-  return bookings.find(
-    booking =>
-      booking.userId === userId &&
-      booking.standId === standId &&
-      booking.date === date &&
-      booking.slot === 'pm',
-  );
+  return groupByUserId(bookings)
+    .get(userId)
+    ?.find(
+      booking =>
+        booking.standId === standId &&
+        booking.date === date &&
+        booking.slot === 'pm',
+    );
 }
 
 /** Returns the time that the server assigns to a check-in whose hunter chose none. */

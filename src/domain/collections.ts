@@ -40,8 +40,13 @@ export function splitIntoChunks<Item>(
   );
 }
 
-export function getOrCreate<Key extends object, Value>(
-  cache: WeakMap<Key, Value>,
+interface Cache<Key, Value> {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): void;
+}
+
+export function getOrCreate<Key, Value>(
+  cache: Cache<Key, Value>,
   key: Key,
   createValue: (key: Key) => Value,
 ): Value {
@@ -55,5 +60,13 @@ export function memoizeByIdentity<Input extends object, Output>(
   compute: (input: Input) => Output,
 ): (input: Input) => Output {
   const cache = new WeakMap<Input, Output>();
+  return input => getOrCreate(cache, input, compute);
+}
+
+/** Caches `compute` by its argument. Nothing is evicted, so the argument must have few values. */
+export function memoizeByValue<Input, Output>(
+  compute: (input: Input) => Output,
+): (input: Input) => Output {
+  const cache = new Map<Input, Output>();
   return input => getOrCreate(cache, input, compute);
 }

@@ -1,3 +1,4 @@
+import {memoizeByIdentity} from './collections';
 import type {Booking, CheckIn} from './records';
 import {getSlotKey, type DateSlot} from './slots';
 
@@ -33,12 +34,14 @@ function indexByStandSlot<Row extends Booking | CheckIn>(
   return index;
 }
 
+const getBookingIndex = memoizeByIdentity(indexByStandSlot<Booking>);
+
 export function buildSlotIndex(
   bookings: Booking[],
   checkIns: CheckIn[],
   userId: string,
 ): SlotIndex {
-  const bookingIndex = indexByStandSlot(bookings);
+  const bookingIndex = getBookingIndex(bookings);
   const checkInIndex = indexByStandSlot(
     checkIns.filter(checkIn => checkIn.endedAt === null),
   );

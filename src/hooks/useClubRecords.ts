@@ -2,13 +2,13 @@
 
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {indexById, memoizeByIdentity} from '../domain/collections';
 import {hasAdminRights} from '../domain/members';
 import type {Club, ClubRecords, Member, Stand} from '../domain/records';
 import {listActiveStands} from '../domain/stands';
 import type {SyncState} from '../sync/SyncEngine';
 import {useSyncEngine} from './contexts';
+import {useScreenStore} from './useScreenStore';
 
 const getStandsById = memoizeByIdentity(indexById<Stand>);
 const getActiveStands = memoizeByIdentity(listActiveStands);
@@ -21,7 +21,7 @@ const getNamesByUserId = memoizeByIdentity(
 export function useSyncState<Value>(
   select: (state: SyncState) => Value,
 ): Value {
-  return useStore(useSyncEngine().store, select);
+  return useScreenStore(useSyncEngine().store, select);
 }
 
 /** Returns one table. Its identity changes only when its content may have changed. */

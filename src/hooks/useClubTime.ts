@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {useCallback, useMemo} from 'react';
 import type {ClubTime} from '../domain/huntTimes';
 import {
   getSlotAt,
@@ -9,6 +9,7 @@ import {
 import {useSlotStore} from '../store/slotStore';
 import {useSyncEngine} from './contexts';
 import {useClub} from './useClubRecords';
+import {useScreenSnapshot, useScreenStore} from './useScreenStore';
 
 const TICK_INTERVAL_MS = 2000;
 
@@ -26,7 +27,7 @@ export function useCurrentTimeMs(): number {
     },
     [engine],
   );
-  return useSyncExternalStore(
+  return useScreenSnapshot(
     subscribe,
     () => Math.floor(engine.getTimeMs() / MINUTE_MS) * MINUTE_MS,
   );
@@ -49,7 +50,7 @@ export function useToday(): string {
 /** Returns the slot that the map shows. It is never a slot that has ended. */
 export function useSelectedSlot(): DateSlot {
   const currentSlot = useCurrentSlot();
-  const selectedSlot = useSlotStore(state => state.dateSlot);
+  const selectedSlot = useScreenStore(useSlotStore, state => state.dateSlot);
   return selectedSlot && !hasSlotEnded(selectedSlot, currentSlot)
     ? selectedSlot
     : currentSlot;

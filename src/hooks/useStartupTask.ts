@@ -1,17 +1,22 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
-/** Runs `task` once and returns whether it has finished. A failure reaches the error boundary. */
-export function useStartupTask(task: () => Promise<unknown>): boolean {
-  const [outcome, setOutcome] = useState<{error?: unknown} | null>(null);
+/** Runs `task` once. A failure reaches the error boundary; success causes no render. */
+export function useBackgroundTask(task: () => Promise<unknown>): void {
+  const [error, setError] = useState<Error>();
   useEffect(() => {
-    task().then(
-      () => setOutcome({}),
-      error => setOutcome({error}),
-    );
+    task().catch(setError);
   }, [task]);
 
-  if (outcome?.error) {
-    throw outcome.error;
+  if (error) {
+    throw error;
   }
-  return outcome !== null;
+}
+
+/** Runs `task` as `useBackgroundTask` does, and returns whether it has finished. */
+export function useStartupTask(task: () => Promise<unknown>): boolean {
+  const [isFinished, setIsFinished] = useState(false);
+  useBackgroundTask(
+    useCallback(() => task().then(() => setIsFinished(true)), [task]),
+  );
+  return isFinished;
 }

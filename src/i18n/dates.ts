@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {DateTime} from 'luxon';
+import {memoizeByValue} from '../domain/collections';
 import {
   countDaysBetween,
   DAY_MS,
@@ -24,8 +25,14 @@ function formatWallClock(isoText: string, pattern: string): string {
   );
 }
 
+const getDateFormatter = memoizeByValue((style: DateStyle) =>
+  memoizeByValue((date: string) =>
+    formatWallClock(date, t(`dates.patterns.${style}`)),
+  ),
+);
+
 export function formatDate(date: string, style: DateStyle): string {
-  return formatWallClock(date, t(`dates.patterns.${style}`));
+  return getDateFormatter(style)(date);
 }
 
 /** "17:05" becomes "5:05 PM". */

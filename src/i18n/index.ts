@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import english from '../../translations/en.json';
+import {memoizeByValue} from '../domain/collections';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,3 +17,13 @@ i18next.use(initReactI18next).init({
   // React renders every value as text.
   interpolation: {escapeValue: false},
 });
+
+const getNumberFormat = memoizeByValue(
+  (maximumFractionDigits: number | undefined) =>
+    new Intl.NumberFormat(i18next.language, {maximumFractionDigits}),
+);
+
+// The built-in formatter constructs and retains an Intl.NumberFormat for each interpolated value.
+i18next.services.formatter?.add('number', (value, _language, options) =>
+  getNumberFormat(options.maximumFractionDigits).format(value),
+);

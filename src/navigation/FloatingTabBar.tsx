@@ -4,7 +4,7 @@ import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import ChartSquare from 'iconsax-react-nativejs/dist/cjs/ChartSquare';
 import MapGlyph from 'iconsax-react-nativejs/dist/cjs/Map1';
 import People from 'iconsax-react-nativejs/dist/cjs/People';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import Animated, {
@@ -28,66 +28,78 @@ const TAB_GLYPHS: Record<keyof TabParams, Glyph> = {
 
 const ACTIVE_TAB_EXTRA_FLEX = 1.5;
 
-interface TabButtonProps {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   name: keyof TabParams;
   isActive: boolean;
   unreadCount: number;
-  onPress(): void;
+  routeKey: string;
 }
 
-function TabButton({
-  name,
-  isActive,
-  unreadCount,
-  onPress,
-}: TabButtonProps): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'tabs'});
-  const progress = useDerivedValue(() =>
-    withTiming(isActive ? 1 : 0, {duration: 180}),
-  );
-  const widthStyle = useAnimatedStyle(() => ({
-    flex: 1 + progress.get() * ACTIVE_TAB_EXTRA_FLEX,
-  }));
-  const pillStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
+const TabButton = memo(
+  ({
+    name,
+    isActive,
+    unreadCount,
+    routeKey,
+    navigation,
+  }: TabButtonProps): ReactNode => {
+    const {t} = useTranslation('translation', {keyPrefix: 'tabs'});
+    const progress = useDerivedValue(() =>
+      withTiming(isActive ? 1 : 0, {duration: 180}),
+    );
+    const widthStyle = useAnimatedStyle(() => ({
+      flex: 1 + progress.get() * ACTIVE_TAB_EXTRA_FLEX,
+    }));
+    const pillStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
 
-  return (
-    <Animated.View style={widthStyle}>
-      <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>
-        <View className="flex-1 rounded-full bg-ink" />
-      </Animated.View>
-      <Pressable
-        role="tab"
-        aria-label={
-          unreadCount > 0
-            ? t('withUnread', {tab: t(name), count: unreadCount})
-            : t(name)
-        }
-        aria-selected={isActive}
-        onPress={onPress}
-        className="h-control flex-row items-center justify-center gap-1.5 overflow-hidden rounded-full px-2 active:opacity-70">
-        <View>
-          <Icon
-            glyph={TAB_GLYPHS[name]}
-            color={isActive ? 'on-ink' : 'muted'}
-          />
-          {unreadCount > 0 && !isActive && (
-            <View className="absolute -right-1.5 -top-1.5 h-3 w-3 rounded-full border-2 border-surface bg-link" />
+    function openTab(): void {
+      navigation.emit({
+        type: 'tabPress',
+        target: routeKey,
+        canPreventDefault: true,
+      });
+      navigation.navigate(name);
+    }
+
+    return (
+      <Animated.View style={widthStyle}>
+        <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>
+          <View className="flex-1 rounded-full bg-ink" />
+        </Animated.View>
+        <Pressable
+          role="tab"
+          aria-label={
+            unreadCount > 0
+              ? t('withUnread', {tab: t(name), count: unreadCount})
+              : t(name)
+          }
+          aria-selected={isActive}
+          onPress={openTab}
+          className="h-control flex-row items-center justify-center gap-1.5 overflow-hidden rounded-full px-2 active:opacity-70">
+          <View>
+            <Icon
+              glyph={TAB_GLYPHS[name]}
+              color={isActive ? 'on-ink' : 'muted'}
+            />
+            {unreadCount > 0 && !isActive && (
+              <View className="absolute -right-1.5 -top-1.5 h-3 w-3 rounded-full border-2 border-surface bg-link" />
+            )}
+          </View>
+          {isActive && (
+            <AppText
+              variant="label"
+              color="on-ink"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              className="shrink">
+              {t(name)}
+            </AppText>
           )}
-        </View>
-        {isActive && (
-          <AppText
-            variant="label"
-            color="on-ink"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.15}
-            className="shrink">
-            {t(name)}
-          </AppText>
-        )}
-      </Pressable>
-    </Animated.View>
-  );
-}
+        </Pressable>
+      </Animated.View>
+    );
+  },
+);
 
 export function FloatingTabBar({
   state,
@@ -106,14 +118,8 @@ export function FloatingTabBar({
           name={route.name as keyof TabParams}
           isActive={index === state.index}
           unreadCount={route.name === 'Club' ? unreadCount : 0}
-          onPress={() => {
-            navigation.emit({
-              type: 'tabPress',
-              target: route.key,
-              canPreventDefault: true,
-            });
-            navigation.navigate(route.name);
-          }}
+          routeKey={route.key}
+          navigation={navigation}
         />
       ))}
     </View>

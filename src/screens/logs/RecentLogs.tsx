@@ -7,10 +7,11 @@ import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Skeleton} from '../../components/Skeleton';
+import {sortLogsNewestFirst} from '../../domain/logs';
 import type {Stand} from '../../domain/records';
 import {useClub, useMemberNames} from '../../hooks/useClubRecords';
 import {useToday} from '../../hooks/useClubTime';
-import {useSortedLogs} from '../../hooks/useLogIndexes';
+import {useLogsByStandId} from '../../hooks/useStandLogs';
 import {summarizeSightings} from '../../i18n/animals';
 import {formatHuntSlot} from '../../i18n/hunts';
 import {joinDetails} from '../../i18n/text';
@@ -25,9 +26,13 @@ export function RecentLogs({stand}: {stand: Stand}): ReactNode {
   const getMemberName = useMemberNames();
   const {units} = useClub();
   const today = useToday();
-  const logs = useSortedLogs()
-    ?.filter(log => log.standId === stand.id)
-    .slice(0, RECENT_LOG_COUNT);
+  const logsByStandId = useLogsByStandId();
+  const logs =
+    logsByStandId &&
+    sortLogsNewestFirst(logsByStandId.get(stand.id) ?? []).slice(
+      0,
+      RECENT_LOG_COUNT,
+    );
 
   return (
     <View className="gap-1 pt-1">

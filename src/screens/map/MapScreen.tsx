@@ -1,6 +1,5 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
-import {useRef, useState, type ReactNode} from 'react';
+import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTabBarInset, useTopInset} from '../../components/insets';
 import {StatusBarScrim} from '../../components/StatusBarScrim';
@@ -27,14 +26,17 @@ export function MapScreen({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const isFocused = useIsFocused();
   const dateSlot = useSelectedSlot();
   const standsById = useStandsById();
   const selectedStand = standsById.get(route.params?.standId ?? '');
   const bookedStand = standsById.get(
     useSlotIndex().findOwnBooking(dateSlot)?.standId ?? '',
   );
-  const locateButton = useLocateButton(mapRef);
+  const {userPosition, ...locateButton} = useLocateButton(mapRef);
+  const closeSheet = useCallback(
+    () => navigation.setParams({standId: undefined}),
+    [navigation],
+  );
 
   return (
     <View className="flex-1 justify-between">
@@ -44,8 +46,13 @@ export function MapScreen({
         pins={useStandPins(dateSlot, selectedStand?.id)}
         insets={{top: headerHeight, bottom: footerHeight}}
         scentCone={useScentCone(selectedStand ?? bookedStand, dateSlot)}
-        userPosition={locateButton.userPosition}
-        revealTarget={selectedStand && {position: selectedStand, sheetHeight}}
+        userPosition={userPosition}
+        revealTarget={
+          selectedStand && {
+            position: selectedStand,
+            sheetHeight: sheetHeight + SHEET_HANDLE_HEIGHT,
+          }
+        }
         onPinPress={standId => navigation.setParams({standId})}
       />
       <StatusBarScrim />
@@ -54,26 +61,26 @@ export function MapScreen({
         className={`px-4 ${selectedStand ? 'opacity-0' : ''}`}
         style={{paddingTop: useTopInset()}}
         onLayout={event =>
-          isFocused && setHeaderHeight(event.nativeEvent.layout.height)
+          navigation.isFocused() &&
+          setHeaderHeight(event.nativeEvent.layout.height)
         }>
-        <MapHeader locateButton={locateButton} />
+        <MapHeader {...locateButton} />
       </View>
       <View
         pointerEvents="box-none"
         className="gap-2 px-[18px]"
         style={{paddingBottom: useTabBarInset()}}
         onLayout={event =>
-          isFocused && setFooterHeight(event.nativeEvent.layout.height)
+          navigation.isFocused() &&
+          setFooterHeight(event.nativeEvent.layout.height)
         }>
         <MapFooter />
       </View>
       {selectedStand && (
         <StandSheet
           stand={selectedStand}
-          onHeightChange={height =>
-            setSheetHeight(height + SHEET_HANDLE_HEIGHT)
-          }
-          onClose={() => navigation.setParams({standId: undefined})}
+          onHeightChange={setSheetHeight}
+          onClose={closeSheet}
         />
       )}
     </View>

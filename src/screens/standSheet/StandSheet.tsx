@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -33,60 +33,58 @@ interface StandSheetProps {
   onClose(): void;
 }
 
-export function StandSheet({
-  stand,
-  onHeightChange,
-  onClose,
-}: StandSheetProps): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'standSheet'});
-  const dateSlot = useSelectedSlot();
-  const isAdmin = useIsAdmin();
-  const maxHeight =
-    useSafeAreaFrame().height - useSafeAreaInsets().top - TOP_MARGIN;
+export const StandSheet = memo(
+  ({stand, onHeightChange, onClose}: StandSheetProps): ReactNode => {
+    const {t} = useTranslation('translation', {keyPrefix: 'standSheet'});
+    const dateSlot = useSelectedSlot();
+    const isAdmin = useIsAdmin();
+    const maxHeight =
+      useSafeAreaFrame().height - useSafeAreaInsets().top - TOP_MARGIN;
 
-  const header = (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <AppText role="heading" variant="subtitle" numberOfLines={2}>
-            {stand.name}
-          </AppText>
-          {stand.isPending ? (
-            <PendingBadge />
-          ) : (
-            <WindBadge stand={stand} dateSlot={dateSlot} />
-          )}
+    const header = (
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <AppText role="heading" variant="subtitle" numberOfLines={2}>
+              {stand.name}
+            </AppText>
+            {stand.isPending ? (
+              <PendingBadge />
+            ) : (
+              <WindBadge stand={stand} dateSlot={dateSlot} />
+            )}
+          </View>
+          <StandSubtitle stand={stand} />
         </View>
-        <StandSubtitle stand={stand} />
+        {isAdmin && <StandMenu stand={stand} onLeave={onClose} />}
       </View>
-      {isAdmin && <StandMenu stand={stand} onLeave={onClose} />}
-    </View>
-  );
+    );
 
-  return (
-    <Sheet
-      title={stand.name}
-      header={header}
-      topMargin={TOP_MARGIN}
-      backdropOpacity={0.2}
-      onContentLayout={event =>
-        onHeightChange?.(Math.min(event.nativeEvent.layout.height, maxHeight))
-      }
-      onClose={onClose}>
-      {stand.notes ? <StandNotes notes={stand.notes} /> : null}
-      <StandOccupancyNotice stand={stand} dateSlot={dateSlot} />
-      {stand.archived ? (
-        <Notice tone="neutral" message={t('archivedNotice')} />
-      ) : (
-        <>
-          <WeekGrid standId={stand.id} />
-          <NearbyHuntersNotice stand={stand} dateSlot={dateSlot} />
-          <BookingPanel stand={stand} />
-        </>
-      )}
-      <StandActions stand={stand} onLeave={onClose} />
-      <RecentUse stand={stand} />
-      <RecentLogs stand={stand} />
-    </Sheet>
-  );
-}
+    return (
+      <Sheet
+        title={stand.name}
+        header={header}
+        topMargin={TOP_MARGIN}
+        backdropOpacity={0.2}
+        onContentLayout={event =>
+          onHeightChange?.(Math.min(event.nativeEvent.layout.height, maxHeight))
+        }
+        onClose={onClose}>
+        {stand.notes ? <StandNotes notes={stand.notes} /> : null}
+        <StandOccupancyNotice stand={stand} dateSlot={dateSlot} />
+        {stand.archived ? (
+          <Notice tone="neutral" message={t('archivedNotice')} />
+        ) : (
+          <>
+            <WeekGrid standId={stand.id} />
+            <NearbyHuntersNotice stand={stand} dateSlot={dateSlot} />
+            <BookingPanel stand={stand} />
+          </>
+        )}
+        <StandActions stand={stand} onLeave={onClose} />
+        <RecentUse stand={stand} />
+        <RecentLogs stand={stand} />
+      </Sheet>
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -20,6 +20,20 @@ interface BoardRowProps {
   onOpenSlot(standId: string, dateSlot: DateSlot): void;
 }
 
+const StandLabel = memo(({stand}: {stand: Stand}): ReactNode => {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-1 pr-2">
+      <AppText variant="strong" numberOfLines={2}>
+        {stand.name}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {t(`standTypes.${stand.type}`)}
+      </AppText>
+    </View>
+  );
+});
+
 export function BoardRow({
   stand,
   date,
@@ -30,6 +44,10 @@ export function BoardRow({
   const {t} = useTranslation();
   const getMemberName = useMemberNames();
   const formatStatus = useSlotStatusText();
+  const openSlot = useCallback(
+    (dateSlot: DateSlot) => onOpenSlot(stand.id, dateSlot),
+    [onOpenSlot, stand.id],
+  );
 
   function renderCell(slot: Slot): ReactNode {
     const status = slotIndex.getSlotStatus(stand.id, {date, slot});
@@ -42,25 +60,21 @@ export function BoardRow({
     return (
       <SlotCell
         key={slot}
-        status={status}
+        date={date}
+        slot={slot}
+        kind={status.kind}
+        isPending={status.isPending}
         label={`${status.openCheckIn ? '• ' : ''}${labels[status.kind]}`}
         accessibilityLabel={`${stand.name}, ${t(`slots.long.${slot}`)}, ${formatStatus(status)}`}
         hasEnded={hasEnded}
-        onPress={() => onOpenSlot(stand.id, {date, slot})}
+        onPress={openSlot}
       />
     );
   }
 
   return (
     <View className="flex-row items-center py-0.5">
-      <View className="flex-1 pr-2">
-        <AppText variant="strong" numberOfLines={2}>
-          {stand.name}
-        </AppText>
-        <AppText variant="caption" color="muted">
-          {t(`standTypes.${stand.type}`)}
-        </AppText>
-      </View>
+      <StandLabel stand={stand} />
       <View className={SLOT_COLUMNS_CLASS}>{SLOTS.map(renderCell)}</View>
     </View>
   );

@@ -1,5 +1,6 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {Deferred} from '../../../components/Deferred';
 import {
   computeInsights,
   listSpeciesOptions,
@@ -63,11 +64,13 @@ export function SeasonInsights({
         />
       </View>
       <StandRateChart insights={insights} season={season} />
-      <WindChart insights={insights} />
-      <TemperatureChart insights={insights} />
-      <HourChart insights={insights} />
-      <HarvestChart insights={insights} season={season} />
-      <SummaryLinks season={season} seasonLogs={seasonLogs} />
+      <Deferred>
+        <WindChart insights={insights} />
+        <TemperatureChart insights={insights} />
+        <HourChart insights={insights} />
+        <HarvestChart insights={insights} season={season} />
+        <SummaryLinks season={season} seasonLogs={seasonLogs} />
+      </Deferred>
     </>
   );
 }

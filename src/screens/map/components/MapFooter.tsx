@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FloatingCard} from '../../../components/FloatingCard';
 import {ListRow} from '../../../components/ListRow';
@@ -18,7 +18,7 @@ function NoStandsCard(): ReactNode {
   );
 }
 
-export function MapFooter(): ReactNode {
+export const MapFooter = memo((): ReactNode => {
   return (
     <CheckInCard
       fallback={
@@ -26,4 +26,4 @@ export function MapFooter(): ReactNode {
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useState, type RefObject} from 'react';
+import {useCallback, useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {notifyFailure} from '../../../components/Toast';
 import type {Coordinates} from '../../../domain/records';
@@ -6,7 +6,6 @@ import {useLocateDevice} from '../../../hooks/useLocateDevice';
 import type {MapHandle} from '../../../map/MapView';
 
 export interface LocateButton {
-  userPosition: Coordinates | null;
   isCenteredOnUser: boolean;
   isLocating: boolean;
   /** Alternates between the user's position and the whole property. */
@@ -15,13 +14,13 @@ export interface LocateButton {
 
 export function useLocateButton(
   mapRef: RefObject<MapHandle | null>,
-): LocateButton {
+): LocateButton & {userPosition: Coordinates | null} {
   const {t} = useTranslation('translation', {keyPrefix: 'map.location'});
   const [userPosition, setUserPosition] = useState<Coordinates | null>(null);
   const [isCenteredOnUser, setIsCenteredOnUser] = useState(false);
   const {mutateAsync: locateDevice, isPending: isLocating} = useLocateDevice();
 
-  async function toggleCenter(): Promise<void> {
+  const toggleCenter = useCallback(async () => {
     const result = isCenteredOnUser ? null : await locateDevice();
     setIsCenteredOnUser(result?.status === 'located');
     if (result?.status === 'located') {
@@ -33,7 +32,7 @@ export function useLocateButton(
     if (result) {
       notifyFailure(t(result.status));
     }
-  }
+  }, [isCenteredOnUser, locateDevice, mapRef, t]);
 
   return {userPosition, isCenteredOnUser, isLocating, toggleCenter};
 }

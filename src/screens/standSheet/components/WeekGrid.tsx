@@ -38,12 +38,14 @@ export function WeekGrid({standId}: {standId: string}): ReactNode {
     return (
       <SlotCell
         key={dateSlot.date}
-        status={status}
+        {...dateSlot}
+        kind={status.kind}
+        isPending={status.isPending}
         label={labels[status.kind]}
         accessibilityLabel={`${formatSlot(dateSlot, currentSlot.date)}, ${formatStatus(status)}`}
         hasEnded={hasEnded}
         isSelected={isSameSlot(dateSlot, selectedSlot)}
-        onPress={() => selectSlot(dateSlot)}
+        onPress={selectSlot}
       />
     );
   }
