@@ -21,7 +21,10 @@ export function sortLogsNewestFirst(logs: readonly HuntLog[]): HuntLog[] {
     if (first.date !== second.date) {
       return first.date < second.date ? 1 : -1;
     }
-    return first.startTime + first.id < second.startTime + second.id ? 1 : -1;
+    if (first.startTime !== second.startTime) {
+      return first.startTime < second.startTime ? 1 : -1;
+    }
+    return first.id < second.id ? 1 : -1;
   });
 }
 
