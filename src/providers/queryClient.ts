@@ -16,7 +16,8 @@ export function createQueryClient(): QueryClient {
         retry: false,
         gcTime: Infinity,
       },
-      mutations: {networkMode: 'always', gcTime: 0},
+      // A pending mutation without an observer restarts this timer until it settles.
+      mutations: {networkMode: 'always', gcTime: 1000},
     },
     mutationCache: new MutationCache({
       onError: (error, _variables, _result, mutation) => {
