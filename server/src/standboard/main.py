@@ -7,6 +7,7 @@ from standboard.adapters import Adapters
 from standboard.app import create_app
 from standboard.apple.identity import create_apple_identity_provider
 from standboard.clock import SystemClock
+from standboard.garbage_collection import configure_garbage_collection
 from standboard.log_format import configure_logging
 from standboard.mail.sender import SmtpEmailSender
 from standboard.notifications.push import create_push_gateway
@@ -40,6 +41,7 @@ def create_adapters(settings: Settings) -> Adapters:
 def create_production_app() -> FastAPI:
     settings = load_settings(Settings)
     configure_logging(settings.log_level)
+    configure_garbage_collection()
     return create_app(settings, create_adapters(settings))
 
 
