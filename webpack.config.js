@@ -1,3 +1,5 @@
+/* eslint-env node */
+
 const path = require('node:path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const {DefinePlugin} = require('webpack');

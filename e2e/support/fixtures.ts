@@ -15,29 +15,32 @@ interface WorkerFixtures {
 /** Each worker has its own server, so a test can set the clock and the fakes. */
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   urls: [
-    async ({}, use) => {
+    async ({}, provideFixture) => {
       const [apiServer, previewServer] = await Promise.all([
         startApiServer(),
         startPreviewServer(),
       ]);
-      await use({apiUrl: apiServer.url, previewUrl: previewServer.url});
+      await provideFixture({
+        apiUrl: apiServer.url,
+        previewUrl: previewServer.url,
+      });
       await Promise.all([apiServer.stop(), previewServer.stop()]);
     },
     {scope: 'worker'},
   ],
 
   api: [
-    async ({urls}, use) => {
+    async ({urls}, provideFixture) => {
       const api = new TestApi(urls.apiUrl);
       await api.setClock(START_TIME);
-      await use(api);
+      await provideFixture(api);
     },
     {auto: true},
   ],
 
-  launchDevice: async ({browser, urls}, use) => {
+  launchDevice: async ({browser, urls}, provideFixture) => {
     const devices: Device[] = [];
-    await use(async (options = {}) => {
+    await provideFixture(async (options = {}) => {
       const device = await Device.launch(browser, urls, options);
       devices.push(device);
       return device;

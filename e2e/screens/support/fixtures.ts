@@ -15,8 +15,10 @@ interface ScreenFixtures {
 export const test = base.extend<ScreenOptions & ScreenFixtures>({
   inspection: ['accessibility', {option: true}],
 
-  inspectScreen: ({inspection}, use) =>
-    use(inspection === 'accessibility' ? checkAccessibility : saveScreenshots),
+  inspectScreen: ({inspection}, provideFixture) =>
+    provideFixture(
+      inspection === 'accessibility' ? checkAccessibility : saveScreenshots,
+    ),
 });
 
 export {expect} from '../../support/fixtures';
