@@ -8,6 +8,10 @@ import {AppText} from './AppText';
 import {Icon, type Glyph} from './Icon';
 import {useTopInset} from './insets';
 
+export function dismissToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({
   message,
   glyph,
@@ -20,7 +24,7 @@ function ToastCard({
   return (
     <Pressable
       accessible={false}
-      onPress={() => Toast.hide()}
+      onPress={dismissToast}
       className="mx-4 min-h-control flex-row items-center gap-2.5 self-stretch rounded-card border border-border bg-surface px-4 py-2.5">
       <Icon glyph={glyph} color={color} />
       <AppText variant="label" className="flex-1">

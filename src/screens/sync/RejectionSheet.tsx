@@ -1,9 +1,10 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {Sheet} from '../../components/Sheet';
+import {dismissToast} from '../../components/Toast';
 import {getErrorCodeMessage} from '../../i18n/errorMessages';
 import type {Operation} from '../../services/sync';
 import {OperationRow} from './OperationRow';
@@ -28,6 +29,8 @@ export function RejectionSheet({
   children,
 }: PropsWithChildren<RejectionSheetProps>): ReactNode {
   const {t} = useTranslation();
+  // The toast that confirmed the rejected write may still be visible.
+  useEffect(dismissToast, []);
   return (
     <Sheet
       title={t(
