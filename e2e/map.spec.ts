@@ -77,6 +77,21 @@ test('acceptance 1: an owner creates a club, draws its boundary and adds two sta
   await expect(outline).toBeInViewport({ratio: 1});
 });
 
+test('a toast leaves the buttons of the header uncovered', async ({
+  api,
+  launchDevice,
+}) => {
+  const device = await launchDevice({user: await api.createEmptyClub()});
+  await drawBoundary(device);
+
+  await device.getButton('Save boundary').click();
+
+  const readToastTop = async () =>
+    (await device.getText('Boundary saved').boundingBox())!.y;
+  const {y, height} = (await device.getButton('New stand').boundingBox())!;
+  await expect.poll(readToastTop).toBeGreaterThan(y + height);
+});
+
 test('an offline restart shows the downloaded imagery', async ({
   api,
   launchDevice,
