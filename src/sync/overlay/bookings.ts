@@ -1,8 +1,32 @@
-import type {Booking, ClubRecords, Schemas} from '../../domain/records';
+import type {
+  Booking,
+  CheckIn,
+  ClubRecords,
+  Schemas,
+} from '../../domain/records';
 import {isSameSlot} from '../../domain/slots';
 import type {OverlayContext} from './context';
 
 type BookingPayload = Schemas['BookingPayload'];
+
+/** A hunter who cancels the afternoon of an all-day check-in is due back at noon by default. */
+function restoreMorningCheckOut(
+  checkIn: CheckIn,
+  cancelled: Booking,
+  {userId, createdAt}: OverlayContext,
+): CheckIn {
+  const isOwnAfternoon =
+    cancelled.userId === userId &&
+    checkIn.userId === userId &&
+    cancelled.standId === checkIn.standId &&
+    isSameSlot(cancelled, {date: checkIn.date, slot: 'pm'});
+  const isBeforeNoon =
+    checkIn.slot === 'am' &&
+    Date.parse(createdAt) < Date.parse(checkIn.closesAt);
+  return isOwnAfternoon && isBeforeNoon && !checkIn.isCheckOutTimeChosen
+    ? {...checkIn, expectedCheckOutAt: checkIn.closesAt}
+    : checkIn;
+}
 
 export function overlayBookingCreate(
   records: ClubRecords,
@@ -31,8 +55,13 @@ export function overlayBookingMove(
     booking.id !== payload.id &&
     booking.userId === context.userId &&
     isSameSlot(booking, payload);
-  const bookings = records.bookings.filter(booking => !isReplaced(booking));
-  return overlayBookingCreate({...records, bookings}, payload, context);
+  const withoutReplaced = records.bookings
+    .filter(isReplaced)
+    .reduce(
+      (result, {id}) => overlayBookingCancel(result, id, context),
+      records,
+    );
+  return overlayBookingCreate(withoutReplaced, payload, context);
 }
 
 export function overlayAllDayBooking(
@@ -67,9 +96,17 @@ export function overlayCompanions(
 export function overlayBookingCancel(
   records: ClubRecords,
   bookingId: string,
+  context: OverlayContext,
 ): ClubRecords {
+  const cancelled = records.bookings.find(booking => booking.id === bookingId);
+  if (!cancelled) {
+    return records;
+  }
   return {
     ...records,
-    bookings: records.bookings.filter(booking => booking.id !== bookingId),
+    bookings: records.bookings.filter(booking => booking !== cancelled),
+    checkIns: records.checkIns.map(checkIn =>
+      restoreMorningCheckOut(checkIn, cancelled, context),
+    ),
   };
 }

@@ -36,7 +36,7 @@ function overlayOperation(
     case 'booking.setCompanions':
       return overlayCompanions(records, payload);
     case 'booking.cancel':
-      return overlayBookingCancel(records, payload.id);
+      return overlayBookingCancel(records, payload.id, context);
     case 'checkIn.start':
       return overlayCheckInStart(records, payload, context);
     case 'checkIn.end':

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, and_, select
 from standboard.bookings.models import Booking
 from standboard.bookings.rules import get_editable_booking
 from standboard.bookings.schemas import BookingCancelPayload
+from standboard.check_ins.deadlines import restore_morning_check_out
 from standboard.check_ins.models import IS_OPEN, CheckIn
 from standboard.clubs.models import Membership
 from standboard.clubs.slots import get_local_date, get_slot_end
@@ -18,7 +19,7 @@ async def cancel_bookings(
 ) -> None:
     """Cancel `bookings`, and notify followers and the hunters on their stands, but no holder."""
     result = await write.session.execute(
-        select(Membership.user_id, FOLLOWS_BOOKING_ALERTS, CheckIn.stand_id)
+        select(Membership.user_id, FOLLOWS_BOOKING_ALERTS, CheckIn)
         .outerjoin(
             CheckIn,
             and_(IS_OPEN, CheckIn.club_id == write.club.id, CheckIn.user_id == Membership.user_id),
@@ -32,10 +33,13 @@ async def cancel_bookings(
         booking.version = write.version
 
         event = build_booking_event("booking_cancelled", booking, actor_id)
-        for user_id, is_follower, occupied_stand_id in members:
-            is_recipient = is_follower or occupied_stand_id == booking.stand_id
-            if is_recipient and user_id not in (actor_id, booking.user_id):
+        for user_id, is_follower, check_in in members:
+            is_on_stand = check_in is not None and check_in.stand_id == booking.stand_id
+            if (is_follower or is_on_stand) and user_id not in (actor_id, booking.user_id):
                 notify_user(write, event, user_id)
+            # A hunter may not know of another member's cancellation, and may stay all day.
+            if is_on_stand and user_id == booking.user_id == actor_id:
+                restore_morning_check_out(write, check_in, booking)
 
 
 async def cancel_booking(write: MemberWrite, payload: BookingCancelPayload) -> None:

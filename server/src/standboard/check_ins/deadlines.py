@@ -5,8 +5,10 @@ from datetime import datetime, timedelta
 from astral import Observer
 from astral.sun import sunset
 
+from standboard.bookings.models import Booking
 from standboard.check_ins.models import CheckIn
 from standboard.clubs.slots import get_slot_end
+from standboard.clubs.writes import ClubWrite
 from standboard.errors import ConflictError
 from standboard.stands.models import Stand
 
@@ -40,6 +42,18 @@ def set_expected_check_out(check_in: CheckIn, expected_at: datetime, now: dateti
     grace_end = now + GRACE_PERIOD
     check_in.reminder_due_at = expected_at if expected_at > now else grace_end
     check_in.alert_due_at = max(expected_at + ALERT_DELAY, grace_end)
+
+
+def restore_morning_check_out(write: ClubWrite, check_in: CheckIn, cancelled: Booking) -> None:
+    """Set a default check-out time to noon, if `cancelled` made `check_in` an all-day hunt."""
+    if (
+        (cancelled.date, cancelled.slot) == (check_in.date, "pm")
+        and check_in.slot == "am"
+        and write.now < check_in.closes_at
+        and not check_in.is_check_out_time_chosen
+    ):
+        set_expected_check_out(check_in, check_in.closes_at, write.now)
+        check_in.version = write.version
 
 
 def choose_check_out_time(check_in: CheckIn, expected_at: datetime, now: datetime) -> None:
