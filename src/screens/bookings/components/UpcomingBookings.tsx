@@ -6,7 +6,7 @@ import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {Badge, PendingBadge} from '../../../components/Badge';
 import {ListCard} from '../../../components/Card';
-import {LinkButton} from '../../../components/LinkButton';
+import {ExpandButton} from '../../../components/ExpandButton';
 import {ListRow} from '../../../components/ListRow';
 import type {DateSlot} from '../../../domain/slots';
 import {useUpcomingBookings} from '../../../hooks/useBookings';
@@ -67,13 +67,10 @@ export function UpcomingBookings({
         ),
       )}
       {bookings.length > COLLAPSED_ROW_COUNT && (
-        <LinkButton
-          label={
-            isExpanded
-              ? t('common.showLess')
-              : t('common.showAll', {total: bookings.length})
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
+        <ExpandButton
+          isExpanded={isExpanded}
+          rowCount={bookings.length}
+          onChange={setIsExpanded}
         />
       )}
     </ListCard>

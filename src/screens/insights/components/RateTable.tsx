@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, type AppTextProps} from '../../../components/AppText';
-import {LinkButton} from '../../../components/LinkButton';
+import {ExpandButton} from '../../../components/ExpandButton';
 import {compareByRate, type HuntGroup} from '../../../domain/huntCounts';
 import {describeRate, formatRate} from '../../../i18n/huntCounts';
 import {formatCount} from '../../../i18n/text';
@@ -85,13 +85,10 @@ export function RateTable<Key extends string | number>({
       ))}
       {canCollapse && (
         <View className="-mb-2">
-          <LinkButton
-            label={
-              isExpanded
-                ? t('common.showLess')
-                : t('common.showAll', {total: groups.length})
-            }
-            onPress={() => setIsExpanded(!isExpanded)}
+          <ExpandButton
+            isExpanded={isExpanded}
+            rowCount={groups.length}
+            onChange={setIsExpanded}
           />
         </View>
       )}
