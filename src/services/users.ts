@@ -1,6 +1,13 @@
 import type {Schemas, User} from '../domain/records';
 import type {ApiClient} from './client';
 
+export async function fetchCurrentUser(
+  client: ApiClient,
+  signal: AbortSignal,
+): Promise<User> {
+  return (await client.get('/me', {signal})).data;
+}
+
 export async function updateCurrentUser(
   client: ApiClient,
   request: Schemas['UserUpdateRequest'],

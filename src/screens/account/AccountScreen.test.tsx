@@ -102,3 +102,14 @@ test('a changed name is normalized and shown', async () => {
   expect(await screen.findByText('Sam H.')).toBeOnTheScreen();
   expect(api.listRequestBodies('PATCH /me')).toEqual([{displayName: 'Sam H.'}]);
 });
+
+test('a name that was changed on another phone is shown', async () => {
+  const device = await createSignedInDevice();
+  device.api.routes['GET /me'] = () =>
+    buildUser({displayName: 'Samuel Hollis'});
+  renderApp(device);
+
+  await openScreen('Account');
+
+  expect(await screen.findByText('Samuel Hollis')).toBeOnTheScreen();
+});

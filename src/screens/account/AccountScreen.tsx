@@ -9,6 +9,7 @@ import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useCurrentUser} from '../../hooks/contexts';
+import {useRefreshCurrentUser} from '../../hooks/useRefreshCurrentUser';
 import type {ScreenProps} from '../../navigation/stack';
 import {toggleNightMode, useThemeStore} from '../../store/themeStore';
 import {NotificationSettings} from './components/NotificationSettings';
@@ -20,6 +21,7 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>): ReactNode {
   const isNightMode = useThemeStore(state => state.isNightMode);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const name = displayName ?? '';
+  useRefreshCurrentUser();
 
   return (
     <Screen title={t('title')}>
