@@ -1,7 +1,7 @@
 /** Reads the selected club from memory. None of these hooks waits for the network. */
 
+import {t} from 'i18next';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {indexById, memoizeByIdentity} from '../domain/collections';
 import {hasAdminRights} from '../domain/members';
 import type {Club, ClubRecords, Member, Stand} from '../domain/records';
@@ -59,22 +59,20 @@ export function useActiveStands(): Stand[] {
 }
 
 export function useStandNames(): (standId: string) => string {
-  const {t} = useTranslation();
   const standsById = useStandsById();
   return useCallback(
     standId => standsById.get(standId)?.name ?? t('common.unknownStand'),
-    [standsById, t],
+    [standsById],
   );
 }
 
 export function useMemberNames(): (
   userId: string | null | undefined,
 ) => string {
-  const {t} = useTranslation();
   const namesByUserId = getNamesByUserId(useClubRecords('members'));
   return useCallback(
     userId => namesByUserId.get(userId ?? '') ?? t('common.formerMember'),
-    [namesByUserId, t],
+    [namesByUserId],
   );
 }
 

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {useBottomInset} from '../../components/insets';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
+import {VirtualList} from '../../components/VirtualList';
 import {useUnresolvedCheckIns} from '../../hooks/useCheckIns';
 import {CheckInSheet} from './components/CheckInSheet';
 import {HeadCountHeader} from './components/HeadCountHeader';
@@ -23,12 +23,11 @@ export function ActiveCheckInsScreen(): ReactNode {
 
   return (
     <Screen title={t('title')} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={item => item.row.id}
         getItemType={item => item.section}
         contentContainerStyle={{paddingBottom}}
-        maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={<HeadCountHeader />}
         renderItem={({item}) => (
           <View className="px-gutter">

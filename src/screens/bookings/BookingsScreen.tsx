@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CardSegment} from '../../components/Card';
 import {useTabBarInset} from '../../components/insets';
 import {TabScreen} from '../../components/Screen';
+import {VirtualList} from '../../components/VirtualList';
 import type {DateSlot} from '../../domain/slots';
 import {useActiveStands, useStandsById} from '../../hooks/useClubRecords';
 import {useCurrentSlot, useSelectedSlot} from '../../hooks/useClubTime';
@@ -41,11 +41,10 @@ export function BookingsScreen(): ReactNode {
   }
   return (
     <TabScreen title={t('title')} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={stands}
         keyExtractor={stand => stand.id}
         contentContainerStyle={{paddingBottom}}
-        maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={
           <View className="gap-3 px-gutter pt-1">
             <SyncBanner />

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {Deferred} from '../../components/Deferred';
 import {useTabBarInset} from '../../components/insets';
 import {TabScreen} from '../../components/Screen';
 import {useClub} from '../../hooks/useClubRecords';
@@ -26,7 +27,11 @@ export function ClubScreen(): ReactNode {
             <ClubMenu />
           </>
         }
-        footer={<MembershipCard />}
+        footer={
+          <Deferred>
+            <MembershipCard />
+          </Deferred>
+        }
         onSelect={({userId}) => navigation.navigate('SeasonSummary', {userId})}
       />
     </TabScreen>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import FilterSearch from 'iconsax-react-nativejs/dist/cjs/FilterSearch';
 import {
@@ -18,6 +18,7 @@ import {PlusGlyph} from '../../components/glyphs';
 import {useTabBarInset} from '../../components/insets';
 import {TabScreen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
+import {VirtualList} from '../../components/VirtualList';
 import {
   buildFeedItems,
   filterLogs,
@@ -102,14 +103,13 @@ export function LogsScreen(): ReactNode {
       }
       isScrollable={false}>
       {hasLogs && <FilterBar filters={filters} onChange={applyFilters} />}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
         renderItem={renderFeedItem}
         contentContainerStyle={{paddingBottom: tabBarInset + BUTTON_CLEARANCE}}
-        maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={FeedHeader}
         ListEmptyComponent={
           <View className="px-gutter pt-3">{renderEmptyState()}</View>

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,6 +7,7 @@ import {
   SearchField,
 } from '../../../components/SearchField';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {VirtualList} from '../../../components/VirtualList';
 import {searchRoster, type RosterEntry} from '../../../domain/roster';
 import {useRoster} from '../../../hooks/useRoster';
 import {RosterRow} from './RosterRow';
@@ -36,12 +36,11 @@ export function RosterList({
   const isSearchable = roster.length > MAX_UNFILTERED_ROW_COUNT || query !== '';
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={entry => entry.userId}
       contentContainerStyle={{paddingBottom}}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={
         <View className="gap-3 px-gutter pb-3 pt-1">
           {header}

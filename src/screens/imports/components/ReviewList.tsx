@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {CardSegment} from '../../../components/Card';
+import {VirtualList} from '../../../components/VirtualList';
 
 interface ReviewListProps<Item> {
   caption: string;
@@ -21,9 +21,8 @@ export function ReviewList<Item>({
   renderRow,
 }: ReviewListProps<Item>): ReactNode {
   return (
-    <FlashList
+    <VirtualList
       data={items}
-      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={
         <View className="min-h-touch flex-row items-center gap-3 px-gutter">
           <AppText

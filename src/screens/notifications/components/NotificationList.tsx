@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {CardSegment} from '../../../components/Card';
 import {useBottomInset} from '../../../components/insets';
 import {notifyFailure} from '../../../components/Toast';
+import {VirtualList} from '../../../components/VirtualList';
 import {useAdapters, useSyncManager} from '../../../hooks/contexts';
 import {
   useMarkOpenedNotificationRead,
@@ -49,11 +49,10 @@ export function NotificationList({
 
   const notifications = pages.flatMap(page => page.notifications);
   return (
-    <FlashList
+    <VirtualList
       data={notifications}
       keyExtractor={notification => String(notification.id)}
       contentContainerStyle={{paddingBottom}}
-      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={
         <NotificationListHeader
           firstPage={pages[0]}

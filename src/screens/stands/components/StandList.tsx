@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,6 +7,7 @@ import {
   MAX_UNFILTERED_ROW_COUNT,
   SearchField,
 } from '../../../components/SearchField';
+import {VirtualList} from '../../../components/VirtualList';
 import type {Stand} from '../../../domain/records';
 import {StandRow} from './StandRow';
 
@@ -30,7 +30,7 @@ export function StandList({stands}: {stands: Stand[]}): ReactNode {
           onChangeText={setQuery}
         />
       )}
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={stand => stand.id}
         renderItem={({item, index}) => (
@@ -42,7 +42,6 @@ export function StandList({stands}: {stands: Stand[]}): ReactNode {
         )}
         contentContainerStyle={{paddingBottom}}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
         showsVerticalScrollIndicator={false}
       />
     </View>
