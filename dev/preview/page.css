@@ -34,6 +34,18 @@ body {
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its layout on a phone. With `display: none`, a list's rows have no
+   height, so the list mounts hundreds of them. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
+/* A phone does not draw the inactive tabs. */
+#app [style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
+
 @media (min-width: 760px) {
   body {
     display: flex;
