@@ -4,14 +4,18 @@ import type {ReactNode} from 'react';
 import {AccessibilityInfo, Pressable, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
-import type {ColorToken} from '../theme/palettes';
 import {AppText} from './AppText';
-import {Icon, type Glyph} from './Icon';
+import {Icon} from './Icon';
 import {useTopInset} from './insets';
 
 // A toast follows a save, and the next tap is often on a button of the header.
 const HEADER_HEIGHT = 56;
 const NO_ANIMATION = {type: 'timing', duration: 0} as const;
+
+const VARIANTS = {
+  success: {glyph: TickCircle, color: 'free', borderClass: 'border-free'},
+  error: {glyph: Warning, color: 'danger', borderClass: 'border-danger'},
+} as const;
 
 export function dismissToast(): void {
   Toast.hide();
@@ -19,15 +23,15 @@ export function dismissToast(): void {
 
 function ToastCard({
   message,
-  glyph,
-  color,
+  variant,
 }: {
   message?: string;
-  glyph: Glyph;
-  color: ColorToken;
+  variant: keyof typeof VARIANTS;
 }): ReactNode {
+  const {glyph, color, borderClass} = VARIANTS[variant];
   return (
-    <View className="min-h-control flex-row items-center gap-2.5 rounded-card border border-border bg-surface px-4 py-2.5">
+    <View
+      className={`min-h-control flex-row items-center gap-2.5 rounded-card border bg-surface px-4 py-2.5 ${borderClass}`}>
       <Icon glyph={glyph} color={color} />
       <AppText variant="label" className="flex-1">
         {message}
@@ -39,7 +43,7 @@ function ToastCard({
 const TOAST_CONFIG: ToastConfig = {
   success: ({text1}) => (
     <View pointerEvents="none" className="mx-4 self-stretch">
-      <ToastCard message={text1} glyph={TickCircle} color="free" />
+      <ToastCard message={text1} variant="success" />
     </View>
   ),
   error: ({text1}) => (
@@ -47,7 +51,7 @@ const TOAST_CONFIG: ToastConfig = {
       accessible={false}
       onPress={dismissToast}
       className="mx-4 self-stretch">
-      <ToastCard message={text1} glyph={Warning} color="danger" />
+      <ToastCard message={text1} variant="error" />
     </Pressable>
   ),
 };
