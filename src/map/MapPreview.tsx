@@ -18,7 +18,12 @@ export function MapPreview({
         importantForAccessibility="no-hide-descendants"
         pointerEvents="none"
         className="absolute inset-0">
-        <MapView {...mapProps} boundary={ring} insets={INSETS} />
+        <MapView
+          {...mapProps}
+          boundary={ring}
+          insets={INSETS}
+          hasCoverageButtons={false}
+        />
       </View>
       {children}
     </View>

@@ -41,6 +41,7 @@ export interface MapViewProps
       >
     > {
   ref?: Ref<MapHandle>;
+  hasCoverageButtons?: boolean;
   onPinPress?(id: string): void;
   onMapPress?(position: Coordinates): void;
   onPinDrag?(position: Coordinates): void;
@@ -58,6 +59,7 @@ export function MapView({
   editableRing = null,
   focusPoints = null,
   revealTarget = null,
+  hasCoverageButtons = true,
   onPinPress,
   onMapPress,
   onPinDrag,
@@ -74,7 +76,7 @@ export function MapView({
     fontScale: useWindowDimensions().fontScale,
     insets,
     tilesets: useTilesets() ?? [],
-    coverageLabel: t('mapView.coverage'),
+    coverageLabel: hasCoverageButtons ? t('mapView.coverage') : null,
     boundary,
     pins,
     userPosition: userPosition ?? fallbackPosition,

@@ -72,7 +72,8 @@ export interface MapState {
   insets: MapInsets;
   tilesets: Tileset[];
   /** The label of the button that zooms to a distant tileset. */
-  coverageLabel: string;
+  /** The label of the button that zooms to a distant tileset. Null hides that button. */
+  coverageLabel: string | null;
   boundary: Coordinates[] | null;
   pins: MapPin[];
   userPosition: Coordinates | null;

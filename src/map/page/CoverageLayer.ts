@@ -18,10 +18,12 @@ export class CoverageLayer {
 
   setTilesets({tilesets, coverageLabel}: MapState): void {
     this.markersByTileset = new Map(
-      tilesets.map(tileset => [
-        tileset,
-        this.createMarker(tileset, coverageLabel),
-      ]),
+      coverageLabel === null
+        ? []
+        : tilesets.map(tileset => [
+            tileset,
+            this.createMarker(tileset, coverageLabel),
+          ]),
     );
     this.updateVisibility();
   }
