@@ -82,6 +82,16 @@ test('a morning from check-in to the reminder', async ({
   await device.getButton('Open Settings').scrollIntoViewIfNeeded();
   await inspectScreen(device, 'check-in-notifications-denied');
 
+  await device.page.evaluate(() => {
+    window.adapters.reminders.isPermissionGranted = true;
+    window.adapters.reminders.areExactAlarmsAllowed = false;
+  });
+  await device.getButton('Change check-out time').click();
+  await device.getButton('15 minutes earlier').click();
+  await device.getButton('Save').click();
+  await device.getButton('Allow alarms').scrollIntoViewIfNeeded();
+  await inspectScreen(device, 'check-in-inexact-alarms');
+
   await device.getButton('Back to map').click();
   await expect(device.getPin('Stand 1')).toBeVisible();
   await inspectScreen(device, 'check-in-map-card');

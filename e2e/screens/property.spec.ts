@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {saveBoundary} from '../../src/services/clubs';
 import {archiveStand} from '../../src/services/stands';
+import {listTilesets} from '../../src/services/tiles';
 import type {OperationInput} from '../../src/sync/operations';
 import {
   CORNER_POINTS,
@@ -206,6 +207,34 @@ test('the offline map, removed and downloaded again', async ({
   await device.openTab('Map');
   await expect(device.getButton('No room for the map')).toBeVisible();
   await inspectScreen(device, 'map-storage-full');
+});
+
+test('an offline map that reaches its size limit', async ({
+  api,
+  launchDevice,
+  inspectScreen,
+}) => {
+  const {clubId, owner} = await api.createClub();
+  await saveBoundary(owner.client, clubId, [
+    ...RANCH_RING,
+    {lat: 30, lng: -99.3},
+  ]);
+  const [demoTileset] = await listTilesets(owner.client);
+  const ranchTileset = {
+    ...demoTileset,
+    minZoom: 18,
+    maxZoom: 18,
+    bounds: {west: -100, south: 29, east: -98, north: 31},
+  };
+  const device = await launchDevice({user: owner});
+  await device.getButton('New stand').waitFor();
+  await device.page.route('**/tilesets', route =>
+    route.fulfill({json: [demoTileset, ranchTileset]}),
+  );
+  await device.restart();
+  await openFromClubTab(device, /^Offline map/);
+  await expect(device.getText('Saved up to the size limit')).toBeVisible();
+  await inspectScreen(device, 'offline-map-capped');
 });
 
 test('a ranch without imagery that grows to 1,000 stands', async ({

@@ -88,6 +88,21 @@ test('the review of an imported file', async ({
   await inspectScreen(device, 'import-omissions');
 });
 
+test('an imported file with more stands than a club can have', async ({
+  api,
+  launchDevice,
+  inspectScreen,
+}) => {
+  const device = await launchDevice({user: await api.createEmptyClub()});
+  const waypoints = Array.from({length: 1003}, (_, index) =>
+    buildWaypoint(`Ridge ${index + 1}`, 'Tree Stand', index),
+  );
+  await device.getButton(/^Import/).click();
+  await chooseImportFile(device, buildGpx(waypoints));
+  await expect(device.getText(/Uncheck 3 to continue/)).toBeVisible();
+  await inspectScreen(device, 'import-over-limit');
+});
+
 test('Export of a busy club', async ({api, launchDevice, inspectScreen}) => {
   const {owner} = await api.createDemoClub();
   const device = await launchDevice({user: owner});

@@ -155,6 +155,13 @@ export class Device {
   async waitForImages() {
     await this.waitForLayout();
     for (const frame of this.page.frames()) {
+      // The map of a hidden screen gets no animation frames.
+      if (
+        frame.parentFrame() &&
+        (await (await frame.frameElement()).isHidden())
+      ) {
+        continue;
+      }
       await frame.waitForFunction(
         () =>
           !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)') &&
