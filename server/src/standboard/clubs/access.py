@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import and_, any_, bindparam, exists, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from standboard.auth.models import BearerToken
 from standboard.auth.tokens import IS_CALLER_TOKEN, InvalidTokenError
@@ -45,9 +45,11 @@ class ClubAccess:
     change_version: int
 
 
-async def require_membership(session: AsyncSession, token_hash: bytes, club_id: UUID) -> ClubAccess:
+async def require_membership(
+    database: AsyncSession | AsyncConnection, token_hash: bytes, club_id: UUID
+) -> ClubAccess:
     """Authenticate the token, check membership and read the club's version in one query."""
-    result = await session.execute(ACCESS_QUERY, {"token_hash": token_hash, "club_id": club_id})
+    result = await database.execute(ACCESS_QUERY, {"token_hash": token_hash, "club_id": club_id})
     row = result.one_or_none()
     if row is None:
         raise InvalidTokenError

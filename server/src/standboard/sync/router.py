@@ -36,6 +36,7 @@ async def get_changes(
     # A cached response would lack later commits, and would outlive the membership on the phone.
     response.headers["Cache-Control"] = "private, no-store"
     # One snapshot for the cursor and all rows: a concurrent commit is included whole or not at all.
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    access = await require_membership(session, token_hash, club_id)
+    connection = await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    # The connection skips the ORM's overhead on the only query of most polls.
+    access = await require_membership(connection, token_hash, club_id)
     return await read_changes(session, access, since, logs_since, now)
