@@ -50,8 +50,11 @@ export function getOrCreate<Key, Value>(
   key: Key,
   createValue: (key: Key) => Value,
 ): Value {
-  const value = cache.get(key) ?? createValue(key);
-  cache.set(key, value);
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = createValue(key);
+    cache.set(key, value);
+  }
   return value;
 }
 

@@ -1,4 +1,4 @@
-import {groupBy} from './collections';
+import {groupBy, memoizeByValue} from './collections';
 
 interface SpeciesGroup<Entry> {
   key: string;
@@ -50,12 +50,8 @@ export function createSpeciesMatcher(
   species: string,
 ): (entry: {species: string}) => boolean {
   const expectedKey = getSpeciesKey(species);
-  const matchesBySpelling = new Map<string, boolean>();
-  return ({species: spelling}) => {
-    const isMatch =
-      matchesBySpelling.get(spelling) ??
-      getSpeciesKey(spelling) === expectedKey;
-    matchesBySpelling.set(spelling, isMatch);
-    return isMatch;
-  };
+  const matchesSpelling = memoizeByValue(
+    (spelling: string) => getSpeciesKey(spelling) === expectedKey,
+  );
+  return entry => matchesSpelling(entry.species);
 }
