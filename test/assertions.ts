@@ -8,9 +8,8 @@ export function expectOperations(api: InMemoryApi, expected: object[]) {
 }
 
 export function expectPayloads({api}: TestDevice, expected: object[]) {
-  return waitFor(() =>
-    expect(api.appliedOperations.map(({payload}) => payload)).toMatchObject(
-      expected,
-    ),
+  return expectOperations(
+    api,
+    expected.map(payload => ({payload})),
   );
 }

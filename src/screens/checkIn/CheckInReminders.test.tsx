@@ -2,10 +2,10 @@ import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildBooking, buildCheckIn, CLUB_ID} from '../../../test/builders';
 import {renderAppAt} from '../../../test/checkInActions';
+import {revokeClubAccess} from '../../../test/clubActions';
 import {getInstant} from '../../../test/clubTime';
 import {FakeClock} from '../../../test/fakes/FakeClock';
 import {disconnectNetwork} from '../../../test/networkActions';
-import {buildErrorHandler} from '../../../test/networkFaults';
 import {
   createSignedInDevice,
   renderApp,
@@ -97,7 +97,7 @@ test('an all-day hunter is reminded an hour after sunset', async () => {
 
 test('removal from the club cancels the reminder', async () => {
   const device = await renderWithReminder();
-  device.api.routes['GET /changes'] = buildErrorHandler(404, 'not_found');
+  revokeClubAccess(device.api);
 
   await act(async () => device.adapters.network.emitChange(true));
 
