@@ -71,7 +71,6 @@ export interface MapState {
   fontScale: number;
   insets: MapInsets;
   tilesets: Tileset[];
-  /** The label of the button that zooms to a distant tileset. */
   /** The label of the button that zooms to a distant tileset. Null hides that button. */
   coverageLabel: string | null;
   boundary: Coordinates[] | null;

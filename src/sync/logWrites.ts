@@ -112,7 +112,7 @@ export async function updateCheckInDraft(
   const clubTime = {nowMs: engine.getTimeMs(), timezone};
   await getLogDrafts(engine).updateRows(drafts => {
     const draft =
-      findCheckInDraft(checkIn, drafts, logs, clubTime.timezone) ??
+      findCheckInDraft(checkIn, drafts, logs, timezone) ??
       buildCheckInDraft(generateUuid(), checkIn, clubTime);
     return upsertRows(drafts, [
       {...update(draft), editedAt: serializeInstant(clubTime.nowMs)},
